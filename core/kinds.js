@@ -1,0 +1,17 @@
+export const TRIP_TYPES = ['local', 'rental', 'outstation'];
+export const OUTSTATION_KINDS = ['one_way', 'return'];
+export const PACKAGE_KINDS = ['hourly', 'half_day', 'full_day'];
+export const FARE_MODES = ['exact', 'estimate'];
+export const PAYMENT_METHODS = ['cash', 'wallet', 'pay_later', 'bharat_qr'];
+export const PLACE_KINDS = [
+  'airport',
+  'station',
+  'metro',
+  'bus',
+  'locality',
+  'business',
+  'landmark',
+  'street',
+  'town',
+  'pin',
+];

@@ -1,0 +1,19 @@
+/** Sizes that both the app's forms and the server's schemas enforce. Text is counted in code points. */
+export const LIMITS = {
+  name: 80,
+  contactName: 40,
+  company: 120,
+  email: 254,
+  comment: 500,
+  ratingTags: 10,
+  ratingTag: 40,
+  placeLabel: 200,
+  placeAddress: 400,
+  placeQuery: 120,
+  promoCode: 40,
+  stops: 5,
+  contacts: 2,
+  signInCode: 6,
+};
+
+export const textLength = (text) => [...text].length;

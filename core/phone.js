@@ -1,0 +1,10 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { normalizeCode } from './typedText.js';
+
+/** An Indian mobile number in E.164, however it was typed, or null. */
+export function parsePhone(text) {
+  const phone = parsePhoneNumberFromString(normalizeCode(text), { defaultCountry: 'IN', extract: false });
+  return phone?.country === 'IN' && phone.isValid() ? phone.number : null;
+}
+
+export const formatPhone = (e164) => parsePhoneNumberFromString(e164).formatInternational();
