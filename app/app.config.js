@@ -1,0 +1,71 @@
+/* global __dirname */
+const path = require('node:path');
+
+const BLUE = '#2F70C7';
+const APP_ID = 'com.citycab.rider';
+
+const apiUrl = process.env.API_URL || undefined;
+const allowsPlainHttp = apiUrl !== undefined && new URL(apiUrl).protocol === 'http:';
+
+// notifee ships its Android core as a Maven folder, which Gradle looks for from android/app.
+const NOTIFEE_MAVEN = path.relative(
+  path.join(__dirname, 'android/app'),
+  path.join(require.resolve('@notifee/react-native/package.json'), '../android/libs'),
+);
+
+module.exports = {
+  name: 'City Cab',
+  slug: 'city-cab',
+  scheme: 'citycab',
+  version: require('./package.json').version,
+  platforms: ['android', 'ios', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  primaryColor: BLUE,
+  icon: './assets/icon.png',
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BLUE,
+    },
+    // The phone's cache holds the rider's trips and emergency contacts.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsPlainHttp } },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BLUE },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: BLUE }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'City Cab uses your location to set your pickup, and to tell your emergency contacts where you are when you send an alert.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'City Cab uses the camera to scan the QR codes in a cab, to tag your ride or pay for it.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: allowsPlainHttp, extraMavenRepos: [NOTIFEE_MAVEN] } }],
+  ],
+  extra: { apiUrl },
+};
