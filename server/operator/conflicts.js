@@ -1,0 +1,39 @@
+// Mistakes that lie between fields which are each well formed.
+import { CAR_CLASSES } from '../../core/carClasses.js';
+import { cityAt } from '../../core/geo.js';
+
+function* repeats(entries, path, keyOf, message) {
+  const seen = new Set();
+  for (const [index, entry] of entries.entries()) {
+    if (seen.has(keyOf(entry))) yield { path: [...path, index], message };
+    seen.add(keyOf(entry));
+  }
+}
+
+function* conflictsInCity(city, path) {
+  const outside = (point) => !cityAt([{ ...city, active: true }], point);
+  if (outside(city.center)) yield { path: [...path, 'center'], message: 'is outside the serviceArea' };
+  for (const [index, { at }] of city.pickupPoints.entries()) {
+    if (outside(at)) yield { path: [...path, 'pickupPoints', index, 'at'], message: 'is outside the serviceArea' };
+  }
+
+  const packagesPath = [...path, 'rentalPackages'];
+  const kindAndHours = ({ kind, hours }) => `${kind} ${hours}`;
+  yield* repeats(city.rentalPackages, packagesPath, kindAndHours, 'has the kind and hours of an earlier package');
+  for (const [index, rental] of city.rentalPackages.entries()) {
+    if (CAR_CLASSES.some((carClass) => rental[carClass])) continue;
+    yield { path: [...packagesPath, index], message: `needs prices for one of ${CAR_CLASSES.join(', ')}` };
+  }
+}
+
+/** Yields {path, message} for each conflict in a file that has passed its schema. */
+export function* conflictsIn({ cities, promos }) {
+  yield* repeats(cities, ['cities'], (city) => city.id, 'has the id of an earlier city');
+  yield* repeats(promos, ['promos'], (promo) => promo.code, 'has the code of an earlier promo');
+  for (const [index, city] of cities.entries()) yield* conflictsInCity(city, ['cities', index]);
+  for (const [index, { cityIds = [] }] of promos.entries()) {
+    for (const unknown of cityIds.filter((id) => !cities.some((city) => city.id === id))) {
+      yield { path: ['promos', index, 'cityIds'], message: `names "${unknown}", which is not a city in this file` };
+    }
+  }
+}
