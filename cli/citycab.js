@@ -1,0 +1,36 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs';
+import { program } from 'commander';
+import { describeFailure } from './describeFailure.js';
+
+const { version, description } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
+
+// Each command is loaded only when it runs, so that none starts slower for what another needs.
+const COMMANDS = [
+  ['demo', 'try everything with a simulated fleet and play money', () => import('./demo.js')],
+  ['serve', 'run production; needs DISPATCH_KEY and SMS_URL', () => import('./serve.js')],
+  ['import-map <file>', 'load places and roads from an OpenStreetMap .osm.pbf extract', () => import('./importMap.js')],
+  ['backup <file>', 'copy the embedded database to a new file, even while it serves', () => import('./backup.js')],
+  ['init-operator <file>', 'write out the built-in cities and tariffs, to edit', () => import('./initOperator.js')],
+];
+
+program
+  .name('citycab')
+  .description(description)
+  .version(version)
+  .showHelpAfterError()
+  .addHelpText('after', '\nSettings are environment variables, listed in docs/operating.md.');
+
+for (const [usage, summary, load] of COMMANDS) {
+  program
+    .command(usage)
+    .description(summary)
+    .action(async (file) => (await load()).run(file));
+}
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(`citycab: ${describeFailure(error)}`);
+  process.exit(1);
+}

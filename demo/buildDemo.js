@@ -1,0 +1,46 @@
+import { buildServer } from '../server/buildServer.js';
+import { loadOperator } from '../server/operator/loadOperator.js';
+import { startFleet } from './fleet/startFleet.js';
+import { startMailServer, startPaymentGateway, startSmsGateway } from './gateways/index.js';
+import { markAsDemo } from './markAsDemo.js';
+import { withSamplePromos } from './samplePromos.js';
+import { addDemoRoutes } from './web/demoRoutes.js';
+
+/** The real server with stand-in gateways. Once `app` listens, call `startFleet` with its address. */
+export async function buildDemo({ settings, webRoot, tickMs }) {
+  const operator = await loadOperator(settings.operatorFile);
+  const gateways = await Promise.all([
+    startSmsGateway({ keep: 1000 }),
+    startPaymentGateway({ keep: 1000 }),
+    startMailServer({ keep: 50 }),
+  ]);
+  const [sms, payments, mail] = gateways;
+  let fleet;
+
+  const app = await buildServer({
+    settings: {
+      ...settings,
+      smsUrl: sms.url,
+      paymentUrl: payments.url,
+      smtpUrl: mail.url,
+      mailFrom: 'City Cab demo <receipts@example.com>',
+    },
+    operator: { ...operator, promos: withSamplePromos(operator) },
+    webRoot,
+  });
+  markAsDemo(app, sms);
+  addDemoRoutes(app, { getFleet: () => fleet, mails: mail.mails });
+
+  return {
+    app,
+    async startFleet(url) {
+      const onError = (error) => app.log.warn({ err: error }, 'a call of the demo fleet failed');
+      fleet = await startFleet({ url, key: settings.dispatchKey, cities: operator.cities, onError, tickMs });
+    },
+    async close() {
+      await fleet?.close();
+      await app.close();
+      await Promise.all(gateways.map((gateway) => gateway.close()));
+    },
+  };
+}
