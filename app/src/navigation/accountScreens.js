@@ -1,0 +1,3 @@
+export const signInScreens = {};
+export const profileSetupScreens = {};
+export const accountScreens = {};
