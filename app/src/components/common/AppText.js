@@ -1,0 +1,19 @@
+import { StyleSheet, Text } from 'react-native';
+import { colors } from '../../constants/colors';
+import { textStyles } from '../../constants/typography';
+
+export function AppText({ variant = 'body', color, center, style, ...props }) {
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[styles.text, styles[variant], color && { color }, center && styles.center, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  text: { color: colors.text, flexShrink: 1 },
+  center: { textAlign: 'center' },
+});

@@ -1,0 +1,3 @@
+import { useConnectionStore } from '../store/connectionStore';
+
+export const useOnline = () => useConnectionStore((state) => state.online);

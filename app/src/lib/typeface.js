@@ -1,0 +1,1 @@
+export const typeface = ({ family, size, lineHeight }) => ({ fontFamily: family, fontSize: size, lineHeight });

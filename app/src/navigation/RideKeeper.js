@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useBooking } from '../hooks/useBooking';
+import { useOpenBookings } from '../hooks/useOpenBookings';
+import { api } from '../services/api';
+import { setUser } from '../store/sessionStore';
+import { screenForBooking } from '../utils/screenForBooking';
+
+function Watched({ bookingId }) {
+  useBooking(bookingId);
+  return null;
+}
+
+/** Keeps the rider's profile and open bookings current on every screen, and returns to a live ride after a restart. */
+export function RideKeeper() {
+  const navigation = useNavigation();
+  const { live, query } = useOpenBookings();
+  const heardFromServer = query.isFetchedAfterMount && query.isSuccess;
+  const resumed = useRef(false);
+
+  useEffect(() => {
+    if (!heardFromServer || resumed.current) return;
+    resumed.current = true;
+    if (live && navigation.getCurrentRoute()?.name === 'Home') navigation.navigate(...screenForBooking(live));
+  }, [heardFromServer, live, navigation]);
+
+  const { data: profile } = useQuery({ queryKey: ['profile'], queryFn: () => api.get('/me') });
+  useEffect(() => {
+    if (profile) setUser(profile);
+  }, [profile]);
+
+  return query.data?.map(({ id }) => <Watched key={id} bookingId={id} />);
+}

@@ -1,0 +1,2 @@
+// A phone has no browser to keep in step with.
+export const useBrowser = () => {};

@@ -1,0 +1,52 @@
+import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
+import { Refusal } from '../lib/Refusal';
+import { serverOrigin } from '../lib/serverOrigin';
+import { learnServerTime } from './serverClock';
+
+const TIMEOUT_MS = 15_000;
+
+let session = null;
+
+/** Calls go out as this rider, `{token, onRejected}`, from now on; or as nobody, given null. */
+export function setApiSession(next) {
+  session = next;
+}
+
+function refusalFor({ response }) {
+  if (!response) return new Refusal({ code: 'NO_ANSWER' });
+  // A proxy's error page has no code of ours.
+  const body = response.data?.code ? response.data : { code: 'UNAVAILABLE' };
+  return new Refusal({ ...body, status: response.status });
+}
+
+async function request({ headers, ...options }) {
+  const sender = session;
+  const sentAt = Date.now();
+  try {
+    const { data } = await axios.request({
+      baseURL: serverOrigin(),
+      timeout: TIMEOUT_MS,
+      headers: sender ? { ...headers, Authorization: `Bearer ${sender.token}` } : headers,
+      ...options,
+    });
+    // An answer that outlives its rider's session must not reach the next rider's screens.
+    if (sender && sender !== session) throw new Refusal({ code: 'UNAUTHORIZED', status: 401 });
+    if (data?.serverTime) learnServerTime(data.serverTime, sentAt, Date.now());
+    return data;
+  } catch (error) {
+    if (!axios.isAxiosError(error) || axios.isCancel(error)) throw error;
+    const refusal = refusalFor(error);
+    if (refusal.status === null) NetInfo.refresh();
+    if (refusal.status === 401 && sender && sender === session) await sender.onRejected();
+    throw refusal;
+  }
+}
+
+/** Each call resolves to the answer's body, or rejects with a Refusal. */
+export const api = {
+  get: (url, options) => request({ url, ...options }),
+  post: (url, data = {}, options) => request({ method: 'post', url, data, ...options }),
+  put: (url, data) => request({ method: 'put', url, data }),
+  delete: (url) => request({ method: 'delete', url }),
+};

@@ -1,0 +1,85 @@
+import { hasEnded } from '@citycab/core/bookingStates.js';
+import { KEPT_ON_PHONE, queryClient } from '../lib/queryClient';
+import { api } from '../services/api';
+import { knownOffers, reconcileOffers } from './offersStore';
+import { rememberPing } from './pingStore';
+
+const OPEN_KEY = ['bookings', 'open'];
+const MOST_OPEN = 40;
+
+const keyOf = (bookingId) => ['booking', bookingId];
+const listeners = new Set();
+
+/** Calls `listener(booking, previous)` for each newer version heard of. Returns how to stop. */
+export function onBookingChange(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const refreshBookingLists = () => queryClient.invalidateQueries({ queryKey: ['bookings'] });
+
+function withBooking(open, booking) {
+  if (hasEnded(booking.status)) return open.filter(({ id }) => id !== booking.id);
+  if (!open.some(({ id }) => id === booking.id)) return [booking, ...open];
+  return open.map((other) => (other.id === booking.id ? booking : other));
+}
+
+const listedAs = (booking) => `${booking.status} ${booking.paymentStatus} ${booking.rating?.stars}`;
+
+function absorb(incoming) {
+  const previous = queryClient.getQueryData(keyOf(incoming.id));
+  if (previous && previous.version > incoming.version) return previous;
+
+  // Only the single booking's call has `payments`, so they are carried over.
+  const booking = queryClient.setQueryData(keyOf(incoming.id), { ...previous, ...incoming });
+  if (previous?.version === booking.version) return booking;
+
+  queryClient.setQueryData(OPEN_KEY, (open) => open && withBooking(open, booking));
+  if (previous && listedAs(previous) !== listedAs(booking)) refreshBookingLists();
+  for (const listener of listeners) listener(booking, previous);
+  return booking;
+}
+
+/** Takes in a Booking from any source, unless a newer version is known. Returns the newest. */
+export function rememberBooking({ offers, lastPing, serverTime, ...booking }) {
+  if (lastPing) rememberPing(lastPing);
+  return absorb(booking);
+}
+
+export const bookingQuery = (bookingId) => ({
+  queryKey: keyOf(bookingId),
+  async queryFn() {
+    const knownBeforeAsking = knownOffers(bookingId);
+    const answer = await api.get(`/bookings/${bookingId}`);
+    if (answer.status === 'searching') reconcileOffers(bookingId, answer.offers, knownBeforeAsking);
+    return rememberBooking(answer);
+  },
+});
+
+/** Asks the server again, even if it is being asked now: that answer may predate what we are after. */
+export async function refreshBooking(bookingId) {
+  await queryClient.cancelQueries({ queryKey: keyOf(bookingId) }, { revert: false, silent: true });
+  await queryClient.prefetchQuery(bookingQuery(bookingId));
+}
+
+export const openBookingsQuery = {
+  ...KEPT_ON_PHONE,
+  queryKey: OPEN_KEY,
+  async queryFn() {
+    const answer = await api.get('/bookings', { params: { scope: 'open', limit: MOST_OPEN } });
+    const listed = new Set(answer.map(({ id }) => id));
+    const unlisted = (queryClient.getQueryData(OPEN_KEY) ?? []).filter(({ id }) => !listed.has(id));
+    // Each of these has ended, or was made after the server wrote its answer.
+    for (const { id } of unlisted) refreshBooking(id);
+    return answer.map(rememberBooking).filter(({ status }) => !hasEnded(status));
+  },
+};
+
+/** A `booking:status` event. It carries no payments, so a finished trip is also fetched. */
+export function hearBooking(booking) {
+  rememberBooking(booking);
+  if (booking.status === 'completed') {
+    refreshBooking(booking.id);
+    refreshBookingLists();
+  }
+}
