@@ -3,7 +3,8 @@ import { normalizeCode } from './typedText.js';
 
 /** An Indian mobile number in E.164, however it was typed, or null. */
 export function parsePhone(text) {
-  const phone = parsePhoneNumberFromString(normalizeCode(text), { defaultCountry: 'IN', extract: false });
+  const unbracketed = normalizeCode(text).replace(/[()]/g, '');
+  const phone = parsePhoneNumberFromString(unbracketed, { defaultCountry: 'IN', extract: false });
   return phone?.country === 'IN' && phone.isValid() ? phone.number : null;
 }
 

@@ -1,0 +1,30 @@
+import { fareOfClass } from '../pricing/quoteTrip.js';
+import { refuse } from '../Refusal.js';
+import { agreeTerms } from './agreeTerms.js';
+import { findOffer } from './offerQueries.js';
+import { lockBooking } from './queries.js';
+import { changeBooking, requireOwnBooking } from './records.js';
+import { takeDriver, withDriver } from './takeDriver.js';
+import { riderView } from './views.js';
+
+export const acceptOffer = (services, { rider, params, body, write }) =>
+  write(async (tx) => {
+    const [found, offer] = await Promise.all([
+      lockBooking(tx, params),
+      findOffer(tx, { bookingId: params.id, id: body.offerId }),
+    ]);
+    const booking = requireOwnBooking(found, rider);
+    if (booking.status !== 'searching') refuse('INVALID_STATE');
+    if (!offer) refuse('OFFER_EXPIRED');
+
+    // Until the driver is locked the offer can still be replaced or withdrawn, so it is checked after that.
+    const { driver, endedOfferIds } = await takeDriver(tx, offer.driverId, booking.id);
+    const now = services.clock.now();
+    const sameCar = driver.plate === offer.plate && driver.carClass === offer.carClass;
+    if (!endedOfferIds.includes(offer.id) || now >= Date.parse(offer.expiresAt) || !sameCar) refuse('OFFER_EXPIRED');
+
+    const fare = fareOfClass(booking, offer.carClass);
+    const terms = agreeTerms(services, { booking, rider, fare, quotedFare: offer.fare, choices: body });
+    const assignment = withDriver(terms.internal, driver, now);
+    return riderView(changeBooking(tx, booking, { ...terms, ...assignment, offerId: offer.id, etaMin: offer.etaMin }));
+  });

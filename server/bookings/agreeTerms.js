@@ -1,0 +1,39 @@
+import { discountOn } from '../../core/fares.js';
+import { choosePayment } from '../payments/paymentChoice.js';
+import { requirePromo } from '../pricing/promos.js';
+import { refuse } from '../Refusal.js';
+
+export function amountsFor(fare, promo) {
+  const discount = discountOn(fare, promo);
+  return { discount, amountDue: fare - discount };
+}
+
+function promoChosen(services, { promoCode }, cityId) {
+  if (!promoCode?.trim()) return null;
+  const { code, discountPct, maxDiscount } = requirePromo(services, promoCode, cityId);
+  return { code, discountPct, maxDiscount };
+}
+
+/** The changes that fix a booking's class, its fare (null if metered) and the rider's choices. */
+export function agreeTerms(services, { booking, rider, fare, quotedFare, choices }) {
+  const promo = promoChosen(services, choices, booking.cityId);
+  const business = choices.isBusiness
+    ? (rider.business ?? refuse('BUSINESS_PROFILE_MISSING', { field: 'isBusiness' }))
+    : null;
+  const amounts = quotedFare === null ? null : amountsFor(quotedFare, promo);
+  if (amounts && (choices.expectedAmountDue ?? amounts.amountDue) !== amounts.amountDue) refuse('FARE_CHANGED');
+  const { method, wallet } = choosePayment(services, rider, choices.paymentMethod, choices.walletId);
+  return {
+    carClass: fare.carClass,
+    fares: [fare],
+    packageId: fare.tariff.id ?? null,
+    quotedFare,
+    ...amounts,
+    paymentMethod: method,
+    walletId: wallet?.id ?? null,
+    promoCode: promo?.code ?? null,
+    promo,
+    isBusiness: business !== null,
+    internal: { ...booking.internal, business },
+  };
+}

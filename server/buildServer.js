@@ -1,0 +1,65 @@
+import { accountRoutes } from './accounts/routes.js';
+import { meetDeadlines } from './bookings/meetDeadlines.js';
+import { bookingRoutes } from './bookings/routes.js';
+import { openDatabase } from './db/openDatabase.js';
+import { createPresence } from './dispatch/createPresence.js';
+import { dispatchRoutes } from './dispatch/routes.js';
+import { addRoute } from './http/addRoute.js';
+import { createApp } from './http/createApp.js';
+import { createDoors } from './http/createDoors.js';
+import { serveDocs } from './http/serveDocs.js';
+import { serveWebApp } from './http/serveWebApp.js';
+import { serviceRoutes } from './http/serviceRoutes.js';
+import { createJobs } from './jobs/createJobs.js';
+import { startSweeping, sweepOnce } from './jobs/startSweeping.js';
+import { chargeJob } from './payments/chargeJob.js';
+import { paymentRoutes } from './payments/routes.js';
+import { openGeography } from './places/openGeography.js';
+import { placeRoutes } from './places/routes.js';
+import { pricingRoutes } from './pricing/routes.js';
+import { createBus } from './realtime/createBus.js';
+import { serveSockets } from './realtime/serveSockets.js';
+import { mailJob } from './receipts/mailJob.js';
+import { receiptRoutes } from './receipts/routes.js';
+
+const ROUTES = {
+  service: serviceRoutes,
+  accounts: accountRoutes,
+  places: placeRoutes,
+  pricing: pricingRoutes,
+  bookings: bookingRoutes,
+  payments: paymentRoutes,
+  receipts: receiptRoutes,
+  dispatch: dispatchRoutes,
+};
+
+/** The whole server, not yet listening. Closing it lets requests and gateway calls under way finish. */
+export async function buildServer({ settings, operator, clock = Date, webRoot }) {
+  const app = createApp(settings);
+  const services = { settings, operator, clock, log: app.log, bus: createBus() };
+  services.geography = await openGeography({ cities: operator.cities, mapDir: settings.mapDir, log: app.log });
+  services.db = await openDatabase(services);
+  services.presence = createPresence(services);
+  services.jobs = createJobs(services, { charge: chargeJob, mail: mailJob });
+  services.doors = await createDoors(app, services);
+
+  await serveDocs(app);
+  app.decorateRequest('session', null);
+  for (const [tag, routes] of Object.entries(ROUTES)) routes.forEach((route) => addRoute(app, services, tag, route));
+  if (webRoot) await serveWebApp(app, webRoot);
+  const leaveOtherServers = await serveSockets(app, services);
+
+  // Searches that ran out while no server was up must not block their riders' first call.
+  await meetDeadlines(services);
+  const stopSweeping = startSweeping(services);
+  app.decorate('sweep', () => sweepOnce(services));
+
+  app.addHook('onClose', async () => {
+    await stopSweeping();
+    await services.jobs.idle();
+    await leaveOtherServers();
+    await services.db.close();
+    await services.geography.close();
+  });
+  return app;
+}

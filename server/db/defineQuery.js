@@ -1,0 +1,25 @@
+// Queries are written with Kysely, then compiled and prepared once for each database: building one on every
+// call would cost more than running it. `build` gets (db, p, dialect), and `p.name` stands for a parameter.
+
+const PARAMETERS = new Proxy({}, { get: (_, name) => Symbol(name) });
+
+/** A query whose rows are wanted. Call it with a transaction, or with the database for a lone read. */
+export function defineQuery(build, read = (rows) => rows) {
+  return async (session, parameters) => read(await session.run(build, parameters));
+}
+
+/** A statement that only the commit waits for, which saves PostgreSQL a round trip. */
+export function defineWrite(build) {
+  return (tx, parameters) => tx.queue(build, parameters);
+}
+
+export function compileQuery(build, kysely, dialect) {
+  const { sql, parameters } = build(kysely, PARAMETERS, dialect).compile();
+  const valuesOf = (named) => parameters.map((value) => (typeof value === 'symbol' ? named[value.description] : value));
+  return { sql, valuesOf };
+}
+
+// A table keeps each record whole, as JSON in `data`, beside the columns that it is found or constrained by.
+export const records = (rows) => rows.map((row) => JSON.parse(row.data));
+export const firstRecord = (rows) => (rows.length > 0 ? JSON.parse(rows[0].data) : null);
+export const firstRow = (rows) => rows[0] ?? null;

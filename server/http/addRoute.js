@@ -1,0 +1,48 @@
+import { actOnce } from './actOnce.js';
+import { described, object, string } from './schemaTypes.js';
+
+const REFUSAL = described(object({ code: string, message: string }, { field: string }), 'A refusal');
+const IDEMPOTENCY_HEADER = {
+  type: 'object',
+  properties: { 'idempotency-key': { type: 'string', minLength: 1, maxLength: 255 } },
+};
+const SECURITY = { rider: [{ riderToken: [] }], dispatch: [{ dispatchKey: [] }] };
+
+const bearerOf = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization)?.[1];
+
+/**
+ * Adds a route `{call: 'POST /path', door, summary, params?, query?, body?, answer, act, finish?}`.
+ * `act(services, call)` changes things through `call.write`. `finish(services, record)` runs after it,
+ * for a repeated request too, to wait for a gateway and give the answer.
+ */
+export function addRoute(app, services, tag, { call, door, summary, params, query, body, answer, act, finish }) {
+  const [method, url] = call.split(' ');
+  const takesKey = door === 'rider' && method === 'POST';
+  const parts = { params, querystring: query, body, headers: takesKey && IDEMPOTENCY_HEADER };
+
+  async function admit(request) {
+    request.session = await services.doors[door](bearerOf(request), request);
+  }
+
+  function perform(request) {
+    const { session, params, query, body } = request;
+    const actWith = (write) => act(services, { rider: session?.rider, session, params, query, body, request, write });
+    const key = takesKey && request.headers['idempotency-key'];
+    if (!key) return actWith(services.db.write);
+    return actOnce(services, `${session.rider.id} ${url} ${params.id ?? ''} ${key}`, actWith);
+  }
+
+  app.route({
+    method,
+    url,
+    schema: {
+      summary,
+      tags: [tag],
+      security: SECURITY[door] ?? [],
+      ...Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
+      response: { 200: answer, '4xx': REFUSAL, '5xx': REFUSAL },
+    },
+    onRequest: door === 'none' ? [] : [admit],
+    handler: finish ? async (request) => finish(services, await perform(request)) : async (request) => perform(request),
+  });
+}

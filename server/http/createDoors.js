@@ -1,0 +1,43 @@
+import { timingSafeEqual } from 'node:crypto';
+import rateLimit from '@fastify/rate-limit';
+import { findSession, hashToken } from '../accounts/sessions.js';
+import { refuse } from '../Refusal.js';
+
+const TRACKED_CALLERS = 100_000;
+const NO_ROUTE = {};
+
+export const addressOf = (ip) => rateLimit.normalizeIP(ip ?? '');
+
+/** Who may come in, and how often: the same checks for HTTP and for sockets. */
+export async function createDoors(app, { db, settings }) {
+  await app.register(rateLimit, { global: false });
+  const countCall = app.createRateLimit({
+    max: settings.rateLimitPerMin,
+    timeWindow: 60_000,
+    cache: TRACKED_CALLERS,
+    keyGenerator: ({ caller }) => caller,
+  });
+  const digest = (key) => Buffer.from(hashToken(key));
+  const dispatchDigest = digest(settings.dispatchKey);
+
+  async function throttle(caller) {
+    if ((await countCall({ caller, routeOptions: NO_ROUTE })).isExceeded) refuse('RATE_LIMITED');
+  }
+
+  /** The caller's session, or null. Riders are counted one by one, and strangers by their address. */
+  async function anyone(token, source) {
+    const session = typeof token === 'string' ? await findSession(db, token) : null;
+    await throttle(session?.rider.id ?? addressOf(source.ip));
+    return session;
+  }
+
+  const rider = async (token, source) => (await anyone(token, source)) ?? refuse('UNAUTHORIZED');
+
+  async function dispatch(key, source) {
+    if (typeof key === 'string' && timingSafeEqual(digest(key), dispatchDigest)) return null;
+    await throttle(addressOf(source.ip));
+    refuse('UNAUTHORIZED');
+  }
+
+  return { anyone, rider, dispatch };
+}

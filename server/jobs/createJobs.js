@@ -1,0 +1,55 @@
+import { claimDueJobs, findDueJob, insertJob, rescheduleJob } from './queries.js';
+
+const MAX_AT_ONCE = 200;
+
+/**
+ * Calls to a gateway that must outlive a crash. A job is a row, made in the transaction that needs it, and tried
+ * until its `attempt(services, job)` deletes it. A kind also has `firstLeaseMs` and `leaseMs`, for how long a try
+ * is left alone, and `retryAfterMs(job, error)`, which is null to give up and leave the row for the operator.
+ */
+export function createJobs(services, kinds) {
+  const { db, clock, log } = services;
+  const running = new Map();
+
+  async function attempt(kind, job) {
+    try {
+      await kinds[kind].attempt(services, job);
+    } catch (err) {
+      const delay = kinds[kind].retryAfterMs(job, err);
+      log[delay === null ? 'error' : 'warn']({ err, kind, id: job.id, attempt: job.attempt }, 'job failed');
+      const dueAt = delay === null ? null : clock.now() + delay;
+      await db.write(async (tx) => rescheduleJob(tx, { id: job.id, attempt: job.attempt, dueAt }));
+    }
+  }
+
+  function start(kind, job) {
+    const trying = attempt(kind, job)
+      .catch((err) => log.warn({ err, kind, id: job.id }, 'job waits for its lease to end'))
+      .finally(() => running.get(job.id) === trying && running.delete(job.id));
+    running.set(job.id, trying);
+  }
+
+  return {
+    add(tx, kind, id, data) {
+      insertJob(tx, { id, kind, dueAt: clock.now() + kinds[kind].firstLeaseMs, data: JSON.stringify(data) });
+      tx.afterCommit(() => start(kind, { id, attempt: 1, data }));
+    },
+
+    async startDue() {
+      for (const [kind, { leaseMs }] of Object.entries(kinds)) {
+        const now = clock.now();
+        const limit = MAX_AT_ONCE - running.size;
+        if (limit <= 0 || !(await findDueJob(db, { kind, now }))) continue;
+        const claimed = await db.write((tx) => claimDueJobs(tx, { kind, now, limit, leaseEnd: now + leaseMs }));
+        for (const job of claimed) start(kind, { ...job, data: JSON.parse(job.data) });
+      }
+    },
+
+    /** Waits for this server's try at a job, if one is under way. */
+    tried: (id) => running.get(id),
+
+    async idle() {
+      while (running.size > 0) await Promise.all(running.values());
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { findOwnerOfBooking } from '../bookings/queries.js';
+import { riderView } from '../bookings/views.js';
+import { refuse } from '../Refusal.js';
+import { codeOf, guardSockets } from './guardSockets.js';
+
+const MAX_JOINED = 50;
+const MAX_SOCKETS_PER_RIDER = 20;
+const MAX_BACKLOG = 1000;
+// Every socket is also in the rooms of its own id, its rider and its session.
+const STANDING_ROOMS = 3;
+
+// The owner is part of the name, so someone whose tag is undone hears nothing of the trip afterwards.
+const bookingRoom = (bookingId, userId) => `booking ${bookingId} ${userId}`;
+const riderRoom = (userId) => `rider ${userId}`;
+const sessionRoom = (tokenHash) => `session ${tokenHash}`;
+
+export function serveRiderSockets(namespace, { bus, db, doors, log }) {
+  const { rooms } = namespace.adapter;
+
+  async function admit(socket, source) {
+    socket.data = await doors.rider(socket.handshake.auth.token, source);
+    if (rooms.get(riderRoom(socket.data.rider.id))?.size >= MAX_SOCKETS_PER_RIDER) refuse('RATE_LIMITED');
+  }
+
+  async function join(socket, bookingId) {
+    const [{ rider }, ownerId] = await Promise.all([
+      doors.rider(socket.handshake.auth.token, { ip: socket.handshake.address }),
+      findOwnerOfBooking(db, { id: bookingId }),
+    ]);
+    if (ownerId !== rider.id) refuse('NOT_FOUND');
+    // The oldest makes way, so a client that never leaves still hears of its newest booking.
+    if (socket.rooms.size >= STANDING_ROOMS + MAX_JOINED) socket.leave([...socket.rooms][STANDING_ROOMS]);
+    socket.join(bookingRoom(bookingId, rider.id));
+  }
+
+  const leave = (socket, bookingId) => socket.leave(bookingRoom(bookingId, socket.data.rider.id));
+
+  function handle(socket, name, action) {
+    socket.on(name, (message, acknowledge) => {
+      const answer = (reply) => typeof acknowledge === 'function' && acknowledge(reply);
+      const bookingId = message?.bookingId;
+      if (typeof bookingId !== 'string' || !/^[\w-]{1,128}$/.test(bookingId))
+        return answer({ ok: false, code: 'INVALID_INPUT' });
+      // In turn, so that a leave never overtakes the join before it.
+      socket.data.turn = Promise.resolve(socket.data.turn)
+        .then(() => action(socket, bookingId))
+        .then(
+          () => answer({ ok: true }),
+          (error) => {
+            const code = codeOf(error, log);
+            answer({ ok: false, code });
+            if (code === 'RATE_LIMITED') socket.conn.close();
+          },
+        );
+    });
+  }
+
+  guardSockets(namespace, { admit, maxBacklog: MAX_BACKLOG, log });
+  namespace.on('connection', (socket) => {
+    socket.join([riderRoom(socket.data.rider.id), sessionRoom(socket.data.tokenHash)]);
+    handle(socket, 'join', join);
+    handle(socket, 'leave', leave);
+  });
+
+  function tell(room, event, data) {
+    if (rooms.has(room)) namespace.local.to(room).emit(event, data);
+  }
+
+  bus.on('booking', ({ booking }) =>
+    tell(bookingRoom(booking.id, booking.userId), 'booking:status', riderView(booking)),
+  );
+  bus.on('untagged', (booking) => tell(bookingRoom(booking.id, booking.userId), 'booking:status', riderView(booking)));
+  bus.on('bookedForRider', ({ userId, bookingId }) => tell(riderRoom(userId), 'booking:added', { bookingId }));
+  bus.on('offer', ({ userId, offer }) => tell(bookingRoom(offer.rideRequestId, userId), 'offer', offer));
+  bus.on('offerEnded', ({ userId, ended }) => tell(bookingRoom(ended.rideRequestId, userId), 'offer:expired', ended));
+  bus.on('cabMoved', ({ userId, ping }) => tell(bookingRoom(ping.bookingId, userId), 'ping', ping));
+  bus.on('signedOut', (tokenHash) => namespace.local.in(sessionRoom(tokenHash)).disconnectSockets(true));
+}

@@ -1,0 +1,20 @@
+import { Server } from 'socket.io';
+import { serveDispatchSockets } from './dispatchSockets.js';
+import { serveRiderSockets } from './riderSockets.js';
+
+/** Resolves to a function that ends the link to other servers, once nothing more will be published. */
+export async function serveSockets(app, services) {
+  const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 10_000, connectTimeout: 10_000 });
+  const leave = services.settings.databaseUrl
+    ? await (await import('./relayOverPostgres.js')).relayOverPostgres(io, services)
+    : () => {};
+
+  serveRiderSockets(io.of('/'), services);
+  serveDispatchSockets(io.of('/dispatch'), services);
+  // Closing the transport, unlike a disconnect, makes clients try again, and so reach another server.
+  app.addHook('preClose', async () => {
+    io.engine.on('connection', (connection) => connection.close(true));
+    io.engine.close();
+  });
+  return leave;
+}

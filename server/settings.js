@@ -1,0 +1,69 @@
+import { isIP } from 'node:net';
+import path from 'node:path';
+import { SetupError } from './SetupError.js';
+
+const MIN_KEY_LENGTH = 16;
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
+// A kind of setting: what it must be, and its value for a text, or undefined if the text is not that.
+const anyText = { parse: (text) => text };
+const kind = (mustBe, accepts, convert = String) => ({
+  mustBe,
+  parse: (text) => (accepts(text) ? convert(text) : undefined),
+});
+const wholeNumber = (min, max) =>
+  kind(`a whole number from ${min} to ${max}`, (text) => /^\d+$/.test(text) && text >= min && text <= max, Number);
+const address = (...schemes) =>
+  kind(`an address starting with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`, (text) =>
+    schemes.some((scheme) => text.startsWith(`${scheme}://`) && (scheme.startsWith('postgres') || URL.canParse(text))),
+  );
+const secret = kind(
+  `at least ${MIN_KEY_LENGTH} ASCII characters with no spaces`,
+  (text) => text.length >= MIN_KEY_LENGTH && /^[!-~]+$/.test(text),
+);
+const proxies = kind('the addresses or CIDR ranges of your proxies with commas between, or "loopback"', (text) =>
+  text.split(',').every((entry) => entry.trim() === 'loopback' || isIP(entry.trim().replace(/\/\d{1,3}$/, ''))),
+);
+const logLevel = kind(`one of ${LOG_LEVELS.join(', ')}`, (text) => LOG_LEVELS.includes(text));
+const sender = kind('an e-mail address, with or without a name', (text) => /\S@\S/.test(text));
+
+/** Reads and checks the environment. Every mistake is named at once; values are not echoed, as some are secret. */
+export function readSettings(env, { serving = true } = {}) {
+  const mistakes = [];
+
+  function read(name, { mustBe, parse }, { fallback = null, required = false } = {}) {
+    const text = env[name]?.trim();
+    if (!text) {
+      if (required) mistakes.push(`${name} is not set. It must be ${mustBe}.`);
+      return fallback;
+    }
+    const value = parse(text);
+    if (value === undefined) mistakes.push(`${name} must be ${mustBe}.`);
+    return value;
+  }
+
+  const dataDir = path.resolve(read('DATA_DIR', anyText, { fallback: 'data' }));
+  const smtpUrl = read('SMTP_URL', address('smtp', 'smtps'));
+  const settings = {
+    host: read('HOST', anyText, { fallback: '127.0.0.1' }),
+    port: read('PORT', wholeNumber(0, 65535), { fallback: 3000 }),
+    dataDir,
+    databaseFile: path.join(dataDir, 'citycab.sqlite'),
+    mapDir: path.join(dataDir, 'map'),
+    databaseUrl: read('DATABASE_URL', address('postgres', 'postgresql')),
+    dispatchKey: read('DISPATCH_KEY', secret, { required: serving }),
+    smsUrl: read('SMS_URL', address('http', 'https'), { required: serving }),
+    smtpUrl,
+    mailFrom: read('MAIL_FROM', sender, { required: Boolean(smtpUrl) }),
+    paymentUrl: read('PAYMENT_URL', address('http', 'https')),
+    operatorFile: read('OPERATOR_FILE', anyText) ?? undefined,
+    offerTtlS: read('OFFER_TTL_S', wholeNumber(1, 3600), { fallback: 30 }),
+    searchTtlS: read('SEARCH_TTL_S', wholeNumber(1, 3600), { fallback: 120 }),
+    rateLimitPerMin: read('RATE_LIMIT_PER_MIN', wholeNumber(1, 1e12), { fallback: 600 }),
+    trustProxy: read('TRUST_PROXY', proxies),
+    tileUrl: read('TILE_URL', address('http', 'https')),
+    logLevel: read('LOG_LEVEL', logLevel, { fallback: 'info' }),
+  };
+  if (mistakes.length > 0) throw new SetupError(mistakes.join('\n'));
+  return settings;
+}

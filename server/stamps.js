@@ -1,0 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { v7 } from 'uuid';
+
+export const isoTime = (milliseconds) => new Date(milliseconds).toISOString();
+
+/** Ids sort by time, which pages lists without another column and keeps inserts at the end of an index. */
+export const newId = () => v7();
+
+export const newSecret = () => randomUUID().replaceAll('-', '');
+
+/** Sorts after every id, for the first page of a list. */
+export const NEWEST = 'z';
