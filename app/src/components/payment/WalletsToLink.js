@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { colors } from '../../constants/colors';
+import { usePaymentAccount } from '../../hooks/usePaymentAccount';
+import { useLinkWallet } from '../../hooks/useWalletActions';
+import { useWallets } from '../../hooks/useWallets';
+import { AppText } from '../common/AppText';
+import { QueryState } from '../common/QueryState';
+import { RefusalNotice } from '../common/RefusalNotice';
+import { WalletRow } from './WalletRow';
+
+/** The wallets on offer that the rider has not linked, each with its Link button. */
+export function WalletsToLink({ onLinked }) {
+  const { t } = useTranslation();
+  const account = usePaymentAccount();
+  const linked = useWallets().data ?? [];
+  const link = useLinkWallet({ onSuccess: onLinked });
+  const [chosen, setChosen] = useState(null);
+
+  function renderRow(provider) {
+    const action = {
+      title: t('wallets.link'),
+      label: t('wallets.linkNamed', { provider }),
+      busy: link.busy && provider === chosen,
+      disabled: link.busy,
+      onPress() {
+        setChosen(provider);
+        link.run(provider);
+      },
+    };
+    return <WalletRow key={provider} title={provider} action={action} />;
+  }
+
+  return (
+    <QueryState query={account}>
+      {({ providers }) => {
+        const unlinked = providers.filter((name) => !linked.some(({ provider }) => provider === name));
+        return (
+          <>
+            <AppText color={colors.textMuted}>{t(unlinked.length > 0 ? 'wallets.linkHow' : 'wallets.noMore')}</AppText>
+            <View>{unlinked.map(renderRow)}</View>
+            <RefusalNotice error={link.error} onRetry={link.retry} />
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}

@@ -1,0 +1,19 @@
+import { paymentOptions } from '../utils/paymentChoices';
+import { useConfig } from './useConfig';
+import { usePaymentAccount } from './usePaymentAccount';
+import { usePaymentMethods } from './usePaymentMethods';
+import { useWallets } from './useWallets';
+
+/** How this rider can pay. Until `isComplete`, an option that is missing may yet turn up. */
+export function usePaymentOptions() {
+  const methods = usePaymentMethods();
+  const config = useConfig();
+  const wallets = useWallets();
+  const payLater = usePaymentAccount().data?.payLater;
+
+  return {
+    options: paymentOptions({ methods, wallets: wallets.data, payLater }),
+    canLinkWallet: methods.includes('wallet'),
+    isComplete: config.data !== undefined && wallets.isSuccess && !wallets.isFetching,
+  };
+}
