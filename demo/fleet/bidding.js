@@ -2,6 +2,8 @@ import { between } from './chance.js';
 import { somewhereNear } from './paths.js';
 
 const CREW_SIZE = 12;
+// The server invites no more of one class, and nobody should bid who was not counted as asked.
+const MOST_OF_ONE_CLASS = 8;
 const LAST_FIRST_BID_TICK = 6;
 const METRES_PER_MINUTE = 270;
 
@@ -18,8 +20,8 @@ const spread = (count) =>
     .map(({ share }) => share);
 
 function gatherCrew({ cityId, pickup, fares }, roster) {
-  const perClass = CREW_SIZE / fares.length;
-  const [distances, turns] = [spread(CREW_SIZE), spread(CREW_SIZE)];
+  const perClass = Math.min(MOST_OF_ONE_CLASS, CREW_SIZE / fares.length);
+  const [distances, turns] = [spread(perClass * fares.length), spread(perClass * fares.length)];
   return fares.flatMap((band) =>
     spread(perClass).map((share) => {
       const driver = roster.takeFree(cityId, band.carClass);

@@ -47,9 +47,11 @@ export async function listenOnLoopback(gateway, { scheme, port = 0, newServer })
 
 /** Answers each JSON POST with what `act` returns for it. If `act` throws, the call was a bad one. */
 export function serveJson(gateway, { port, act }) {
+  // No connection is kept alive, so the first call after `close()` is always refused, never cut off.
+  const headers = { 'content-type': 'application/json', connection: 'close' };
+
   async function respond(request, response) {
-    const reply = (status, body) =>
-      response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+    const reply = (status, body) => response.writeHead(status, headers).end(JSON.stringify(body));
     try {
       const call = await json(request);
       const fault = await faultFor(call, gateway);

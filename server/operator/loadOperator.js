@@ -13,9 +13,18 @@ const MISTAKES_SHOWN = 10;
 // Numbers and dates stay as typed: YAML's own reading would drop a leading zero and round a price.
 const AS_TYPED = yaml.FAILSAFE_SCHEMA.extend({ implicit: [yaml.types.null, yaml.types.merge] });
 
+// YAML would take the end of "Wait at pillar #5" for a comment, and drop it without a word.
+const TEXT_CUT_BY_HASH = /^[ -]*(name|note|airport|station|title|terms): +[^"'#\s].* #\S/;
+
+function parse(source) {
+  const line = source.split('\n').findIndex((text) => TEXT_CUT_BY_HASH.test(text)) + 1;
+  if (line > 0) throw new Error(`the text on line ${line} has a # in it, so it needs "double quotes" around it`);
+  return yaml.load(source, { schema: AS_TYPED });
+}
+
 async function readTree(file) {
   try {
-    return yaml.load(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)), { schema: AS_TYPED });
+    return parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
   } catch (error) {
     const cause = error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA' ? 'save it as UTF-8 text' : error.message;
     throw new SetupError(`OPERATOR_FILE ${file} cannot be read: ${cause}`);
@@ -34,11 +43,12 @@ function describe({ path, message, typed }, tree) {
   return `${name.slice(1) || 'the file'} ${message}${typed ? `, not ${JSON.stringify(typed.slice(0, 60))}` : ''}`;
 }
 
-const asMistake = ({ path = [], message, input, type }) => ({
-  path: path.map(({ key }) => key),
-  message,
-  typed: type !== 'never' && typeof input === 'string' ? input : null,
-});
+function asMistake({ path: steps = [], message, input, type }) {
+  const path = steps.map(({ key }) => key);
+  if (type !== 'never') return { path, message, typed: typeof input === 'string' ? input : null };
+  // Between braces, YAML reads "price: 1,400" as a price of 1 and a field named 400.
+  return { path, message: /^\d/.test(path.at(-1)) ? 'is not a field: write numbers without commas' : message };
+}
 
 /** The operator's cities, fare rules, rental packages and promos, with money in paise. */
 export async function loadOperator(file) {

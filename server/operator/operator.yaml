@@ -2,7 +2,8 @@
 #
 # Write a copy with `citycab init-operator FILE`, edit it, set OPERATOR_FILE to its path and restart.
 # A change never alters a booking that is already made. Prices are in rupees (12 or 12.50), times are India's,
-# and a point is "latitude, longitude", as a map app copies it.
+# and a point is "latitude, longitude", as a map app copies it. Indent with spaces, and put "double quotes" around
+# any text that has a : or a # in it.
 #
 # The service areas, points, prices and notes below are model-written samples. Replace them with your own,
 # and check your prices against your state's fare orders.

@@ -1,0 +1,48 @@
+// Nothing in this folder imports a package, because it runs before any is installed.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+
+export const ROOT = resolve(import.meta.dirname, '../..');
+
+const HEARTBEAT_MS = 15_000;
+
+export class StepFailed extends Error {}
+
+/** Progress goes to stderr, since `npm pack` and others keep stdout for their result. */
+export const say = (text) => console.error(`› ${text}`);
+
+export const node = (...words) => [process.execPath, ...words];
+
+export const npm = (...words) =>
+  /npm-cli\.js$/.test(process.env.npm_execpath) ? node(process.env.npm_execpath, ...words) : ['npm', ...words];
+
+/** Runs a command, given as a list of words, and gives whether it succeeded. */
+export async function succeeds([program, ...words], { env, ...options } = {}) {
+  const child = spawn(program, words, { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...env }, ...options });
+  const [code] = await once(child, 'exit');
+  return code === 0;
+}
+
+/** Runs one long step of set-up, and keeps saying that it is still going. */
+export async function runStep(title, command, options) {
+  const startedAt = Date.now();
+  const elapsed = () => `${Math.round((Date.now() - startedAt) / 1000)} s`;
+  say(`${title}…`);
+  const heartbeat = setInterval(() => say(`${title}: ${elapsed()} so far`), HEARTBEAT_MS);
+  try {
+    const done = await succeeds(command, { stdio: ['ignore', 2, 2], ...options });
+    if (!done) throw new StepFailed(`${title} failed. The cause is printed above.`);
+  } finally {
+    clearInterval(heartbeat);
+  }
+  say(`${title}: done in ${elapsed()}`);
+}
+
+/** Waits for every one of the steps, so that none outlives this process, and exits if any failed. */
+export async function finish(...steps) {
+  const failure = (await Promise.allSettled(steps)).find(({ status }) => status === 'rejected')?.reason;
+  if (!failure) return;
+  console.error(failure instanceof StepFailed ? failure.message : failure);
+  process.exit(1);
+}
