@@ -2,33 +2,25 @@
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { nodeTests, testsIn } from './steps/nodeTests.js';
 import { node, ROOT, say, succeeds } from './steps/runStep.js';
 import { setUp } from './steps/setUp.js';
 
 const NOT_NODE_TESTS = /^(\..*|node_modules|app|build|data)$/;
 const WORKERS = Math.min(4, availableParallelism());
 
-// Node 20's test runner takes no globs.
-const testsIn = (folder) =>
-  readdirSync(join(ROOT, folder), { recursive: true })
-    .filter((file) => file.endsWith('.test.js'))
-    .sort()
-    .map((file) => join(folder, file));
-
 const nodeTestFolders = readdirSync(ROOT, { withFileTypes: true })
   .filter((entry) => entry.isDirectory() && !NOT_NODE_TESTS.test(entry.name) && entry.name !== 'e2e')
   .map(({ name }) => name);
 
 const tool = (path, ...words) => node(join(ROOT, 'node_modules', path), ...words);
-const nodeTests = (files, concurrency) =>
-  succeeds(node('--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files));
 
 const CHECKS = {
   lint: () => succeeds(tool('eslint/bin/eslint.js', '--max-warnings=0', '.')),
   format: () => succeeds(tool('prettier/bin/prettier.cjs', '--check', '.')),
-  node: () => nodeTests(nodeTestFolders.flatMap(testsIn), WORKERS),
+  node: () => nodeTests(nodeTestFolders.flatMap(testsIn), { concurrency: WORKERS }),
   app: () => succeeds(tool('jest/bin/jest.js'), { cwd: join(ROOT, 'app') }),
-  browser: () => nodeTests(testsIn('e2e'), 1),
+  browser: () => nodeTests(testsIn('e2e')),
 };
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);
