@@ -5,5 +5,7 @@ import common from './common';
 import payments from './payments';
 import planning from './planning';
 import refusal from './refusal';
+import safety from './safety';
+import trips from './trips';
 
-export default { ...common, ...account, ...planning, ...booking, ...payments, refusal };
+export default { ...common, ...account, ...safety, ...planning, ...booking, ...payments, ...trips, refusal };
