@@ -27,7 +27,8 @@ export function paymentOptions({ methods, wallets = [], payLater }) {
   return PAYMENT_METHODS.filter((method) => methods.includes(method)).flatMap(optionsFor);
 }
 
-export const payLaterLeft = ({ limit, used }) => Math.max(0, limit - used);
+/** Null where the gateway does not give both figures. */
+export const payLaterLeft = ({ limit, used }) => (limit === null || used === null ? null : Math.max(0, limit - used));
 
 /** The option for a choice. A wallet choice that names no wallet means the first one. */
 export const optionFor = (options, wanted) =>

@@ -12,9 +12,10 @@ export default {
       bharat_qr: 'Scan the code in the cab',
     },
     available: { wallet: 'Balance {{amount}}', pay_later: '{{amount}} available' },
-    fare: 'Fare',
+    beforeDiscount: 'Fare before discount',
     discount: 'Discount ({{code}})',
-    total: { unpaid: 'To pay', pending: 'To pay', paid: 'Paid' },
+    totalDue: 'To pay',
+    totalPaid: 'Paid',
     pay: {
       cash: 'Pay {{amount}} in cash',
       wallet: 'Pay {{amount}} by wallet',
@@ -29,7 +30,6 @@ export default {
     },
     paidPlain: '{{amount}} paid',
     nothingToPay: 'Nothing to pay',
-    due: '{{amount}} to pay',
     failed: {
       cash: 'The driver has not received the cash.',
       wallet: 'The payment from {{provider}} failed.',
@@ -39,13 +39,11 @@ export default {
     tryCashOrQr: 'Pay in cash, or scan the cab’s QR code.',
     tryCash: 'Please pay in cash.',
     scanQr: 'Scan QR code',
-    scanAgain: 'Scan again',
     scanHow: 'Point the camera at the Bharat QR or UPI code in the cab.',
     pending: 'Your payment is being confirmed. Please do not pay again: this page updates by itself.',
-    confirming: 'Confirming payment',
-    business: 'A business trip. The receipt goes to your billing e-mail.',
   },
   receipt: {
+    business: 'A business trip. The receipt goes to your billing e-mail.',
     onItsWay: 'Your receipt goes to {{email}}.',
     resend: 'Resend receipt',
     sent: 'Receipt sent to {{email}}.',
@@ -98,7 +96,6 @@ export default {
     tagged: 'Ride tagged',
     walletPays: '{{provider}} pays when the trip ends.',
     needsWallet: 'Link a wallet to pay for this ride online.',
-    payAtEnd: 'You pay when the trip ends.',
     open: 'View ride',
   },
 };

@@ -12,9 +12,10 @@ export default {
       bharat_qr: 'कैब में लगा कोड स्कैन करें',
     },
     available: { wallet: 'बैलेंस {{amount}}', pay_later: '{{amount}} उपलब्ध' },
-    fare: 'किराया',
+    beforeDiscount: 'छूट से पहले किराया',
     discount: 'छूट ({{code}})',
-    total: { unpaid: 'देना है', pending: 'देना है', paid: 'चुकाया' },
+    totalDue: 'देना है',
+    totalPaid: 'चुकाया',
     pay: {
       cash: '{{amount}} नकद दें',
       wallet: 'वॉलेट से {{amount}} दें',
@@ -29,7 +30,6 @@ export default {
     },
     paidPlain: '{{amount}} चुकाए',
     nothingToPay: 'कुछ नहीं देना है',
-    due: '{{amount}} देने हैं',
     failed: {
       cash: 'ड्राइवर को नकद नहीं मिला।',
       wallet: '{{provider}} से भुगतान नहीं हुआ।',
@@ -39,13 +39,11 @@ export default {
     tryCashOrQr: 'नकद दें या कैब का QR कोड स्कैन करें।',
     tryCash: 'कृपया नकद दें।',
     scanQr: 'QR कोड स्कैन करें',
-    scanAgain: 'फिर स्कैन करें',
     scanHow: 'कैमरा कैब में लगे भारत QR या UPI कोड के सामने रखें।',
     pending: 'आपके भुगतान की पुष्टि हो रही है। कृपया दोबारा भुगतान न करें: यह पेज अपने आप अपडेट होगा।',
-    confirming: 'भुगतान की पुष्टि जारी',
-    business: 'यह बिज़नेस यात्रा है। रसीद आपके बिलिंग ई-मेल पर जाएगी।',
   },
   receipt: {
+    business: 'यह बिज़नेस यात्रा है। रसीद आपके बिलिंग ई-मेल पर जाएगी।',
     onItsWay: 'आपकी रसीद {{email}} पर जाएगी।',
     resend: 'रसीद फिर भेजें',
     sent: 'रसीद {{email}} पर भेज दी गई।',
@@ -98,7 +96,6 @@ export default {
     tagged: 'राइड टैग हो गई',
     walletPays: 'यात्रा खत्म होने पर {{provider}} से भुगतान होगा।',
     needsWallet: 'इस राइड का ऑनलाइन भुगतान करने के लिए वॉलेट जोड़ें।',
-    payAtEnd: 'भुगतान यात्रा खत्म होने पर होगा।',
     open: 'राइड देखें',
   },
 };

@@ -1,0 +1,68 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { colors } from '../../constants/colors';
+import { useOnline } from '../../hooks/useOnline';
+import { useUnlinkWallet } from '../../hooks/useWalletActions';
+import { formatMoney } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { LinkWalletSheet } from './LinkWalletSheet';
+import { Section } from '../common/Section';
+import { WalletRow } from './WalletRow';
+
+export function LinkedWallets({ wallets }) {
+  const { t } = useTranslation();
+  const disabled = !useOnline();
+  const [sheet, setSheet] = useState(null);
+  // Apart from `sheet`, so that the question keeps its name while it slides away.
+  const [leaving, setLeaving] = useState(null);
+  const close = () => setSheet(null);
+  const unlink = useUnlinkWallet({ onSuccess: close });
+
+  function renderRow(wallet) {
+    const { id, provider, balance } = wallet;
+    const subtitle =
+      balance === null ? t('payment.about.wallet') : t('payment.available.wallet', { amount: formatMoney(balance) });
+    const action = {
+      title: t('wallets.unlink'),
+      label: t('wallets.unlinkNamed', { provider }),
+      variant: 'ghost',
+      disabled,
+      onPress() {
+        unlink.reset();
+        setLeaving(wallet);
+        setSheet('unlink');
+      },
+    };
+    return <WalletRow key={id} title={provider} subtitle={subtitle} action={action} />;
+  }
+
+  return (
+    <Section title={t('wallets.heading')}>
+      {wallets.length === 0 && <AppText color={colors.textMuted}>{t('wallets.none')}</AppText>}
+      {wallets.map(renderRow)}
+      <Button
+        compact
+        variant="secondary"
+        icon={Plus}
+        title={t('wallets.linkOne')}
+        disabled={disabled}
+        onPress={() => setSheet('link')}
+      />
+      <LinkWalletSheet visible={sheet === 'link'} onClose={close} />
+      <ConfirmDialog
+        danger
+        visible={sheet === 'unlink'}
+        title={t('wallets.unlinkTitle', { provider: leaving?.provider })}
+        text={t('wallets.unlinkText')}
+        confirmTitle={t('wallets.unlink')}
+        busy={unlink.busy}
+        error={unlink.error}
+        onConfirm={() => unlink.run(leaving.id)}
+        onCancel={close}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import { parseEmail } from '@citycab/core/email.js';
+import { FormikProvider, useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+import { Button } from '../common/Button';
+import { FormField } from '../common/FormField';
+import { Sheet } from '../common/Sheet';
+
+const SCHEMA = object({
+  email: string().test('email', 'refusal.INVALID_EMAIL', (text = '') => parseEmail(text) !== null),
+});
+
+/** Asks for an e-mail address. What was typed is still there if it is opened again. */
+export function ReceiptEmailSheet({ visible, onClose, onSubmit }) {
+  const { t } = useTranslation();
+  const form = useFormik({
+    initialValues: { email: '' },
+    validationSchema: SCHEMA,
+    onSubmit({ email }) {
+      onClose();
+      return onSubmit(parseEmail(email));
+    },
+  });
+
+  return (
+    <Sheet visible={visible} title={t('receipt.sheetTitle')} onClose={onClose}>
+      <FormikProvider value={form}>
+        <FormField
+          name="email"
+          label={t('receipt.email')}
+          hint={t('receipt.emailHint')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={form.submitForm}
+        />
+      </FormikProvider>
+      <Button title={t('receipt.send')} onPress={form.submitForm} />
+    </Sheet>
+  );
+}

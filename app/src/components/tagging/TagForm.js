@@ -1,0 +1,89 @@
+import { parsePlate } from '@citycab/core/plate.js';
+import { FormikProvider, useFormik } from 'formik';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+import { colors } from '../../constants/colors';
+import { useOnline } from '../../hooks/useOnline';
+import { usePaymentMethods } from '../../hooks/usePaymentMethods';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { FormField } from '../common/FormField';
+import { RefusalNotice } from '../common/RefusalNotice';
+import { Section } from '../common/Section';
+import { ScanSheet } from '../scanner/ScanSheet';
+
+const SCHEMA = object({
+  plate: string().test('plate', 'refusal.INVALID_PLATE', (text = '') => parsePlate(text) !== null),
+});
+
+/** The two ways to name a cab. `tag` is the action that takes `{qr}` or `{plate}`. */
+export function TagForm({ tag }) {
+  const { t } = useTranslation();
+  const disabled = !useOnline() || tag.busy;
+  const takesWallets = usePaymentMethods().includes('wallet');
+  const [isScanning, setScanning] = useState(false);
+  const [way, setWay] = useState(null);
+
+  function submit(by, value) {
+    setWay(by);
+    return tag.run({ [by]: value });
+  }
+
+  const form = useFormik({
+    initialValues: { plate: '' },
+    validationSchema: SCHEMA,
+    // Leaving the field to scan instead is no mistake.
+    validateOnBlur: false,
+    onSubmit: ({ plate }) => submit('plate', parsePlate(plate)),
+  });
+  const refusalOf = (by) => way === by && <RefusalNotice error={tag.error} onRetry={tag.retry} />;
+
+  return (
+    <>
+      <Section title={t('tagRide.heading')}>
+        <AppText color={colors.textMuted}>{t(takesWallets ? 'tagRide.intro' : 'tagRide.introCashOnly')}</AppText>
+        {refusalOf('qr')}
+        <Button
+          icon={ScanLine}
+          title={t('tagRide.scan')}
+          busy={tag.busy && way === 'qr'}
+          disabled={disabled}
+          onPress={() => setScanning(true)}
+        />
+      </Section>
+      <Card>
+        <FormikProvider value={form}>
+          <FormField
+            name="plate"
+            label={t('tagRide.plate')}
+            placeholder="MH 01 AB 1234"
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onSubmitEditing={form.submitForm}
+          />
+        </FormikProvider>
+        {refusalOf('plate')}
+        <Button
+          variant="secondary"
+          title={t('tagRide.submit')}
+          busy={tag.busy && way === 'plate'}
+          disabled={disabled}
+          onPress={form.submitForm}
+        />
+      </Card>
+      <ScanSheet
+        visible={isScanning}
+        title={t('tagRide.scan')}
+        text={t('tagRide.scanHow')}
+        demo={{ code: 'tagQr' }}
+        onClose={() => setScanning(false)}
+        onCode={(qr) => submit('qr', qr)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { refreshBooking } from '../store/bookingCache';
+import { CASH, choiceOf, optionFor } from '../utils/paymentChoices';
+import { settlementOf } from '../utils/settlementOf';
+import { useAction } from './useAction';
+import { usePaymentOptions } from './usePaymentOptions';
+
+/** Paying for a completed trip: where it stands, the ways to pay, and `pay.run(choice, qr?)`. */
+export function usePayment(booking) {
+  const { options } = usePaymentOptions();
+  const refresh = () => refreshBooking(booking.id);
+  const pay = useAction(
+    (send, { paymentMethod, walletId }, qr) =>
+      send.post('/payments', { bookingId: booking.id, method: paymentMethod, walletId: walletId ?? undefined, qr }),
+    { onSuccess: refresh, onError: refresh },
+  );
+  const { status, payment } = settlementOf(booking, pay.result);
+  const failed = payment?.status === 'failed' ? payment : null;
+
+  // What was picked before a failure is dropped, so that the next tap is not the same failure again.
+  const [picked, setPicked] = useState(null);
+  const usual = failed ? CASH : choiceOf(booking.paymentMethod, booking.walletId);
+  const wanted = picked && picked.since === failed?.id ? picked.choice : usual;
+
+  function choose(choice) {
+    pay.reset();
+    setPicked({ choice, since: failed?.id });
+  }
+
+  const choice = optionFor(options, wanted)?.choice ?? CASH;
+  return { status, payment, failed, options, choice, choose, pay };
+}

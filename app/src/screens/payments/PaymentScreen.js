@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { ActionScreen } from '../../components/common/ActionScreen';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Notice } from '../../components/common/Notice';
+import { DoneHeading } from '../../components/payment/DoneHeading';
+import { PayActions } from '../../components/payment/PayActions';
+import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicker';
+import { Receipt } from '../../components/payment/Receipt';
+import { TripBill } from '../../components/payment/TripBill';
+import { RouteSummary } from '../../components/ride/RouteSummary';
+import { TripLoader } from '../../components/trips/TripLoader';
+import { colors } from '../../constants/colors';
+import { space } from '../../constants/layout';
+import { usePayment } from '../../hooks/usePayment';
+import { meterText, paidText } from '../../utils/tripText';
+
+function TripPayment({ booking, navigation }) {
+  const { t } = useTranslation();
+  const payment = usePayment(booking);
+  const isPaid = payment.status === 'paid';
+
+  const actions = {
+    unpaid: <PayActions booking={booking} payment={payment} />,
+    pending: <Notice tone="warning" text={t('payment.pending')} />,
+    paid: booking.rating ? (
+      <Button title={t('common.done')} onPress={() => navigation.goBack()} />
+    ) : (
+      <Button title={t('rateTrip.title')} onPress={() => navigation.replace('RateTrip', { bookingId: booking.id })} />
+    ),
+  };
+
+  return (
+    // The key scrolls back to the top, where the outcome is told.
+    <ActionScreen key={isPaid} title={t('payment.title')} actions={actions[payment.status]}>
+      <DoneHeading
+        title={isPaid ? paidText(booking, payment.payment) : t('payment.completed')}
+        text={meterText(booking.meter)}
+        color={isPaid ? colors.successText : colors.primary}
+      />
+      {isPaid && <Receipt booking={booking} />}
+      <Card>
+        <RouteSummary trip={booking} />
+      </Card>
+      <TripBill booking={booking} isPaid={isPaid} />
+      {payment.status === 'unpaid' && (
+        <Card style={{ paddingVertical: space.xs }}>
+          <PaymentMethodPicker value={payment.choice} onChange={payment.choose} disabled={payment.pay.busy} />
+        </Card>
+      )}
+    </ActionScreen>
+  );
+}
+
+export function PaymentScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <TripLoader title={t('payment.title')}>
+      {(booking) => <TripPayment booking={booking} navigation={navigation} />}
+    </TripLoader>
+  );
+}

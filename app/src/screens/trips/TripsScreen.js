@@ -1,0 +1,42 @@
+import { isLive } from '@citycab/core/bookingStates.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../../components/common/Screen';
+import { Segmented } from '../../components/common/Segmented';
+import { TripList } from '../../components/trips/TripList';
+import { space } from '../../constants/layout';
+import { useOpenBookings } from '../../hooks/useOpenBookings';
+import { usePastTrips } from '../../hooks/usePastTrips';
+
+const TABS = ['upcoming', 'past'];
+
+export function TripsScreen() {
+  const { t } = useTranslation();
+  const { upcoming, query: open } = useOpenBookings();
+  const past = usePastTrips();
+  const live = (open.data ?? []).filter(({ status }) => isLive(status));
+  const [chosen, setChosen] = useState(null);
+  const tab = chosen ?? (upcoming.length > 0 ? 'upcoming' : 'past');
+
+  return (
+    <Screen title={t('trips.title')} scroll={false} padded={false}>
+      <Segmented
+        label={t('trips.title')}
+        options={TABS.map((value) => ({ value, label: t(`trips.${value}`) }))}
+        value={tab}
+        onChange={setChosen}
+        style={styles.tabs}
+      />
+      <TripList
+        key={tab}
+        tab={tab}
+        live={live}
+        query={tab === 'past' ? past : open}
+        trips={tab === 'past' ? (past.data ?? []) : upcoming}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ tabs: { marginHorizontal: space.lg, marginVertical: space.md } });
