@@ -30,7 +30,7 @@ const optionalListOf = (item) => v.nullish(listOf(item), []);
 const atLeast = (count, what) => v.minLength(count, `needs at least ${what}`);
 const forEachClass = (entry) => Object.fromEntries(CAR_CLASSES.map((carClass) => [carClass, entry]));
 
-const cityId = matching(/^[a-z][a-z0-9-]{0,39}$/, 'small letters, digits and hyphens, such as navi-mumbai');
+const cityId = matching(/^[a-z][a-z0-9-]{0,39}$/i, 'letters, digits and hyphens, such as navi-mumbai');
 const note = words(400);
 const tariffs = fields(forEachClass(fields({ baseFare: price, perKm: price, perMin: price, minFare: positivePrice })));
 

@@ -19,7 +19,8 @@ const TEXT_CUT_BY_HASH = /^[ -]*(name|note|airport|station|title|terms): +[^"'#\
 function parse(source) {
   const line = source.split('\n').findIndex((text) => TEXT_CUT_BY_HASH.test(text)) + 1;
   if (line > 0) throw new Error(`the text on line ${line} has a # in it, so it needs "double quotes" around it`);
-  return yaml.load(source, { schema: AS_TYPED });
+  // A no-break space, pasted from a web page, looks like a space and is not one to YAML.
+  return yaml.load(source.replaceAll('\u00a0', ' '), { schema: AS_TYPED });
 }
 
 async function readTree(file) {

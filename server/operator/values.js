@@ -47,7 +47,9 @@ function readInstant(text) {
 
 export const words = (max) => typed(`text of 1 to ${max} characters`, (text) => within(text.length, 1, max) && text);
 
-export const matching = (pattern, expected) => typed(expected, (text) => (pattern.test(text) ? text : null));
+/** An id or a number, in whatever case it was typed. */
+export const matching = (pattern, expected) =>
+  typed(expected, (text) => (pattern.test(text) ? text.toLowerCase() : null));
 
 export const oneOf = (choices) =>
   typed(`one of ${choices.join(', ')}`, (text) => choices.find((choice) => choice === text.toLowerCase()) ?? null);

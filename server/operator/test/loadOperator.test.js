@@ -76,6 +76,8 @@ describe('a file as editors save it gives the same records', () => {
     'trailing spaces and no last line break': source.replaceAll('\n', '  \n').trimEnd(),
     'JSON indented with tabs': JSON.stringify(yaml.load(source), null, '\t'),
     'points in brackets': source.replace(/- (\d+\.\d+, \d+\.\d+)/g, '- [$1]'),
+    'no-break spaces': source.replaceAll(': ', ':\u00a0'),
+    'an id with a capital': source.replace('id: mumbai', 'id: Mumbai'),
     'Yes and capitals': source.replace('active: true', 'active: Yes').replace('kind: hourly', 'kind: Hourly'),
   };
   for (const [how, content] of Object.entries(SAVED)) {
