@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useTranslation } from 'react-i18next';
+import { useAfterClose } from '../../hooks/useAfterClose';
+import { useDialer } from '../../hooks/useDialer';
+import { useEmergencyContacts } from '../../hooks/useEmergencyContacts';
+import { useSos } from '../../hooks/useSos';
+import { closeSos, useSosStore } from '../../store/sosStore';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
+import { SosAlert } from './SosAlert';
+
+function SosActions({ booking, contacts, onAddContacts }) {
+  const { t } = useTranslation();
+  const { alert, outcome, hotline } = useSos(booking);
+  const dialer = useDialer();
+  const hasContacts = contacts?.length > 0;
+
+  const police = (
+    <>
+      <Button
+        variant={hasContacts ? 'secondary' : 'danger'}
+        icon={Phone}
+        title={t('sos.callPolice', { hotline })}
+        onPress={() => dialer.call(hotline)}
+      />
+      {dialer.problem && <Notice tone="danger" text={dialer.problem} />}
+    </>
+  );
+
+  if (hasContacts) {
+    return (
+      <SosAlert contacts={contacts} outcome={outcome} onAlert={alert} onCall={dialer.call}>
+        {police}
+      </SosAlert>
+    );
+  }
+  return (
+    <>
+      {police}
+      <Notice tone="warning" text={contacts ? t('sos.noContacts') : t('sos.contactsNotLoaded')} />
+      <Button variant="secondary" icon={UserRoundPlus} title={t('sos.addContacts')} onPress={onAddContacts} />
+    </>
+  );
+}
+
+/** Mounted for the whole session, which also puts the contacts on the phone long before they are needed. */
+export function SosSheet() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { booking, isOpen } = useSosStore();
+  const contacts = useEmergencyContacts().data;
+  const { closeThen, onClosed } = useAfterClose(closeSos);
+
+  return (
+    <Sheet visible={isOpen} title={t('sos.title')} onClose={closeSos} onClosed={onClosed}>
+      {booking && (
+        <SosActions
+          booking={booking}
+          contacts={contacts}
+          onAddContacts={() => closeThen(() => navigation.navigate('EmergencyContacts'))}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import { parsePhone } from '@citycab/core/phone.js';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { FormikProvider } from 'formik';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { BrandGradient } from '../../components/account/BrandGradient';
+import { PhoneField } from '../../components/account/PhoneField';
+import { SaveForm } from '../../components/account/SaveForm';
+import { AppText } from '../../components/common/AppText';
+import { DemoNotice } from '../../components/common/DemoNotice';
+import { LanguageSwitch } from '../../components/menu/LanguageSwitch';
+import { colors } from '../../constants/colors';
+import { radius, shadow, space } from '../../constants/layout';
+import { useSavingForm } from '../../hooks/useSavingForm';
+import { requestCode } from '../../services/requestCode';
+import { signInRules } from '../../utils/formRules';
+
+export function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { form, save } = useSavingForm({
+    initialValues: { phone: '' },
+    rules: signInRules,
+    submit: (_, { phone }) => requestCode(parsePhone(phone)),
+    onSaved: (request) => navigation.navigate('Code', request),
+  });
+
+  return (
+    <BrandGradient style={styles.fill}>
+      {isFocused && <StatusBar style="light" />}
+      <SafeAreaView style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled">
+            <LanguageSwitch style={styles.language} />
+            <View style={styles.middle}>
+              <View style={styles.logo}>
+                <CarTaxiFront size={44} color={colors.primary} />
+              </View>
+              <AppText variant="display" color={colors.onPrimary} role="heading" center>
+                {t('common.appName')}
+              </AppText>
+              <AppText color={colors.onPrimary} center>
+                {t('signIn.promise')}
+              </AppText>
+              <View style={styles.card}>
+                <FormikProvider value={form}>
+                  <PhoneField
+                    name="phone"
+                    label={t('signIn.phone')}
+                    autoComplete="tel"
+                    onSubmitEditing={form.submitForm}
+                  />
+                  <SaveForm save={save} title={t('common.continue')} />
+                </FormikProvider>
+                <AppText variant="caption" color={colors.textMuted} center>
+                  {t('signIn.codeComing')}
+                </AppText>
+              </View>
+            </View>
+            <DemoNotice />
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    </BrandGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  language: { alignSelf: 'flex-end' },
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.xs, paddingBottom: space.xxxl },
+  logo: {
+    alignSelf: 'center',
+    marginBottom: space.md,
+    padding: space.xl,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+    ...shadow.raised,
+  },
+  card: {
+    gap: space.lg,
+    marginTop: space.xxl,
+    padding: space.xl,
+    borderRadius: radius.xl,
+    backgroundColor: colors.surface,
+    ...shadow.raised,
+  },
+});

@@ -1,0 +1,67 @@
+import { canCancel, hasDriver } from '@citycab/core/bookingStates.js';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { QueryState } from '../../components/common/QueryState';
+import { Screen } from '../../components/common/Screen';
+import { LiveRide } from '../../components/tracking/LiveRide';
+import { RideWithoutDriver } from '../../components/tracking/RideWithoutDriver';
+import { useAfterClose } from '../../hooks/useAfterClose';
+import { useBooking } from '../../hooks/useBooking';
+import { useCancelBooking } from '../../hooks/useCancelBooking';
+import { useOpenBookings } from '../../hooks/useOpenBookings';
+
+export function TrackingScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { bookingId } = route.params;
+  const query = useBooking(bookingId);
+  // Opened with no network, the ride kept on the phone still gives the driver, Call and SOS.
+  const kept = useOpenBookings().query.data?.find(({ id }) => id === bookingId);
+  const booking = query.data ?? kept;
+
+  const [isAsking, setAsking] = useState(false);
+  const { closeThen, onClosed } = useAfterClose(() => setAsking(false));
+  const cancel = useCancelBooking({ onSuccess: () => closeThen(() => navigation.popToTop()) });
+
+  const isFocused = useIsFocused();
+  const isOver = booking?.status === 'completed';
+  useEffect(() => {
+    if (isOver && isFocused) navigation.replace('Payment', { bookingId });
+  }, [isOver, isFocused, navigation, bookingId]);
+
+  function askToCancel() {
+    cancel.reset();
+    setAsking(true);
+  }
+
+  if (!booking || isOver) {
+    return (
+      <Screen title={t('tracking.title')}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <>
+      {hasDriver(booking.status) ? (
+        <LiveRide booking={booking} onCancel={askToCancel} />
+      ) : (
+        <RideWithoutDriver booking={booking} />
+      )}
+      <ConfirmDialog
+        visible={isAsking && (canCancel(booking.status) || cancel.busy || Boolean(cancel.error))}
+        title={t('tracking.cancelTitle')}
+        text={t('tracking.cancelText')}
+        confirmTitle={t('tracking.cancelConfirm')}
+        cancelTitle={t('tracking.keep')}
+        danger
+        busy={cancel.busy}
+        error={cancel.error}
+        onConfirm={() => cancel.run(bookingId)}
+        onCancel={() => setAsking(false)}
+        onClosed={onClosed}
+      />
+    </>
+  );
+}
