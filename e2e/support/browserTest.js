@@ -15,14 +15,11 @@ const skip = !CHROMIUM_PATH && process.env.CI !== 'true' && NO_CHROMIUM;
 export function browserTest(name, run, { server: wanted, browserArgs } = {}) {
   test(name, { skip, timeout: 300_000 }, async (t) => {
     const browser = await launchChromium(browserArgs);
-    let server;
-    t.after(async () => {
-      await browser.close();
-      await server?.close();
-    });
-    server = await (typeof wanted === 'function'
+    t.after(() => browser.close());
+    const server = await (typeof wanted === 'function'
       ? wanted()
       : startTestServer({ webRoot: WEB_ROOT, clock: movableClock({ running: true }), ...wanted }));
+    t.after(() => server.close());
 
     const faults = [];
     const open = (options) => openApp(browser, { url: server.url, onFault: (fault) => faults.push(fault), ...options });

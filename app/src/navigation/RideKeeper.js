@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useBooking } from '../hooks/useBooking';
+import { useKeepPastTrips } from '../hooks/useKeepPastTrips';
 import { useOpenBookings } from '../hooks/useOpenBookings';
 import { api } from '../services/api';
 import { setUser } from '../store/sessionStore';
@@ -18,6 +19,7 @@ export function RideKeeper() {
   const { live, query } = useOpenBookings();
   const heardFromServer = query.isFetchedAfterMount && query.isSuccess;
   const resumed = useRef(false);
+  useKeepPastTrips();
 
   useEffect(() => {
     if (!heardFromServer || resumed.current) return;

@@ -12,6 +12,14 @@ export const useOffersStore = createRiderStore(() => ({}));
 export const offersIn = (state, bookingId) => state[bookingId] ?? NO_OFFERS;
 export const knownOffers = (bookingId) => offersIn(useOffersStore.getState(), bookingId);
 
+/** An offer by its id, even one that its driver has since replaced. */
+export function findOffer(offers, offerId) {
+  for (const latest of Object.values(offers)) {
+    for (let offer = latest; offer; offer = offer.earlier) if (offer.id === offerId) return offer;
+  }
+  return null;
+}
+
 function store(bookingId, changed) {
   if (changed.length === 0) return;
   const offers = { ...knownOffers(bookingId) };
@@ -20,7 +28,13 @@ function store(bookingId, changed) {
 }
 
 const hasRunOut = (offer) => offer.expiresAtMs <= serverNow();
-const arrived = (offer) => ({ ...offer, expiresAtMs: Date.parse(offer.expiresAt), gone: null, goneAt: null });
+const arrived = (offer) => ({
+  ...offer,
+  expiresAtMs: Date.parse(offer.expiresAt),
+  gone: null,
+  goneAt: null,
+  earlier: knownOffers(offer.rideRequestId)[offer.driverId] ?? null,
+});
 const ended = (offer, reason) => ({ ...offer, gone: reason, goneAt: serverNow() });
 
 // Ids sort by time, so an event that comes late never brings back an older offer.

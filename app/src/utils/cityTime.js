@@ -13,6 +13,10 @@ export const inCity = (instant, city) => new TZDate(new Date(instant).getTime(),
 const formatter = (pattern) => (instant, city) =>
   format(inCity(instant, city), pattern, { locale: LOCALES[i18n.language] });
 
+const isThisYear = (instant, city) => inCity(instant, city).getFullYear() === inCity(Date.now(), city).getFullYear();
+
 export const formatCityTime = formatter('h:mm aaa');
-export const formatCityDate = formatter('EEE, d MMM');
-export const formatCityDateTime = formatter('EEE, d MMM, h:mm aaa');
+export const formatCityDate = (instant, city) =>
+  formatter(isThisYear(instant, city) ? 'EEE, d MMM' : 'EEE, d MMM yyyy')(instant, city);
+export const formatCityDateTime = (instant, city) =>
+  `${formatCityDate(instant, city)}, ${formatCityTime(instant, city)}`;

@@ -6,7 +6,18 @@ import { RefusalNotice } from './RefusalNotice';
 import { Sheet } from './Sheet';
 
 /** A question with two answers. It stands in for Alert, which does nothing on the web. */
-export function ConfirmDialog({ text, confirmTitle, cancelTitle, onConfirm, onCancel, busy, error, danger, ...sheet }) {
+export function ConfirmDialog({
+  text,
+  confirmTitle,
+  cancelTitle,
+  onConfirm,
+  onCancel,
+  busy,
+  error,
+  danger,
+  children,
+  ...sheet
+}) {
   const { t } = useTranslation();
   return (
     <Sheet onClose={onCancel} {...sheet}>
@@ -19,6 +30,7 @@ export function ConfirmDialog({ text, confirmTitle, cancelTitle, onConfirm, onCa
         disabled={busy}
         onPress={() => onCancel()}
       />
+      {children}
     </Sheet>
   );
 }

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import { useTranslation } from 'react-i18next';
+import { useBusinessProfile } from '../../hooks/useBusinessProfile';
+import { Notice } from '../common/Notice';
+import { SwitchRow } from '../common/SwitchRow';
+
+export function BusinessSwitch({ value, onChange, disabled }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: profile } = useBusinessProfile();
+
+  return (
+    <>
+      <SwitchRow
+        icon={Briefcase}
+        title={t('confirm.forBusiness')}
+        subtitle={profile?.company}
+        {...{ value, onChange, disabled }}
+      />
+      {value && profile === null && (
+        <Notice
+          tone="warning"
+          text={t('confirm.noBusinessProfile')}
+          action={{ title: t('confirm.addProfile'), onPress: () => navigation.navigate('BusinessProfile') }}
+        />
+      )}
+    </>
+  );
+}

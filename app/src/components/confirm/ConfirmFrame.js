@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors } from '../../constants/colors';
+import { radius, shadow, space } from '../../constants/layout';
+import { formatDistance, formatDuration } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Screen } from '../common/Screen';
+import { RideMap } from '../map/RideMap';
+
+const MAP_HEIGHT = 176;
+const MAP_INSETS = { top: 0, bottom: radius.xl };
+// The share of the screen that messages over the button may take before they scroll.
+const MESSAGE_SHARE = 0.36;
+
+/** The map with the trip's length, a card of `children` over it, and at the bottom the `messages` and the `button`. */
+export function ConfirmFrame({ trip, route, messages, button, children }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { pickup, drop, stops } = trip;
+
+  const footer = (
+    <>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.messages, { maxHeight: height * MESSAGE_SHARE }]}
+        contentContainerStyle={styles.messageList}
+      >
+        {messages}
+      </ScrollView>
+      {button}
+    </>
+  );
+
+  return (
+    <Screen title={t('confirm.title')} padded={false} footer={footer}>
+      <View style={styles.map}>
+        <RideMap {...{ pickup, drop, stops }} routeLine={route.routeLine} cityId={route.cityId} insets={MAP_INSETS} />
+        {route.distanceM > 0 && (
+          <AppText variant="label" style={styles.length}>
+            {formatDistance(route.distanceM)} · {formatDuration(route.durationS)}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.card}>{children}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A drag that starts on the map scrolls the page.
+  map: { height: MAP_HEIGHT, pointerEvents: 'none' },
+  length: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+    ...shadow.raised,
+  },
+  card: {
+    flexGrow: 1,
+    marginTop: -radius.xl,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.surface,
+  },
+  messages: { flexGrow: 0 },
+  messageList: { gap: space.sm },
+});

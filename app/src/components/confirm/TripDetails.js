@@ -1,0 +1,36 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { useCity } from '../../hooks/useCity';
+import { formatCityDateTime } from '../../utils/cityTime';
+import { formatMoney } from '../../utils/format';
+import { DetailTable } from '../common/DetailTable';
+import { Notice } from '../common/Notice';
+import { RouteSummary } from '../ride/RouteSummary';
+
+/** Where and when, and what a rental or an outstation trip adds. `route` is the quote or the booking. */
+export function TripDetails({ trip, route, tariff }) {
+  const { t } = useTranslation();
+  const city = useCity(route.cityId);
+  const { tripType, outstationKind, returnAt } = trip;
+  const isRental = tripType === 'rental';
+  const isOutstation = tripType === 'outstation';
+
+  const rows = [
+    isOutstation && { label: t('tripType.outstation'), value: t(`outstationKind.${outstationKind}`) },
+    isOutstation &&
+      outstationKind === 'return' && { label: t('confirm.returnAt'), value: formatCityDateTime(returnAt, city) },
+    isRental && { label: t(`packageKind.${tariff.kind}`), value: t('confirm.includes', tariff) },
+    isRental && {
+      label: t('confirm.beyond'),
+      value: t('confirm.extraRates', { km: formatMoney(tariff.extraKm), hour: formatMoney(tariff.extraHour) }),
+    },
+  ];
+
+  return (
+    <>
+      <RouteSummary trip={trip} />
+      {route.pickupNote ? <Notice icon={MapPin} text={route.pickupNote} /> : null}
+      {rows.some(Boolean) && <DetailTable rows={rows} />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../constants/colors';
+import { radius, selectedStyle, space } from '../../constants/layout';
+import { useLargeText } from '../../hooks/useLargeText';
+import { formatMoney } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+
+/** A chip for each class asked for, with its number of offers and its lowest fare. */
+export function ClassFilter({ carClasses, tallies, value, onChange }) {
+  const { t } = useTranslation();
+  const largeText = useLargeText();
+  const names = carClasses.length > 1 ? ['all', ...carClasses] : carClasses;
+
+  return (
+    <View role="radiogroup" aria-label={t('offers.filter')} style={[styles.chips, largeText && styles.wrapping]}>
+      {names.map((name) => {
+        const { count, lowestFare } = tallies[name];
+        const title = name === 'all' ? t('offers.all') : t(`carClass.${name}`);
+        const fare = count > 0 ? formatMoney(lowestFare) : null;
+        const selected = name === value || names.length === 1;
+        return (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-checked={selected}
+            label={`${title}, ${count > 0 ? t('offers.countFrom', { count, fare }) : t('offers.noneYet')}`}
+            onPress={() => onChange(name)}
+            style={[styles.chip, selected && styles.selected]}
+          >
+            <AppText variant="label" color={selected ? colors.primaryDark : colors.text} numberOfLines={1}>
+              {name === 'all' ? title : `${title} · ${count}`}
+            </AppText>
+            <AppText variant="caption" color={colors.textMuted} numberOfLines={1}>
+              {name === 'all' ? count : (fare ?? '–')}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', gap: 6 },
+  wrapping: { flexWrap: 'wrap' },
+  chip: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: colors.border,
+  },
+  selected: selectedStyle,
+});

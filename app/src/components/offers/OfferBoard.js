@@ -1,0 +1,78 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../constants/colors';
+import { space } from '../../constants/layout';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useSteadyOffers } from '../../hooks/useSteadyOffers';
+import { usePreferencesStore } from '../../store/preferencesStore';
+import { arrangeOffers } from '../../utils/arrangeOffers';
+import { AppText } from '../common/AppText';
+import { AwaitingOffers } from './AwaitingOffers';
+import { ClassFilter } from './ClassFilter';
+import { FareGuide } from './FareGuide';
+import { OfferAnnouncer } from './OfferAnnouncer';
+import { OfferList } from './OfferList';
+import { SortControl } from './SortControl';
+
+/** An open search: the class chips and the sorts, over the offers or the wait for them. */
+export function OfferBoard({ booking, widen, onPick }) {
+  const { t } = useTranslation();
+  const { carClasses, fares, driversAsked } = booking;
+  const { offers, grip } = useSteadyOffers(booking.id);
+  const sort = usePreferencesStore((state) => state.offerSort);
+  const [carClass, setCarClass] = useState('all');
+  // Large text would leave no room under controls that stay in view, so they then scroll away with the list.
+  const controlsScroll = useLargeText();
+  const listSort = useDeferredValue(sort);
+  const { rows, tallies } = useMemo(
+    () => arrangeOffers(offers, { sort: listSort, carClass, carClasses }),
+    [offers, listSort, carClass, carClasses],
+  );
+
+  const controls = (
+    <View style={styles.controls}>
+      <ClassFilter carClasses={carClasses} tallies={tallies} value={carClass} onChange={setCarClass} />
+      <SortControl sort={sort} />
+    </View>
+  );
+  const footer =
+    rows.length === 0 ? (
+      <AwaitingOffers booking={booking} carClass={carClass} tallies={tallies} onShowClass={setCarClass} widen={widen} />
+    ) : (
+      <View style={styles.footer}>
+        <AppText variant="caption" color={colors.textMuted} center>
+          {t(driversAsked > 0 ? 'offers.askedMoreMayCome' : 'offers.moreMayCome', { count: driversAsked })}
+        </AppText>
+        {booking.tripType !== 'rental' && <FareGuide fares={fares} />}
+      </View>
+    );
+
+  return (
+    <>
+      {!controlsScroll && controls}
+      <OfferList
+        rows={rows}
+        fares={fares}
+        grip={grip}
+        order={`${listSort} ${carClass}`}
+        header={controlsScroll && controls}
+        footer={footer}
+        onPick={onPick}
+      />
+      <OfferAnnouncer {...tallies.all} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../constants/colors';
+import { radius, space } from '../../constants/layout';
+import { MARKS } from '../../utils/arrangeOffers';
+import { describeOffer } from '../../utils/describeOffer';
+import { Tag } from '../common/Tag';
+import { Touchable } from '../common/Touchable';
+import { OfferFacts } from './OfferFacts';
+
+const MARK_FILLS = { cheapest: colors.successText, fastest: colors.primary, bestRated: colors.warningText };
+
+/** One driver's offer. It takes each mark that it holds as a prop: `cheapest`, `fastest`, `bestRated`. */
+export const OfferCard = memo(function OfferCard({ offer, classFare, layout, onPick, onLayout, ...held }) {
+  const { t } = useTranslation();
+  const marks = MARKS.filter((mark) => held[mark]);
+
+  return (
+    <Touchable
+      testID="offer"
+      label={describeOffer(offer, classFare, marks)}
+      disabled={Boolean(offer.gone)}
+      onPress={() => onPick(offer)}
+      onLayout={onLayout}
+      style={[styles.card, marks.length > 0 && { borderColor: MARK_FILLS[marks[0]] }, offer.gone && styles.gone]}
+    >
+      {marks.length > 0 && (
+        <View style={layout === 'stacked' ? styles.marksInside : styles.marksOnEdge}>
+          {marks.map((mark) => (
+            <Tag key={mark} text={t(`offers.mark.${mark}`)} ink={colors.onPrimary} fill={MARK_FILLS[mark]} />
+          ))}
+        </View>
+      )}
+      <OfferFacts offer={offer} classFare={classFare} layout={layout} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
+    paddingBottom: 6,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  gone: { backgroundColor: colors.fill },
+  // On the edge, a mark that moves to another card changes no card's height.
+  marksOnEdge: { position: 'absolute', top: -10, left: space.md, flexDirection: 'row', gap: space.xs },
+  marksInside: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

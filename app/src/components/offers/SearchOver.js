@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../hooks/useOnline';
+import { useStartSearch } from '../../hooks/useStartSearch';
+import { useDraftStore } from '../../store/draftStore';
+import { setupScreenFor } from '../../utils/setupScreenFor';
+import { tripOfBooking } from '../../utils/tripOfBooking';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { RefusalNotice } from '../common/RefusalNotice';
+import { Screen } from '../common/Screen';
+import { RouteSummary } from '../ride/RouteSummary';
+
+/** A search that ended with no driver, and the two ways on. */
+export function SearchOver({ booking }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const searchAgain = useStartSearch({ replace: true });
+  const ending = booking.status === 'cancelled' ? 'cancelled' : 'timedOut';
+
+  function bookLater() {
+    const draft = useDraftStore.getState();
+    draft.loadFromBooking(booking);
+    draft.setMode('later');
+    navigation.popTo(setupScreenFor(booking.tripType));
+  }
+
+  return (
+    <Screen
+      title={t('offers.title')}
+      footer={
+        <>
+          <RefusalNotice error={searchAgain.error} />
+          <Button
+            title={t('common.searchAgain')}
+            busy={searchAgain.busy}
+            disabled={!online}
+            onPress={() => searchAgain.run(tripOfBooking(booking))}
+          />
+          <Button variant="secondary" title={t('common.bookLater')} disabled={!online} onPress={bookLater} />
+        </>
+      }
+    >
+      <EmptyState icon={SearchX} title={t(`offers.${ending}.title`)} text={t(`offers.${ending}.text`)} />
+      <Card>
+        <RouteSummary trip={booking} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+
+export function StopSearchDialog({ guard }) {
+  const { t } = useTranslation();
+  const { busy, error } = guard.cancel;
+
+  return (
+    <ConfirmDialog
+      danger
+      visible={guard.asking}
+      title={t('offers.stop.title')}
+      text={t('offers.stop.text')}
+      confirmTitle={t('offers.stop.confirm')}
+      cancelTitle={t('offers.stop.stay')}
+      busy={busy}
+      error={error}
+      onConfirm={guard.stopSearch}
+      onCancel={guard.stay}
+      onClosed={guard.onClosed}
+    >
+      {/* With no network the rider is not held here: Home shows the search until it runs out. */}
+      {error && <Button variant="ghost" title={t('offers.stop.leave')} onPress={guard.leave} />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,27 @@
+import { normalizeCode } from '@citycab/core/typedText.js';
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../services/api';
+import { useDebounced } from './useDebounced';
+
+const PAUSE_MS = 400;
+
+/** The promo that a typed code gives in a city. While `checking`, the amount payable is not yet known. */
+export function usePromoCheck(typed, cityId) {
+  const code = normalizeCode(typed);
+  const asked = useDebounced(code, PAUSE_MS);
+  const query = useQuery({
+    queryKey: ['promo', asked, cityId],
+    queryFn: ({ signal }) => api.get(`/promos/${encodeURIComponent(asked)}`, { params: { cityId }, signal }),
+    enabled: asked !== '',
+    // A discount that went away unasked would change the amount under the rider's finger.
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: ({ state }) => state.status === 'error',
+  });
+
+  const checking = code !== '' && (code !== asked || query.isFetching || query.isPending);
+  const answered = code !== '' && !checking;
+  // A code made of dots reads as another path, whose answer is no promo.
+  const promo = answered && query.isSuccess && query.data.code === code ? query.data : null;
+  const unanswered = answered && query.error?.retryable ? query.error : null;
+  return { promo, checking, unanswered, invalid: answered && !promo && !unanswered, recheck: query.refetch };
+}

@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useCancelBooking } from './useCancelBooking';
+
+/** Turns every way of going back from an open search into a question, and leaves once the search is cancelled. */
+export function useSearchGuard(bookingId, isOpen) {
+  const navigation = useNavigation();
+  const [exit, setExit] = useState(null);
+  const [step, setStep] = useState('staying');
+  const leave = () => setStep('closing');
+  const cancel = useCancelBooking({ onSuccess: leave });
+
+  usePreventRemove(isOpen && step !== 'leaving', ({ data }) => {
+    cancel.reset();
+    setExit(data.action);
+    setStep('asking');
+  });
+
+  useEffect(() => {
+    if (step === 'leaving') navigation.dispatch(exit);
+  }, [step, exit, navigation]);
+
+  return {
+    asking: step === 'asking',
+    cancel,
+    stopSearch: () => cancel.run(bookingId),
+    leave,
+    stay: () => setStep('staying'),
+    onClosed: () => setStep((now) => (now === 'closing' ? 'leaving' : now)),
+  };
+}

@@ -1,0 +1,113 @@
+import { payableOn } from '@citycab/core/fares.js';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { Loading } from '../../components/common/Loading';
+import { Notice } from '../../components/common/Notice';
+import { RefusalNotice } from '../../components/common/RefusalNotice';
+import { Checkout } from '../../components/confirm/Checkout';
+import { ChosenOffer } from '../../components/confirm/ChosenOffer';
+import { ConfirmFrame } from '../../components/confirm/ConfirmFrame';
+import { Proposal } from '../../components/confirm/Proposal';
+import { Section } from '../../components/confirm/Section';
+import { TripDetails } from '../../components/confirm/TripDetails';
+import { OfferCountdown } from '../../components/offers/OfferCountdown';
+import { useAcceptOffer } from '../../hooks/useAcceptOffer';
+import { useChoices } from '../../hooks/useChoices';
+import { useChosenOffer } from '../../hooks/useChosenOffer';
+import { useOnline } from '../../hooks/useOnline';
+import { useSearch } from '../../hooks/useSearch';
+import { compareWithEstimate } from '../../utils/describeOffer';
+import { describePrice } from '../../utils/describePrice';
+
+function Terms({ booking, phase, offer, lost, proposal }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const choices = useChoices(booking.cityId);
+  const accept = useAcceptOffer({ onPromoRefused: choices.promoCheck.recheck });
+
+  const { promo } = choices;
+  const classFare = booking.fares.find(({ carClass }) => carClass === offer.carClass);
+  // Booked with another offer, on another phone: the list under this screen moves on to that ride.
+  if (!classFare) return <Loading />;
+
+  const price = describePrice({ low: offer.fare }, promo);
+  const busy = accept.busy || phase === 'booked';
+  const loss = busy ? null : phase === 'over' ? 'searchOver' : lost;
+  const confirm = () => accept.run(offer, { ...choices.body, expectedAmountDue: payableOn(offer.fare, promo) });
+
+  function take({ id }) {
+    accept.reset();
+    navigation.setParams({ offerId: id });
+  }
+
+  function messages() {
+    if (!loss) {
+      return (
+        <>
+          <RefusalNotice error={accept.error} onRetry={confirm} />
+          <OfferCountdown wide offer={offer} />
+        </>
+      );
+    }
+    const isProposing = proposal && phase === 'open';
+    const wayBack = {
+      title: t(phase === 'open' ? 'confirm.allOffers' : 'common.continue'),
+      onPress: navigation.goBack,
+    };
+    return (
+      <>
+        <Notice tone="warning" text={t(`confirm.lost.${loss}`)} action={isProposing ? undefined : wayBack} />
+        {isProposing && <Proposal offer={proposal} lostOffer={offer} promo={promo} onTake={take} />}
+      </>
+    );
+  }
+
+  return (
+    <ConfirmFrame
+      trip={booking}
+      route={booking}
+      messages={messages()}
+      button={
+        <Button
+          title={loss ? t('confirm.expired') : t('confirm.button', { amount: price.payable })}
+          busy={busy}
+          disabled={Boolean(loss) || !online || choices.promoCheck.checking}
+          onPress={confirm}
+        />
+      }
+    >
+      <Section first>
+        <ChosenOffer
+          offer={offer}
+          fare={{ amount: price.fare, note: compareWithEstimate(offer.fare, classFare).text, lost: Boolean(loss) }}
+        />
+      </Section>
+      <Section>
+        <TripDetails trip={booking} route={booking} tariff={classFare.tariff} />
+      </Section>
+      <Checkout
+        choices={choices}
+        price={price}
+        promise={booking.tripType === 'rental' ? 'rental' : 'exact'}
+        locked={busy}
+      />
+    </ConfirmFrame>
+  );
+}
+
+/** Confirm, for an offer picked from the list. */
+export function ConfirmOffer({ bookingId, offerId }) {
+  const navigation = useNavigation();
+  const { booking, phase } = useSearch(bookingId);
+  const chosen = useChosenOffer(bookingId, offerId);
+  const isKnown = Boolean(booking && chosen.offer);
+
+  useEffect(() => {
+    if (!isKnown && navigation.isFocused()) navigation.goBack();
+  }, [isKnown, navigation]);
+
+  return isKnown ? <Terms booking={booking} phase={phase} {...chosen} /> : null;
+}

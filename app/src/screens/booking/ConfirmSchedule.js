@@ -1,0 +1,130 @@
+import { payableOn } from '@citycab/core/fares.js';
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { ListRow } from '../../components/common/ListRow';
+import { Notice } from '../../components/common/Notice';
+import { QueryState } from '../../components/common/QueryState';
+import { RefusalNotice } from '../../components/common/RefusalNotice';
+import { Screen } from '../../components/common/Screen';
+import { CarAndFare } from '../../components/confirm/CarAndFare';
+import { Checkout } from '../../components/confirm/Checkout';
+import { ConfirmFrame } from '../../components/confirm/ConfirmFrame';
+import { Section } from '../../components/confirm/Section';
+import { TripDetails } from '../../components/confirm/TripDetails';
+import { useChoices } from '../../hooks/useChoices';
+import { useCity } from '../../hooks/useCity';
+import { useOnline } from '../../hooks/useOnline';
+import { useOpenBookings } from '../../hooks/useOpenBookings';
+import { useQuote } from '../../hooks/useQuote';
+import { useScheduleRide } from '../../hooks/useScheduleRide';
+import { tripOf, useDraftStore } from '../../store/draftStore';
+import { formatCityDateTime } from '../../utils/cityTime';
+import { describePrice } from '../../utils/describePrice';
+import { finishBooking } from './finishBooking';
+
+const TIME_REFUSALS = ['SCHEDULE_OUT_OF_RANGE', 'RETURN_TOO_EARLY'];
+
+function Terms({ draft, quote, fare }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const city = useCity(quote.data.cityId);
+  const choices = useChoices(quote.data.cityId);
+  const { upcoming } = useOpenBookings();
+  const showTrips = () => finishBooking(navigation, 'Trips');
+  const schedule = useScheduleRide({
+    onSuccess: showTrips,
+    onPriceRefused() {
+      quote.refetch();
+      if (choices.promo) choices.promoCheck.recheck();
+    },
+  });
+
+  const { scheduledAt, fareMode, tripType } = draft;
+  const trip = tripOf(draft);
+  const isExact = fareMode === 'exact';
+  const price = describePrice(isExact ? { low: fare.estimate } : fare, choices.promo);
+  const busy = schedule.busy || Boolean(schedule.result);
+  // Until it is known whether the first try booked, only that same request may be sent, or it could book twice.
+  const inDoubt = Boolean(schedule.error?.outcomeUnknown);
+  const hasTwin = !busy && upcoming.some((other) => Date.parse(other.scheduledAt) === Date.parse(scheduledAt));
+
+  const book = () =>
+    schedule.run({
+      ...trip,
+      ...choices.body,
+      carClass: fare.carClass,
+      scheduledAt,
+      fareMode,
+      expectedFare: fare.estimate,
+      expectedAmountDue: isExact ? payableOn(fare.estimate, choices.promo) : undefined,
+    });
+  const changeTime = { title: t('confirm.changeTime'), onPress: () => navigation.goBack() };
+
+  return (
+    <ConfirmFrame
+      trip={trip}
+      route={quote.data}
+      messages={
+        <>
+          <RefusalNotice
+            error={schedule.error}
+            onRetry={inDoubt ? schedule.retry : book}
+            action={TIME_REFUSALS.includes(schedule.error?.code) ? changeTime : undefined}
+          />
+          {hasTwin && <Notice text={t('confirm.twin')} action={{ title: t('confirm.seeTrips'), onPress: showTrips }} />}
+        </>
+      }
+      button={
+        <Button
+          title={t('confirm.button', { amount: price.payable })}
+          busy={busy}
+          disabled={!online || choices.promoCheck.checking || quote.isFetching}
+          onPress={inDoubt ? schedule.retry : book}
+        />
+      }
+    >
+      <Section first>
+        <CarAndFare
+          carClass={fare.carClass}
+          title={t(`tripType.${tripType}`)}
+          amount={price.fare}
+          note={t(`confirm.fareMode.${tripType === 'rental' ? 'rental' : fareMode}`)}
+        />
+        <ListRow
+          icon={CalendarClock}
+          title={formatCityDateTime(scheduledAt, city)}
+          subtitle={t('confirm.driverLater')}
+        />
+      </Section>
+      <Section>
+        <TripDetails trip={trip} route={quote.data} tariff={fare.tariff} />
+      </Section>
+      <Checkout
+        choices={choices}
+        price={price}
+        promise={tripType === 'rental' ? 'rental' : fareMode}
+        locked={busy || inDoubt}
+      />
+    </ConfirmFrame>
+  );
+}
+
+/** Confirm, for the ride that the draft plans for later. */
+export function ConfirmSchedule() {
+  const { t } = useTranslation();
+  // A copy, because the draft is cleared on booking while this screen is still sliding away.
+  const [draft] = useState(useDraftStore.getState);
+  const quote = useQuote(draft);
+  const fare = quote.data?.fares.find(({ carClass }) => carClass === draft.carClasses[0]);
+
+  if (fare) return <Terms draft={draft} quote={quote} fare={fare} />;
+  return (
+    <Screen title={t('confirm.title')}>
+      <QueryState query={quote}>{() => <Notice tone="danger" text={t('refusal.PACKAGE_UNAVAILABLE')} />}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '../../components/common/QueryState';
+import { Screen } from '../../components/common/Screen';
+import { Skeleton } from '../../components/common/Skeleton';
+import { OfferBoard } from '../../components/offers/OfferBoard';
+import { SearchCountdown } from '../../components/offers/SearchCountdown';
+import { SearchOver } from '../../components/offers/SearchOver';
+import { StopSearchDialog } from '../../components/offers/StopSearchDialog';
+import { useSearch } from '../../hooks/useSearch';
+import { useSearchGuard } from '../../hooks/useSearchGuard';
+import { useWidenSearch } from '../../hooks/useWidenSearch';
+import { finishBooking } from './finishBooking';
+
+const SKELETON = [52, 44, 104, 104, 104].map((height, index) => <Skeleton key={index} height={height} />);
+
+function Offers({ bookingId, navigation }) {
+  const { t } = useTranslation();
+  const { query, booking, phase } = useSearch(bookingId);
+  const widen = useWidenSearch();
+  const guard = useSearchGuard(bookingId, phase === 'open' && !widen.busy);
+  const pick = useCallback(
+    ({ id }) => navigation.navigate('Confirm', { bookingId, offerId: id }),
+    [navigation, bookingId],
+  );
+
+  // The booking's state moves the rider on, not Confirm's answer, which may be lost on its way.
+  useEffect(() => {
+    if (phase === 'booked') finishBooking(navigation, 'Tracking', { bookingId });
+  }, [phase, navigation, bookingId]);
+
+  function content() {
+    if (phase === 'over' && !widen.busy) return <SearchOver booking={booking} />;
+    if (phase !== 'open') {
+      return (
+        <Screen title={t('offers.title')}>
+          <QueryState query={query} skeleton={SKELETON}>
+            {() => SKELETON}
+          </QueryState>
+        </Screen>
+      );
+    }
+    const { pickup, drop, tripType, searchExpiresAt } = booking;
+    return (
+      <Screen
+        title={t('offers.title')}
+        subtitle={drop ? t('offers.to', { place: drop.label }) : `${t(`tripType.${tripType}`)} · ${pickup.label}`}
+        right={<SearchCountdown until={searchExpiresAt} />}
+        scroll={false}
+        padded={false}
+      >
+        <OfferBoard booking={booking} widen={widen} onPick={pick} />
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      {content()}
+      <StopSearchDialog guard={guard} />
+    </>
+  );
+}
+
+export function OffersScreen({ route, navigation }) {
+  const { bookingId } = route.params;
+  return <Offers key={bookingId} bookingId={bookingId} navigation={navigation} />;
+}
