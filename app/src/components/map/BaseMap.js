@@ -1,0 +1,6 @@
+import { UrlTile } from 'react-native-maps';
+
+/** A phone's map brings its own streets and names. The operator's tiles, if any, go over them. */
+export function BaseMap({ tileUrl }) {
+  return tileUrl ? <UrlTile urlTemplate={tileUrl} zIndex={-1} shouldReplaceMapContent /> : null;
+}

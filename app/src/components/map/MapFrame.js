@@ -1,0 +1,101 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../constants/colors';
+import { space } from '../../constants/layout';
+import { mapColors } from '../../constants/mapColors';
+import { useCities } from '../../hooks/useCities';
+import { useConfig } from '../../hooks/useConfig';
+import { useMapCamera } from '../../hooks/useMapCamera';
+import { screenPointOf } from '../../utils/mapView';
+import { IconButton } from '../common/IconButton';
+import { BaseMap } from './BaseMap';
+import { CabMarker } from './CabMarker';
+import { MapCanvas, MapOutline } from './MapCanvas';
+import { MapCredits } from './MapCredits';
+import { PIN_BOX } from './PlacePin';
+import { RiderDot } from './RiderDot';
+
+const CLOSEST_FIT = 13.5;
+
+function SizedMap({ size, points, pins = [], cityId, bookingId, insets, onMoveStart, onSettle, children }) {
+  const { t } = useTranslation();
+  const { top = 0, bottom = 0 } = insets ?? {};
+  const settings = useConfig().data?.map;
+  const allCities = useCities().data;
+  const cities = useMemo(() => allCities?.filter(({ active }) => active) ?? [], [allCities]);
+
+  const padding = useMemo(() => {
+    const [side, end] = [PIN_BOX.width / 2 + space.xs, PIN_BOX.height / 2 + space.xs];
+    return { left: side, right: side, top: top + end, bottom: bottom + end };
+  }, [top, bottom]);
+  const camera = useMapCamera({ points, size, padding, maxZoom: CLOSEST_FIT });
+  const { view } = camera;
+
+  const taken = [
+    ...pins.map((pin) => ({ ...screenPointOf(pin, view), width: PIN_BOX.width - 24, height: PIN_BOX.height - 16 })),
+    { x: size.width / 2, y: 0, width: size.width, height: 2 * top },
+    { x: size.width / 2, y: size.height, width: size.width, height: 2 * bottom + space.lg },
+  ];
+
+  return (
+    <>
+      <MapCanvas
+        ref={camera.canvas}
+        initialView={camera.initialView}
+        size={size}
+        insets={{ top, bottom }}
+        onDrag={() => camera.setIsFree(true)}
+        onMoveStart={onMoveStart}
+        onSettle={(settled) => {
+          camera.setView(settled);
+          onSettle?.(settled);
+        }}
+      >
+        <BaseMap tileUrl={settings?.tileUrl} view={view} cities={cities} cityId={cityId} taken={taken} />
+        {cities.map((city) => (
+          <MapOutline key={city.id} points={city.serviceArea} color={mapColors.boundary} />
+        ))}
+        {children}
+        <RiderDot />
+        {bookingId ? <CabMarker key={bookingId} bookingId={bookingId} onMove={camera.follow} /> : null}
+      </MapCanvas>
+      {settings?.credits.length > 0 && (
+        <MapCredits credits={settings.credits} style={[styles.corner, { bottom: bottom + 2 }]} />
+      )}
+      {camera.isFree && (
+        <IconButton
+          floating
+          icon={LocateFixed}
+          color={colors.primary}
+          label={t('map.recentre')}
+          onPress={() => camera.setIsFree(false)}
+          style={[styles.corner, { bottom: bottom + 48 }]}
+        />
+      )}
+    </>
+  );
+}
+
+/** A map that fills its parent and frames `points` clear of the `insets`. Names keep away from `pins`. */
+export function MapFrame({ style, ...props }) {
+  const [size, setSize] = useState(null);
+
+  function measure({ nativeEvent: { layout } }) {
+    const { width, height } = layout;
+    // A screen under another measures as nothing on the web.
+    if (width > 0 && height > 0 && (width !== size?.width || height !== size?.height)) setSize({ width, height });
+  }
+
+  return (
+    <View testID="map-frame" style={[styles.frame, style]} onLayout={measure}>
+      {size && props.points.length > 0 && <SizedMap size={size} {...props} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden', backgroundColor: mapColors.ground },
+  corner: { position: 'absolute', right: space.lg },
+});

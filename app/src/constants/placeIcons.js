@@ -1,0 +1,20 @@
+import Building from 'lucide-react-native/icons/building';
+import Bus from 'lucide-react-native/icons/bus-front';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plane from 'lucide-react-native/icons/plane';
+import Signpost from 'lucide-react-native/icons/signpost';
+import Train from 'lucide-react-native/icons/train-front';
+import Metro from 'lucide-react-native/icons/tram-front';
+
+const ICONS = {
+  airport: Plane,
+  station: Train,
+  metro: Metro,
+  bus: Bus,
+  business: Building,
+  landmark: Landmark,
+  town: Signpost,
+};
+
+export const iconOfPlace = ({ kind }) => ICONS[kind] ?? MapPin;

@@ -1,0 +1,6 @@
+/** A device's location reading as the app keeps it. */
+export const positionOf = ({ coords, timestamp }) => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  at: new Date(timestamp).toISOString(),
+});
