@@ -19,7 +19,7 @@ import { RiderDot } from './RiderDot';
 
 const CLOSEST_FIT = 13.5;
 
-function SizedMap({ size, points, pins = [], cityId, bookingId, insets, onMoveStart, onSettle, children }) {
+function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets, onMoveStart, onSettle, children }) {
   const { t } = useTranslation();
   const { top = 0, bottom = 0 } = insets ?? {};
   const settings = useConfig().data?.map;
@@ -28,8 +28,8 @@ function SizedMap({ size, points, pins = [], cityId, bookingId, insets, onMoveSt
 
   const padding = useMemo(() => {
     const [side, end] = [PIN_BOX.width / 2 + space.xs, PIN_BOX.height / 2 + space.xs];
-    return { left: side, right: side, top: top + end, bottom: bottom + end };
-  }, [top, bottom]);
+    return { left: side, right: side, top: centred ? 0 : top + end, bottom: centred ? 0 : bottom + end };
+  }, [top, bottom, centred]);
   const camera = useMapCamera({ points, size, padding, maxZoom: CLOSEST_FIT });
   const { view } = camera;
 
@@ -78,7 +78,7 @@ function SizedMap({ size, points, pins = [], cityId, bookingId, insets, onMoveSt
   );
 }
 
-/** A map that fills its parent and frames `points` clear of the `insets`. Names keep away from `pins`. */
+/** A map that fills its parent and frames `points` clear of the `insets`, or if `centred` in its very middle. Names keep away from `pins`. */
 export function MapFrame({ style, ...props }) {
   const [size, setSize] = useState(null);
 

@@ -1,0 +1,22 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useTranslation } from 'react-i18next';
+import { usePlaceAt } from '../../hooks/usePlaceAt';
+import { refusalText } from '../../i18n/refusalText';
+import { currentPosition, useLocationStore } from '../../store/locationStore';
+import { ListRow } from '../common/ListRow';
+
+/** Chooses where the rider is. Until that is known, a tap tries again. */
+export function CurrentLocationRow({ onChoose }) {
+  const { t } = useTranslation();
+  const location = useLocationStore();
+  const here = usePlaceAt(currentPosition(location));
+
+  function describe() {
+    if (here.data) return { subtitle: here.data.label, onPress: () => onChoose(here.data) };
+    if (here.error) return { subtitle: refusalText(here.error), onPress: () => here.refetch() };
+    const isOff = location.status === 'unavailable';
+    return { subtitle: t(isOff ? 'places.hereOff' : 'home.locating'), onPress: location.locate };
+  }
+
+  return <ListRow icon={LocateFixed} title={t('places.here')} {...describe()} />;
+}

@@ -1,0 +1,43 @@
+import { metresBetween } from '@citycab/core/geo.js';
+import { colors } from '../../constants/colors';
+import { iconOfPlace } from '../../constants/placeIcons';
+import { useLargeText } from '../../hooks/useLargeText';
+import { formatDistance } from '../../utils/format';
+import { matchedParts } from '../../utils/matchedParts';
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+
+const ROUGHLY_M = 10_000;
+
+// As the crow flies, so decimals would promise too much.
+const roughly = (metres) => (metres < ROUGHLY_M ? metres : Math.round(metres / 1000) * 1000);
+
+/** A place to choose, with what matches `typed` in bold and its distance from `near`. */
+export function PlaceRow({ place, typed, near, icon = iconOfPlace(place), ...props }) {
+  const hasRoom = !useLargeText();
+  const parts = typed ? matchedParts(place.label, typed) : [];
+  const title = parts.some(({ matched }) => matched)
+    ? parts.map(({ text, matched }, index) => (
+        <AppText key={index} variant={matched ? 'strong' : 'body'} testID={matched ? 'match' : undefined}>
+          {text}
+        </AppText>
+      ))
+    : place.label;
+
+  return (
+    <ListRow
+      testID="place"
+      icon={hasRoom ? icon : undefined}
+      title={title}
+      subtitle={place.address === place.label ? null : place.address}
+      right={
+        Boolean(near && hasRoom) && (
+          <AppText variant="caption" color={colors.textMuted}>
+            {formatDistance(roughly(metresBetween(near, place)))}
+          </AppText>
+        )
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { CAR_CLASSES } from '@citycab/core/carClasses.js';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/layout';
+import { Notice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
+import { Skeleton } from '../common/Skeleton';
+import { ClassCard } from './ClassCard';
+import { FareDetails } from './FareDetails';
+import { QuoteRefusal } from './QuoteRefusal';
+
+/** The class cards of a `plan` (useTripPlan), or their wait, or why there are none. */
+export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } }) {
+  const { t } = useTranslation();
+  // The class outlasts `open`, so that the sheet is not empty while it slides away.
+  const [details, setDetails] = useState({ open: false, carClass: null });
+
+  if (quote.error && !quote.isFetching) return <QuoteRefusal error={quote.error} onRetry={quote.refetch} />;
+  if (!draft.pickup) return null;
+  if (!quote.data) {
+    return (
+      <View role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
+        {CAR_CLASSES.map((carClass) => (
+          <Skeleton key={carClass} height={68} />
+        ))}
+      </View>
+    );
+  }
+
+  const single = draft.mode === 'later';
+  const detailed = quote.data.fares.find(({ carClass }) => carClass === details.carClass);
+  return (
+    <>
+      <View role={single ? 'radiogroup' : 'group'} aria-label={t(`plan.classes.${draft.mode}`)} style={styles.cards}>
+        {quote.data.fares.map((fare) => (
+          <ClassCard
+            key={fare.carClass}
+            fare={fare}
+            single={single}
+            selected={carClasses.includes(fare.carClass)}
+            onPress={() => toggleClass(fare.carClass)}
+            onDetails={() => setDetails({ open: true, carClass: fare.carClass })}
+          />
+        ))}
+      </View>
+      {quote.data.pickupNote ? <Notice icon={Signpost} text={quote.data.pickupNote} /> : null}
+      {detailed && (
+        <Sheet
+          visible={details.open}
+          onClose={() => setDetails({ ...details, open: false })}
+          title={t('plan.fareDetails', { carClass: t(`carClass.${detailed.carClass}`) })}
+        >
+          <FareDetails fare={detailed} quote={quote.data} draft={draft} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: space.sm } });

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../common/Chip';
+import { Row } from '../common/Row';
+
+export function PackagePicker({ offerings, selected, onChoose }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap role="radiogroup" aria-label={t('rental.package')} style={styles.packages}>
+      {offerings.map((each) => (
+        <Chip
+          key={each.id}
+          label={t(`packageKind.${each.kind}`)}
+          detail={t('rental.allowance', { hours: each.hours, km: each.includedKm })}
+          selected={each === selected}
+          onPress={() => onChoose(each)}
+          style={styles.package}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  packages: { alignItems: 'stretch' },
+  package: { flexGrow: 1, minWidth: '30%' },
+});

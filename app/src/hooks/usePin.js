@@ -1,0 +1,34 @@
+import { useMemo, useState } from 'react';
+import { useDraftStore } from '../store/draftStore';
+import { useLocationStore } from '../store/locationStore';
+import { useCities } from './useCities';
+import { useCityAt } from './useCityAt';
+import { usePlaceAt } from './usePlaceAt';
+
+function knownPoint(field) {
+  const draft = useDraftStore.getState();
+  return draft[field] ?? draft.pickup ?? useLocationStore.getState().position ?? draft.drop;
+}
+
+/** A pin that the rider moves the map under. It starts at the nearest thing we know of, or else in a served city. */
+export function usePin(field) {
+  const [known] = useState(() => knownPoint(field));
+  const fallback = useCities().data?.find(({ active }) => active)?.center;
+  const start = useMemo(() => [known ?? fallback].filter(Boolean), [known, fallback]);
+
+  const [moved, setMoved] = useState(null);
+  const [isLifted, setIsLifted] = useState(false);
+  const point = moved ?? start[0];
+
+  return {
+    start,
+    isLifted,
+    place: usePlaceAt(point),
+    city: useCityAt(point),
+    lift: () => setIsLifted(true),
+    drop(view) {
+      setMoved(view);
+      setIsLifted(false);
+    },
+  };
+}

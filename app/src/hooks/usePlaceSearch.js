@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { api } from '../services/api';
+
+const PAUSE_MS = 150;
+
+const continues = (a, b) => a.startsWith(b) || b.startsWith(a);
+
+/** Places for `text`. Answers are filed under the text that asked, so a late one never replaces a newer one. */
+export function usePlaceSearch(text, { near, preferTowns }) {
+  const [pausedOn, setPausedOn] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setPausedOn(text), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  // To about a kilometre: enough for ranking, and a walking rider does not search anew with every step.
+  const params = {
+    q: text,
+    lat: near?.lat.toFixed(2),
+    lng: near?.lng.toFixed(2),
+    prefer: preferTowns ? 'towns' : undefined,
+  };
+  return useQuery({
+    queryKey: ['places', params],
+    queryFn: ({ signal }) => api.get('/places', { params, signal }),
+    enabled: text !== '' && text === pausedOn,
+    staleTime: Infinity,
+    // While a word is being typed on or rubbed out, its earlier places stay instead of blinking.
+    placeholderData: (places, query) =>
+      places?.length > 0 && continues(query.queryKey[1].q, text) ? places : undefined,
+  });
+}

@@ -1,0 +1,44 @@
+import { canReturn } from '@citycab/core/schedule.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { tripOf, useDraftStore } from '../store/draftStore';
+import { nearestIn, suggestedPickup } from '../utils/pickerWindow';
+import { useCityAt } from './useCityAt';
+import { useOnline } from './useOnline';
+import { usePickupWindow } from './usePickupWindow';
+import { useQuote } from './useQuote';
+
+/** The time and the fare of a ride for later. */
+export function useSchedule() {
+  const navigation = useNavigation();
+  const draft = useDraftStore();
+  const quote = useQuote(draft);
+  const online = useOnline();
+  const range = usePickupWindow();
+  const [suggested] = useState(() => suggestedPickup(range));
+
+  const startsAt = draft.scheduledAt ? Date.parse(draft.scheduledAt) : suggested;
+  const setStart = (instant) => draft.change({ scheduledAt: new Date(instant).toISOString() });
+  const { returnAt } = tripOf(draft);
+  const fare = quote.data?.fares.find(({ carClass }) => carClass === draft.carClasses[0]);
+  // The window moves on while the screen is open, and can leave the chosen time behind.
+  const isBookable = nearestIn(range, startsAt) === startsAt;
+  const returnsInTime = !returnAt || canReturn(Date.parse(returnAt), startsAt);
+
+  return {
+    draft,
+    city: useCityAt(draft.pickup),
+    quote,
+    fare,
+    range,
+    startsAt,
+    setStart,
+    isBookable,
+    hasReturn: Boolean(returnAt),
+    canProceed: online && Boolean(fare) && isBookable && returnsInTime,
+    proceed() {
+      setStart(startsAt);
+      navigation.navigate('Confirm', {});
+    },
+  };
+}
