@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { v7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 
 export const isoTime = (milliseconds) => new Date(milliseconds).toISOString();
 
 /** Ids sort by time, which pages lists without another column and keeps inserts at the end of an index. */
-export const newId = () => v7();
+export const newId = () => uuidv7();
 
 export const newSecret = () => randomUUID().replaceAll('-', '');
 

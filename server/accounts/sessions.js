@@ -4,7 +4,7 @@ import { newSecret } from '../stamps.js';
 
 const MAX_SESSIONS_PER_RIDER = 10;
 
-export const hashToken = (token) => hash('sha256', token, 'base64url');
+const hashToken = (token) => hash('sha256', token, 'base64url');
 
 const findRider = defineQuery(
   (db, p) =>

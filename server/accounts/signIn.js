@@ -40,7 +40,7 @@ export async function sendSignInCode({ clock, settings }, { body, request, write
     await postJson(settings.smsUrl, { to: phone, text }, SMS_TIMEOUT_MS);
   } catch (cause) {
     // Riders who keep trying through an outage must not find themselves locked out after it.
-    if (neverConnected(cause)) {
+    if (neverConnected(cause) || cause.status === 503) {
       await write(async (tx) => {
         allowances.forEach((allowance) => refundAllowance(tx, allowance));
         deleteCode(tx, { phone });

@@ -25,6 +25,6 @@ export const acceptOffer = (services, { rider, params, body, write }) =>
 
     const fare = fareOfClass(booking, offer.carClass);
     const terms = agreeTerms(services, { booking, rider, fare, quotedFare: offer.fare, choices: body });
-    const assignment = withDriver(terms.internal, driver, now);
-    return riderView(changeBooking(tx, booking, { ...terms, ...assignment, offerId: offer.id, etaMin: offer.etaMin }));
+    Object.assign(terms, withDriver(terms.internal, driver, now), { offerId: offer.id, etaMin: offer.etaMin });
+    return riderView(changeBooking(tx, booking, terms));
   });

@@ -36,7 +36,8 @@ function asReservation(services, draft, { rider, body }) {
 export async function createBooking(services, call) {
   const { rider, body, write } = call;
   const isLater = body.mode === 'later';
-  const trip = tripFrom({ ...body, scheduledAt: isLater ? (body.scheduledAt ?? refuseMissing('scheduledAt')) : null });
+  const trip = tripFrom(body);
+  trip.scheduledAt = isLater ? (trip.scheduledAt ?? refuseMissing('scheduledAt')) : null;
   if (trip.outstationKind === 'return' && !trip.returnAt) refuseMissing('returnAt');
   const city = checkTrip(services, trip);
   const quote = await quoteTrip(services, city, trip);

@@ -6,7 +6,6 @@ export const inPhase = (phase) => sql`bookings.phase = ${sql.lit(phase)}`;
 const unsettled = sql`bookings.phase is not null`;
 
 const changingColumns = (p) => ({
-  user_id: p.userId,
   driver_id: p.driverId,
   status: p.status,
   phase: p.phase,
@@ -15,11 +14,16 @@ const changingColumns = (p) => ({
 });
 
 export const insertBooking = defineWrite((db, p) =>
-  db.insertInto('bookings').values({ id: p.id, mode: p.mode, ...changingColumns(p) }),
+  db.insertInto('bookings').values({ id: p.id, user_id: p.userId, mode: p.mode, ...changingColumns(p) }),
 );
 
 export const updateBooking = defineWrite((db, p) =>
   db.updateTable('bookings').set(changingColumns(p)).where('id', '=', p.id),
+);
+
+// Apart from the other columns, since setting it rewrites an index page even when it has not changed.
+export const updateOwner = defineWrite((db, p) =>
+  db.updateTable('bookings').set({ user_id: p.userId }).where('id', '=', p.id),
 );
 
 const selectBookings = (db) => db.selectFrom('bookings').select('bookings.data');

@@ -2,7 +2,7 @@ import { canMove } from '../../core/bookingStates.js';
 import { refuse } from '../Refusal.js';
 import { isoTime, newId } from '../stamps.js';
 import { deadlineOf, isRequested, phaseOf } from './phases.js';
-import { insertBooking, updateBooking } from './queries.js';
+import { insertBooking, updateBooking, updateOwner } from './queries.js';
 
 const rowOf = (booking) => ({
   id: booking.id,
@@ -23,6 +23,7 @@ export function draftBooking({ rider, city, trip, quote, fares, now }) {
     id: newId(),
     version: 1,
     userId: rider?.id ?? null,
+    rider: contactOf(rider),
     cityId: city.id,
     tripType: trip.tripType,
     mode: trip.scheduledAt ? 'later' : 'now',
@@ -33,6 +34,8 @@ export function draftBooking({ rider, city, trip, quote, fares, now }) {
     pickup: trip.pickup,
     drop: trip.drop,
     stops: trip.stops,
+    taggedBy: null,
+    tagConfirmed: false,
     placesHidden: false,
     pickupNote: quote.pickupNote,
     routeLine: quote.routeLine,
@@ -71,16 +74,13 @@ export function draftBooking({ rider, city, trip, quote, fares, now }) {
     assignedAt: null,
     startedAt: null,
     endedAt: null,
-    // Never sent to a rider.
+    // Never leaves the server.
     internal: {
-      rider: contactOf(rider),
       timezone: city.timezone,
       offered: false,
       invited: [],
       merchantId: null,
       business: null,
-      taggedBy: null,
-      tagConfirmed: false,
       refusedTaggers: [],
     },
   };
@@ -103,6 +103,7 @@ export function changeBooking(tx, before, changes) {
   if (booking.status !== before.status && !canMove(before.status, booking.status)) refuse('INVALID_STATE');
   if (!isRequested(booking)) booking.internal.invited = [];
   updateBooking(tx, rowOf(booking));
+  if (booking.userId !== before.userId) updateOwner(tx, booking);
   const formerDriverId = phaseOf(before) === 'driving' ? before.driverId : null;
   tx.publish('booking', { booking, wasRequested: isRequested(before), formerDriverId });
   return booking;

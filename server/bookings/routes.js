@@ -9,7 +9,7 @@ import { createBooking } from './createBooking.js';
 import { findBooking, RIDER_LISTS } from './queries.js';
 import { rateTrip } from './rateTrip.js';
 import { requireOwnBooking } from './records.js';
-import { Booking, bookingFields, detailFields, fareMode, mode, ratingFields } from './schemas.js';
+import { Booking, BookingInFull, fareMode, mode, ratingFields } from './schemas.js';
 import { detailsOf } from './showBooking.js';
 import { tagRide } from './tagRide.js';
 import { riderView } from './views.js';
@@ -21,6 +21,8 @@ const choices = {
   isBusiness: t.boolean,
   expectedAmountDue: t.described(t.paise, 'The amount shown to the rider; FARE_CHANGED if the server’s differs'),
 };
+
+const findOwnBooking = async ({ db }, id, rider) => riderView(requireOwnBooking(await findBooking(db, { id }), rider));
 
 export const bookingRoutes = [
   {
@@ -40,6 +42,7 @@ export const bookingRoutes = [
     ),
     answer: Booking,
     act: createBooking,
+    reload: findOwnBooking,
   },
   {
     call: 'GET /bookings',
@@ -55,10 +58,10 @@ export const bookingRoutes = [
     door: 'rider',
     summary: 'One booking, with its live offers and its payments',
     params: t.byId,
-    answer: t.object({ ...bookingFields, ...detailFields }),
+    answer: BookingInFull,
     async act(services, { rider, params }) {
-      const booking = requireOwnBooking(await findBooking(services.db, params), rider);
-      return Object.assign(riderView(booking), await detailsOf(services, booking));
+      const booking = await findOwnBooking(services, params.id, rider);
+      return Object.assign(booking, await detailsOf(services, booking));
     },
   },
   {
@@ -69,6 +72,7 @@ export const bookingRoutes = [
     body: t.input({ offerId: t.id }, choices),
     answer: Booking,
     act: acceptOffer,
+    reload: findOwnBooking,
   },
   {
     call: 'POST /bookings/:id/cancel',
@@ -78,6 +82,7 @@ export const bookingRoutes = [
     body: t.nothing,
     answer: Booking,
     act: cancelBooking,
+    reload: findOwnBooking,
   },
   {
     call: 'POST /bookings/:id/rating',
@@ -101,5 +106,6 @@ export const bookingRoutes = [
     body: t.input({}, { plate: t.text(40), qr: { ...t.text(1000), pattern: '^[^\\u0000]*$' } }),
     answer: Booking,
     act: tagRide,
+    reload: findOwnBooking,
   },
 ];

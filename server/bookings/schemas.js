@@ -59,6 +59,7 @@ export const bookingFields = {
   id: string,
   version: described(integer, 'Grows with each change. Drop a copy that is not newer than yours'),
   userId: nullable(string),
+  rider: nullable(object({ name: nullable(string), phone: string })),
   cityId: string,
   tripType,
   mode,
@@ -69,6 +70,8 @@ export const bookingFields = {
   pickup: nullable(Place),
   drop: nullable(Place),
   stops: listOf(Place),
+  taggedBy: nullable(oneOf(['plate', 'qr'])),
+  tagConfirmed: boolean,
   placesHidden: described(boolean, 'Tagged by plate and not yet confirmed by the driver'),
   pickupNote: nullable(string),
   routeLine,
@@ -109,11 +112,12 @@ export const bookingFields = {
   endedAt: nullable(instant),
 };
 
-export const detailFields = {
+export const Booking = object(bookingFields);
+
+export const BookingInFull = object({
+  ...bookingFields,
   offers: listOf(DriverOffer),
   payments: listOf(Payment),
   lastPing: nullable(object({ bookingId: string, lat: number, lng: number, heading: number, at: instant })),
   serverTime: instant,
-};
-
-export const Booking = object(bookingFields);
+});

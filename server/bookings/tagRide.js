@@ -32,7 +32,9 @@ export const tagRide = ({ clock, settings }, { rider, body, write }) =>
         placesHidden: !bySticker,
         paymentMethod: takesWallets ? 'wallet' : 'cash',
         walletId: (takesWallets && findWallet(rider)?.id) || null,
-        internal: { rider: contactOf(rider), taggedBy: bySticker ? 'qr' : 'plate', tagConfirmed: bySticker },
+        rider: contactOf(rider),
+        taggedBy: bySticker ? 'qr' : 'plate',
+        tagConfirmed: bySticker,
       }),
     );
   });

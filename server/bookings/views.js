@@ -10,12 +10,9 @@ const HIDDEN_PLACES = {
   durationS: null,
 };
 
-export const riderView = (booking) => ({ ...booking, ...(booking.placesHidden && HIDDEN_PLACES), internal: undefined });
+export const dispatchView = (booking) => ({ ...booking, internal: undefined });
 
-export function dispatchView(booking) {
-  const { rider, taggedBy, tagConfirmed } = booking.internal;
-  return { ...booking, internal: undefined, rider, taggedBy, tagConfirmed };
-}
+export const riderView = (booking) => dispatchView(booking.placesHidden ? { ...booking, ...HIDDEN_PLACES } : booking);
 
 export const requestView = (booking, presence) => ({
   rideRequestId: booking.id,

@@ -1,8 +1,10 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { Refusal } from '../Refusal.js';
+import { createPool } from './createPool.js';
 import { compileQuery } from './defineQuery.js';
 import { migrate } from './migrate.js';
+import { sendTogether } from './sendTogether.js';
 import { UNIQUE_RULES } from './uniqueRules.js';
 
 const POOL_SIZE = 20;
@@ -12,61 +14,34 @@ const PASSING_FAULT = /^(08|40|53|55P03|57|58|25006|25P03)/;
 const LOST_A_RACE = /^40/;
 
 const DIALECT = { isOneOf: (column, list) => sql`${sql.ref(column)} = any(${list})` };
-
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-
-function translate(error) {
-  if (!(error instanceof pg.DatabaseError) || PASSING_FAULT.test(error.code)) {
-    return new Refusal('UNAVAILABLE', { cause: error });
-  }
-  const rule = UNIQUE_RULES.find(({ index }) => index === error.constraint);
-  return rule ? new Refusal(rule.code) : error;
-}
+const [BEGIN, COMMIT, ROLLBACK] = ['begin', 'commit', 'rollback'].map((name) => ({ query: { name, sql: name } }));
 
 function throwTranslated(error) {
-  throw translate(error);
+  if (!(error instanceof pg.DatabaseError) || PASSING_FAULT.test(error.code)) {
+    throw new Refusal('UNAVAILABLE', { cause: error });
+  }
+  const rule = UNIQUE_RULES.find(({ index }) => index === error.constraint);
+  throw rule ? new Refusal(rule.code) : error;
 }
 
-const rowsOf = ({ rows }) => rows;
+const connectionIsSound = (error) => error instanceof pg.DatabaseError && error.severity === 'ERROR';
 
-/** A pool whose lost connections are logged. Unheard, their errors would end the process. */
-export function createPool(url, log, options) {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true, ...options });
-  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'lost a database connection')));
-  pool.on('error', (err) => log.debug({ err }, 'dropped an idle database connection'));
-  return pool;
-}
-
-/** Sends statements without waiting for one another; those of one tick leave in one packet. */
-function pipelineOn(client, statementOf) {
-  const { stream } = client.connection;
-  const unawaited = [];
-  let firstFailure = null;
-
-  function send(statement) {
-    if (stream.writableCorked === 0) {
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-    }
-    return client.query(statement).then(rowsOf, (error) => {
-      // After one failure PostgreSQL refuses the rest, and only the first says why.
-      throw (firstFailure ??= translate(error));
-    });
-  }
-
-  function sendAhead(statement) {
-    unawaited.push(send(statement).then(undefined, (error) => error));
-  }
-
-  sendAhead('begin');
+/** Collects statements until `schedule` calls back, then hands them all to `send`. */
+function createGatherer(schedule, send) {
+  const gathered = [];
+  let sending = null;
+  const take = () => gathered.splice(0);
   return {
-    run: (build, parameters) => send(statementOf(build, parameters)),
-    queue: (build, parameters) => sendAhead(statementOf(build, parameters)),
-    async end(command) {
-      sendAhead(command);
-      const outcomes = await Promise.all(unawaited);
-      return { failure: firstFailure, broken: outcomes.at(-1) instanceof Error };
+    take,
+    add: (statement) => gathered.push(statement),
+    async run(statement) {
+      gathered.push(statement);
+      sending ??= new Promise(schedule).then(() => {
+        sending = null;
+        return send(take());
+      });
+      await sending;
+      return statement.rows;
     },
   };
 }
@@ -77,42 +52,67 @@ export async function openPostgres(url, log) {
 
   const pool = createPool(url, log, {
     max: POOL_SIZE,
-    types,
-    pipeline: true,
     options: '-c synchronous_commit=on',
     statement_timeout: 10_000,
-    query_timeout: 12_000,
     // Frees the rows that a frozen or cut-off server holds.
     idle_in_transaction_session_timeout: 5000,
   });
 
   const compiled = new Map();
   function statementOf(build, parameters) {
-    if (!compiled.has(build))
-      compiled.set(build, { name: `q${compiled.size}`, ...compileQuery(build, kysely, DIALECT) });
+    if (!compiled.has(build)) {
+      compiled.set(build, { name: `q${compiled.size}`, columns: null, ...compileQuery(build, kysely, DIALECT) });
+    }
     const query = compiled.get(build);
-    return { name: query.name, text: query.sql, values: query.valuesOf(parameters) };
+    return { query, values: query.valuesOf(parameters), rows: [] };
   }
 
-  async function transactOnce(work) {
+  /** Lends `use` a function that sends statements on one connection. A connection in doubt is not reused. */
+  async function withConnection(use) {
     const client = await pool.connect().catch(throwTranslated);
-    const pipeline = pipelineOn(client, statementOf);
-    const outcome = await work(pipeline).then(
-      (result) => ({ result }),
-      (error) => ({ error }),
-    );
-    const { failure, broken } = await pipeline.end(outcome.error ? 'rollback' : 'commit');
-    client.release(broken);
-    if (failure ?? outcome.error) throw failure ?? outcome.error;
-    return outcome.result;
+    let isSound = true;
+    const send = (statements) =>
+      sendTogether(client, statements).catch((error) => {
+        isSound &&= connectionIsSound(error);
+        throwTranslated(error);
+      });
+    try {
+      return await use(send);
+    } finally {
+      client.release(!isSound);
+    }
   }
+
+  async function transactOn(send, work) {
+    let isOpen = false;
+    const statements = createGatherer(process.nextTick, (batch) => {
+      const opening = isOpen ? batch : [BEGIN, ...batch];
+      isOpen = true;
+      return send(opening);
+    });
+    try {
+      const result = await work({
+        run: (build, parameters) => statements.run(statementOf(build, parameters)),
+        queue: (build, parameters) => statements.add(statementOf(build, parameters)),
+      });
+      await send(isOpen ? [...statements.take(), COMMIT] : statements.take());
+      return result;
+    } catch (error) {
+      // If this fails too, the connection is dropped, which also ends the transaction.
+      if (isOpen) await send([ROLLBACK]).catch((err) => log.debug({ err }, 'could not roll back'));
+      throw error;
+    }
+  }
+
+  // The lone reads of one turn of the event loop, sign-in checks above all, share a round trip.
+  const reads = createGatherer(setImmediate, (batch) => withConnection((send) => send(batch)));
 
   return {
-    run: (build, parameters) => pool.query(statementOf(build, parameters)).then(rowsOf, throwTranslated),
+    run: (build, parameters) => reads.run(statementOf(build, parameters)),
     async transact(work) {
       for (let tried = 1; ; tried++) {
         try {
-          return await transactOnce(work);
+          return await withConnection((send) => transactOn(send, work));
         } catch (error) {
           if (tried === TRIES || !LOST_A_RACE.test(error.cause?.code)) throw error;
         }

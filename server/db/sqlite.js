@@ -65,7 +65,8 @@ export async function openSqlite(file) {
     }
   }
 
-  const [begin, commit, rollback, mark, keep, undo] = [
+  const [beginReading, beginWriting, commit, rollback, mark, keep, undo] = [
+    'begin',
     'begin immediate',
     'commit',
     'rollback',
@@ -75,6 +76,7 @@ export async function openSqlite(file) {
   ].map((text) => connection.prepare(text));
   const session = { run, queue: run };
   let waiting = [];
+  let turnEnd = null;
 
   async function runInSavepoint(write) {
     mark.run();
@@ -92,11 +94,9 @@ export async function openSqlite(file) {
 
   // Writes that arrive together share one commit, and so one sync. Work may await only its own queries:
   // then the whole batch runs before any other callback, and no reader sees what is not yet on disk.
-  async function commitWaiting() {
-    const batch = waiting;
-    waiting = [];
+  async function commitTogether(batch) {
     try {
-      begin.run();
+      beginWriting.run();
       for (const write of batch) await runInSavepoint(write);
       commit.run();
       for (const write of batch) write.settle();
@@ -106,12 +106,29 @@ export async function openSqlite(file) {
     }
   }
 
+  function endTurn() {
+    const batch = waiting;
+    waiting = [];
+    turnEnd = null;
+    if (connection.inTransaction) commit.run();
+    if (batch.length > 0) commitTogether(batch);
+  }
+
   return {
-    run,
+    // The reads of one turn of the event loop share a transaction, whose file locks cost more than a read does.
+    run(build, parameters) {
+      if (!connection.inTransaction) beginReading.run();
+      turnEnd ??= setImmediate(endTurn);
+      return run(build, parameters);
+    },
     transact: (work) =>
       new Promise((resolve, reject) => {
-        if (waiting.push({ work, resolve, reject, settle: null }) === 1) setImmediate(commitWaiting);
+        waiting.push({ work, resolve, reject, settle: null });
+        turnEnd ??= setImmediate(endTurn);
       }),
-    close: () => connection.close(),
+    close() {
+      clearImmediate(turnEnd);
+      connection.close();
+    },
   };
 }

@@ -2,11 +2,11 @@ import { changeBooking } from '../bookings/records.js';
 import { refuse } from '../Refusal.js';
 
 export function answerTag(_, tx, trip, { confirmed }) {
-  const { taggedBy, tagConfirmed, refusedTaggers } = trip.internal;
+  const { taggedBy, tagConfirmed, internal } = trip;
   const isRepeat = confirmed ? tagConfirmed : trip.userId === null;
   if (isRepeat) return trip;
   if (!taggedBy) refuse('INVALID_STATE', { message: 'No rider has tagged this trip.' });
-  if (confirmed) return changeBooking(tx, trip, { placesHidden: false, internal: { tagConfirmed: true } });
+  if (confirmed) return changeBooking(tx, trip, { placesHidden: false, tagConfirmed: true });
 
   // By then the tagger's wallet may have paid.
   if (trip.status !== 'on_trip') refuse('INVALID_STATE');
@@ -16,6 +16,9 @@ export function answerTag(_, tx, trip, { confirmed }) {
     placesHidden: false,
     paymentMethod: 'cash',
     walletId: null,
-    internal: { rider: null, taggedBy: null, tagConfirmed: false, refusedTaggers: [...refusedTaggers, trip.userId] },
+    rider: null,
+    taggedBy: null,
+    tagConfirmed: false,
+    internal: { refusedTaggers: [...internal.refusedTaggers, trip.userId] },
   });
 }

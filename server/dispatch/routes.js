@@ -1,6 +1,6 @@
 import { LIMITS } from '../../core/limits.js';
 import { findBooking, listAllBookings, listLiveTrips, listRequests } from '../bookings/queries.js';
-import { detailFields, DriverOffer } from '../bookings/schemas.js';
+import { Booking, BookingInFull, DriverOffer } from '../bookings/schemas.js';
 import { detailsOf } from '../bookings/showBooking.js';
 import { dispatchView, requestView } from '../bookings/views.js';
 import * as t from '../http/schemaTypes.js';
@@ -16,7 +16,7 @@ import { placeOffer } from './placeOffer.js';
 import { recordLocations } from './recordLocations.js';
 import { REPORTED_STATUSES, reportStatus } from './reportStatus.js';
 import { saveDriver } from './saveDriver.js';
-import { DispatchBooking, dispatchBookingFields, Driver, RideRequest } from './schemas.js';
+import { Driver, RideRequest } from './schemas.js';
 import { SOURCE_BY_ORIGIN, startWalkUpTrip } from './startWalkUpTrip.js';
 
 const MAX_PINGS = 1000;
@@ -32,7 +32,7 @@ const bookingChange = (name, summary, body, change) => ({
   summary,
   params: t.byId,
   body,
-  answer: DispatchBooking,
+  answer: Booking,
   act: changeForDispatch(change),
 });
 
@@ -77,7 +77,7 @@ export const dispatchRoutes = [
     call: 'GET /dispatch/bookings',
     summary: 'Bookings, newest first; with active=1, those that hold a driver',
     query: t.object({}, { active: t.wholeBetween(0, 1), ...paging }),
-    answer: t.listOf(DispatchBooking),
+    answer: t.listOf(Booking),
     act: async ({ db }, { query }) =>
       (await (query.active ? listLiveTrips : listAllBookings)(db, query)).map(dispatchView),
   },
@@ -85,7 +85,7 @@ export const dispatchRoutes = [
     call: 'GET /dispatch/bookings/:id',
     summary: 'One booking, with its live offers and its payments',
     params: t.byId,
-    answer: t.object({ ...dispatchBookingFields, ...detailFields }),
+    answer: BookingInFull,
     async act(services, { params }) {
       const booking = (await findBooking(services.db, params)) ?? refuse('NOT_FOUND');
       return Object.assign(dispatchView(booking), await detailsOf(services, booking));
@@ -121,7 +121,7 @@ export const dispatchRoutes = [
       { driverId: t.id, origin: t.oneOf(Object.keys(SOURCE_BY_ORIGIN)), pickup: Place },
       { drop: Place, phone: t.typedPhone },
     ),
-    answer: DispatchBooking,
+    answer: Booking,
     act: startWalkUpTrip,
   },
   {

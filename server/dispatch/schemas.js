@@ -1,20 +1,11 @@
 import { bookingFields, driverFields } from '../bookings/schemas.js';
-import { boolean, described, instant, listOf, nullable, object, oneOf, string } from '../http/schemaTypes.js';
+import { described, instant, listOf, nullable, object, string } from '../http/schemaTypes.js';
 
 export const Driver = object({
   ...driverFields,
   merchantId: nullable(string),
   tagQr: described(string, 'The text of this cab’s sticker. It changes only with the plate'),
 });
-
-export const dispatchBookingFields = {
-  ...bookingFields,
-  rider: nullable(object({ name: nullable(string), phone: string })),
-  taggedBy: nullable(oneOf(['plate', 'qr'])),
-  tagConfirmed: boolean,
-};
-
-export const DispatchBooking = object(dispatchBookingFields);
 
 const SHARED_WITH_BOOKING = [
   ...['version', 'mode', 'tripType', 'cityId', 'pickup', 'drop', 'stops', 'outstationKind', 'returnAt'],

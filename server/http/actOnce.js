@@ -1,7 +1,10 @@
+import { hash } from 'node:crypto';
 import { defineQuery, defineWrite, firstRecord } from '../db/defineQuery.js';
 import { Refusal } from '../Refusal.js';
 
 const KEPT_FOR_MS = 24 * 60 * 60_000;
+// 132 bits: a short key keeps the index small.
+const KEY_LENGTH = 22;
 
 const storeAnswer = defineWrite((db, p) =>
   db.insertInto('answers').values({ key: p.key, expires_at: p.expiresAt, data: p.data }),
@@ -14,22 +17,23 @@ const findAnswer = defineQuery(
 /**
  * Runs `act(write)` so that a key has one effect. The answer is stored in the transaction that makes the change.
  * A repeat is therefore refused, by the rules or else by the key's unique index, and is given that answer.
+ * With `reload(id)`, only the record's id is stored, and a repeat is given the record as it now stands.
  */
-export async function actOnce({ db, clock }, key, act) {
+export async function actOnce({ db, clock }, scopedKey, act, reload) {
+  const key = hash('sha256', scopedKey, 'base64url').slice(0, KEY_LENGTH);
   const write = (action) =>
     db.write(async (tx) => {
       const answer = await action(tx);
-      if (!(answer instanceof Refusal)) {
-        storeAnswer(tx, { key, expiresAt: clock.now() + KEPT_FOR_MS, data: JSON.stringify(answer) });
-      }
+      if (answer instanceof Refusal) return answer;
+      storeAnswer(tx, { key, expiresAt: clock.now() + KEPT_FOR_MS, data: JSON.stringify(reload ? answer.id : answer) });
       return answer;
     });
 
   try {
     return await act(write);
   } catch (error) {
-    const firstAnswer = error instanceof Refusal && error.status < 500 && (await findAnswer(db, { key }));
-    if (firstAnswer) return firstAnswer;
-    throw error;
+    const stored = error instanceof Refusal && error.status < 500 && (await findAnswer(db, { key }));
+    if (!stored) throw error;
+    return reload ? reload(stored) : stored;
   }
 }

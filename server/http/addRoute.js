@@ -11,11 +11,13 @@ const SECURITY = { rider: [{ riderToken: [] }], dispatch: [{ dispatchKey: [] }] 
 const bearerOf = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization)?.[1];
 
 /**
- * Adds a route `{call: 'POST /path', door, summary, params?, query?, body?, answer, act, finish?}`.
+ * Adds a route `{call: 'POST /path', door, summary, params?, query?, body?, answer, act, finish?, reload?}`.
  * `act(services, call)` changes things through `call.write`. `finish(services, record)` runs after it,
  * for a repeated request too, to wait for a gateway and give the answer.
+ * `reload(services, id, rider)` reads the record again for a repeated request, which spares storing it.
  */
-export function addRoute(app, services, tag, { call, door, summary, params, query, body, answer, act, finish }) {
+export function addRoute(app, services, tag, route) {
+  const { call, door, summary, params, query, body, answer, act, finish, reload } = route;
   const [method, url] = call.split(' ');
   const takesKey = door === 'rider' && method === 'POST';
   const parts = { params, querystring: query, body, headers: takesKey && IDEMPOTENCY_HEADER };
@@ -29,7 +31,8 @@ export function addRoute(app, services, tag, { call, door, summary, params, quer
     const actWith = (write) => act(services, { rider: session?.rider, session, params, query, body, request, write });
     const key = takesKey && request.headers['idempotency-key'];
     if (!key) return actWith(services.db.write);
-    return actOnce(services, `${session.rider.id} ${url} ${params.id ?? ''} ${key}`, actWith);
+    const scopedKey = `${session.rider.id} ${url} ${params.id ?? ''} ${key}`;
+    return actOnce(services, scopedKey, actWith, reload && ((id) => reload(services, id, session.rider)));
   }
 
   app.route({

@@ -1,20 +1,11 @@
 import Fastify, { LogController } from 'fastify';
 import { refuse } from '../Refusal.js';
 import { answerError } from './answerError.js';
+import { createLogger } from './createLogger.js';
+import { drainOnClose } from './drainOnClose.js';
 import { useSchemas } from './useSchemas.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
-
-// An error from a driver or a gateway may quote the values it was given.
-const withoutLongNumbers = (text) => text?.replace(/\d{6,}/g, '…');
-const describeError = (error) =>
-  error && {
-    type: error.name,
-    code: error.code,
-    message: withoutLongNumbers(error.message),
-    stack: withoutLongNumbers(error.stack),
-    cause: describeError(error.cause),
-  };
 
 function acceptEmptyJson(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -22,14 +13,6 @@ function acceptEmptyJson(app) {
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, {}) : parseJson(request, body, done),
   );
-}
-
-/** A kept-alive connection that was busy when closing began would otherwise hold the server open. */
-function drainOnClose(app) {
-  app.addHook('preClose', async () => {
-    const timer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
-    app.server.once('close', () => clearInterval(timer));
-  });
 }
 
 function logAnswers(app) {
@@ -40,7 +23,7 @@ function logAnswers(app) {
 
 export function createApp({ logLevel, trustProxy }) {
   const app = Fastify({
-    logger: { level: logLevel, serializers: { err: describeError } },
+    loggerInstance: createLogger(logLevel),
     // Addresses hold what riders searched for, so only route patterns are logged.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,

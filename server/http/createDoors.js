@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import rateLimit from '@fastify/rate-limit';
-import { findSession, hashToken } from '../accounts/sessions.js';
+import { findSession } from '../accounts/sessions.js';
 import { refuse } from '../Refusal.js';
 
 const TRACKED_CALLERS = 100_000;
@@ -17,8 +17,7 @@ export async function createDoors(app, { db, settings }) {
     cache: TRACKED_CALLERS,
     keyGenerator: ({ caller }) => caller,
   });
-  const digest = (key) => Buffer.from(hashToken(key));
-  const dispatchDigest = digest(settings.dispatchKey);
+  const dispatchKey = Buffer.from(settings.dispatchKey);
 
   async function throttle(caller) {
     if ((await countCall({ caller, routeOptions: NO_ROUTE })).isExceeded) refuse('RATE_LIMITED');
@@ -34,7 +33,8 @@ export async function createDoors(app, { db, settings }) {
   const rider = async (token, source) => (await anyone(token, source)) ?? refuse('UNAUTHORIZED');
 
   async function dispatch(key, source) {
-    if (typeof key === 'string' && timingSafeEqual(digest(key), dispatchDigest)) return null;
+    const given = Buffer.from(typeof key === 'string' ? key : '');
+    if (given.length === dispatchKey.length && timingSafeEqual(given, dispatchKey)) return null;
     await throttle(addressOf(source.ip));
     refuse('UNAUTHORIZED');
   }

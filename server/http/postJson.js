@@ -10,7 +10,8 @@ export async function postJson(address, body, timeoutMs) {
   const signal = AbortSignal.timeout(timeoutMs);
   const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify(body), redirect: 'error', signal });
   const text = await response.text();
-  if (!response.ok) throw new Error(`The gateway answered ${response.status}`);
+  if (!response.ok)
+    throw Object.assign(new Error(`The gateway answered ${response.status}`), { status: response.status });
   return text;
 }
 

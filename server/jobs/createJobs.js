@@ -1,6 +1,7 @@
 import { claimDueJobs, findDueJob, insertJob, rescheduleJob } from './queries.js';
 
-const MAX_AT_ONCE = 200;
+// For each kind, so that a hung mail server cannot hold up charges.
+const MAX_AT_ONCE = 500;
 
 /**
  * Calls to a gateway that must outlive a crash. A job is a row, made in the transaction that needs it, and tried
@@ -10,6 +11,8 @@ const MAX_AT_ONCE = 200;
 export function createJobs(services, kinds) {
   const { db, clock, log } = services;
   const running = new Map();
+  const underWay = Object.fromEntries(Object.keys(kinds).map((kind) => [kind, 0]));
+  const roomFor = (kind) => MAX_AT_ONCE - underWay[kind];
 
   async function attempt(kind, job) {
     try {
@@ -23,22 +26,27 @@ export function createJobs(services, kinds) {
   }
 
   function start(kind, job) {
+    underWay[kind]++;
     const trying = attempt(kind, job)
       .catch((err) => log.warn({ err, kind, id: job.id }, 'job waits for its lease to end'))
-      .finally(() => running.get(job.id) === trying && running.delete(job.id));
+      .finally(() => {
+        underWay[kind]--;
+        if (running.get(job.id) === trying) running.delete(job.id);
+      });
     running.set(job.id, trying);
   }
 
   return {
     add(tx, kind, id, data) {
       insertJob(tx, { id, kind, dueAt: clock.now() + kinds[kind].firstLeaseMs, data: JSON.stringify(data) });
-      tx.afterCommit(() => start(kind, { id, attempt: 1, data }));
+      // With no room, it is taken up when its lease ends.
+      tx.afterCommit(() => roomFor(kind) > 0 && start(kind, { id, attempt: 1, data }));
     },
 
     async startDue() {
       for (const [kind, { leaseMs }] of Object.entries(kinds)) {
         const now = clock.now();
-        const limit = MAX_AT_ONCE - running.size;
+        const limit = roomFor(kind);
         if (limit <= 0 || !(await findDueJob(db, { kind, now }))) continue;
         const claimed = await db.write((tx) => claimDueJobs(tx, { kind, now, limit, leaseEnd: now + leaseMs }));
         for (const job of claimed) start(kind, { ...job, data: JSON.parse(job.data) });

@@ -6,6 +6,13 @@ export function codeOf(error, log) {
   return 'INTERNAL';
 }
 
+/** Holds a socket's writes to the end of this tick, so that a batch of events leaves in one system call. */
+function gatherWrites(socket) {
+  if (socket.writableCorked > 0) return;
+  socket.cork();
+  process.nextTick(() => socket.uncork());
+}
+
 /** Lets a socket in only if `admit` does, and cuts one off that falls more than `maxBacklog` events behind. */
 export function guardSockets(namespace, { admit, maxBacklog, log }) {
   namespace.use((socket, next) =>
@@ -19,5 +26,6 @@ export function guardSockets(namespace, { admit, maxBacklog, log }) {
   );
   namespace.on('connection', ({ conn }) => {
     conn.on('packetCreate', () => conn.writeBuffer.length > maxBacklog && conn.close(true));
+    conn.on('flush', () => gatherWrites(conn.request.socket));
   });
 }

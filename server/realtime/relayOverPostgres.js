@@ -1,7 +1,9 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { createPool } from '../db/postgres.js';
+import { createPool } from '../db/createPool.js';
 
+const CHANNEL = 'citycab';
 const GATHER_MS = 4;
+const GAP_NOTICE_MS = 1000;
 const ADVISORY_LOCK = 7_201_001;
 
 // The adapter's own scratch table, for messages too large for a notification. It holds nothing worth keeping.
@@ -19,11 +21,20 @@ export async function relayOverPostgres(io, { bus, settings, log }) {
   await sending.query(CREATE_SCRATCH_TABLE);
 
   let listener = null;
-  let lostBefore = false;
   const letGo = () => {
     listener?.handBack(true);
     listener = null;
   };
+
+  // Whenever events may have been missed, clients are made to reconnect, and so to catch up.
+  bus.on('gap', () => io.engine.close());
+  const hasListened = new Promise((resolve) => bus.on('gap', resolve));
+  let gapTimer = null;
+  function errorHandler(err) {
+    log.warn({ err }, 'an event did not cross between servers');
+    clearTimeout(gapTimer);
+    gapTimer = setTimeout(() => bus.publish('gap'), GAP_NOTICE_MS);
+  }
 
   async function connect() {
     const client = await listening.connect();
@@ -31,14 +42,15 @@ export async function relayOverPostgres(io, { bus, settings, log }) {
     listener = { handBack: client.release };
     client.release = letGo;
     client.once('error', letGo);
-    // Events were missed meanwhile, so clients are made to reconnect and catch up.
-    if (lostBefore) io.engine.close();
-    lostBefore = true;
+    // The adapter does not say when it is listening.
+    await client.query(`listen "${CHANNEL}#/"`);
+    bus.deliver('gap');
     return client;
   }
 
-  const errorHandler = (err) => log.warn({ err }, 'an event did not cross between servers');
-  io.adapter(createAdapter({ connect, query: (...query) => sending.query(...query) }, { errorHandler }));
+  const pool = { connect, query: (...query) => sending.query(...query) };
+  io.adapter(createAdapter(pool, { channelPrefix: CHANNEL, errorHandler }));
+  await hasListened;
   io.on('relayed', (batch) => JSON.parse(batch).forEach(([topic, message]) => bus.deliver(topic, message)));
 
   // One notification for each event would cost as much as the write that caused it.
@@ -59,6 +71,7 @@ export async function relayOverPostgres(io, { bus, settings, log }) {
       .query('select')
       .then(() => sending.query('select'))
       .catch(errorHandler);
+    clearTimeout(gapTimer);
     letGo();
     await Promise.all([sending.end(), listening.end()]);
   };

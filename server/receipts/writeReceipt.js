@@ -27,7 +27,7 @@ function paidBy(payment, { paymentStatus }) {
 
 /** A receipt as plain text. No rider's text goes into a header. `payment` is the successful one, if any. */
 export function writeReceipt(booking, payment) {
-  const { timezone, business, rider } = booking.internal;
+  const { timezone, business } = booking.internal;
   const trip = riderView(booking);
   const inCity = (instant, style) =>
     new Date(instant).toLocaleString('en-IN', { timeZone: timezone, dateStyle: 'medium', ...style });
@@ -36,7 +36,7 @@ export function writeReceipt(booking, payment) {
   const sections = [
     [
       ['Trip', trip.id],
-      ['Rider', rider.name],
+      ['Rider', trip.rider.name],
       ['Company', business?.company],
       ['GSTIN', business?.gstin],
     ],
