@@ -1,10 +1,6 @@
-import { existsSync } from 'node:fs';
 import { CHROMIUM_PATH } from '../e2e/support/chromium.js';
 import { skipWithoutPostgres } from '../test-support/postgres.js';
-
-const ROUTING_ENGINE = '@valhallajs/valhallajs';
-
-const hasRoutingEngine = existsSync(new URL(`../node_modules/${ROUTING_ENGINE}`, import.meta.url));
+import { hasRoutingEngine, INSTALL_ENGINE } from './steps/routingEngine.js';
 
 /** The optional tools that this machine lacks, each with the tests that are skipped without it. */
 export const missingTools = [
@@ -18,9 +14,9 @@ export const missingTools = [
     skips: 'the tests on PostgreSQL',
     remedy: 'Put its initdb and pg_ctl on PATH.',
   },
-  !hasRoutingEngine && {
+  !hasRoutingEngine() && {
     name: 'the routing engine',
     skips: 'the road routing tests',
-    remedy: `Run: npm install --no-save ${ROUTING_ENGINE}`,
+    remedy: `Run: npm ${INSTALL_ENGINE.join(' ')}`,
   },
 ].filter(Boolean);

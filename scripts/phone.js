@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { expo } from './steps/expo.js';
 import { say, succeeds } from './steps/runStep.js';
 import { setUp } from './steps/setUp.js';
+import { stopWithNpm } from './steps/stopWithNpm.js';
 
 const VIRTUAL_INTERFACE = /^(docker|br-|veth|virbr|vmnet|vbox|utun|tun|vEthernet)/;
 
@@ -19,6 +20,7 @@ if (!address) {
   process.exit(1);
 }
 
+stopWithNpm();
 await setUp({ web: false });
 const { describeFailure } = await import('../cli/describeFailure.js');
 const { startDemo } = await import('../cli/demo.js');

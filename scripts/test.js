@@ -2,8 +2,9 @@
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { installRoutingEngine } from './steps/routingEngine.js';
 import { nodeTests, testsIn } from './steps/nodeTests.js';
-import { node, ROOT, say, succeeds } from './steps/runStep.js';
+import { finish, node, ROOT, say, succeeds } from './steps/runStep.js';
 import { setUp } from './steps/setUp.js';
 
 const NOT_NODE_TESTS = /^(\..*|node_modules|app|build|data)$/;
@@ -30,12 +31,10 @@ if (unknown) {
   process.exit(1);
 }
 
+const isCi = process.env.CI === 'true';
 await setUp({ web: chosen.includes('browser') });
+if (isCi) await finish(installRoutingEngine());
 const { missingTools } = await import('./missingTools.js');
-if (process.env.CI === 'true' && missingTools.length > 0) {
-  console.error(`CI skips nothing, and needs: ${missingTools.map(({ name }) => name).join(', ')}.`);
-  process.exit(1);
-}
 
 const results = [];
 for (const name of chosen) {
@@ -50,4 +49,8 @@ for (const name of chosen) {
 console.log(`\n${results.join('\n')}`);
 for (const { name, skips, remedy } of missingTools) {
   console.log(`SKIPPED: ${skips}, because ${name} is not installed. ${remedy}`);
+}
+if (isCi && missingTools.length > 0) {
+  console.log('FAILED: CI allows no skip.');
+  process.exitCode = 1;
 }
