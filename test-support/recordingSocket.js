@@ -2,8 +2,8 @@ import { io } from 'socket.io-client';
 import { PATIENCE_MS, waitFor } from './waitFor.js';
 
 /** A connected socket that keeps every event it gets. Rejects with the `connect_error`. It never reconnects. */
-export async function recordingSocket(url, auth) {
-  const socket = io(url, { auth, transports: ['websocket'], forceNew: true, reconnection: false });
+export async function recordingSocket(url, auth, { headers: extraHeaders } = {}) {
+  const socket = io(url, { auth, extraHeaders, transports: ['websocket'], forceNew: true, reconnection: false });
   const events = [];
   socket.onAny((name, data) => events.push({ name, data }));
   await new Promise((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject)).catch(

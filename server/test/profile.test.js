@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTE } from '../../test-support/movableClock.js';
+import { rideAt } from '../../test-support/rides.js';
+import { BUSINESS } from '../../test-support/samples.js';
+import { has, refuses, times } from './support/checks.js';
+import { serverSuite } from './support/serverSuite.js';
+
+serverSuite('a rider’s own records', (server) => {
+  test('a profile change touches only the fields that it names', async () => {
+    const rider = await server.signIn({ name: 'Asha', email: ' asha@example.com ' });
+    has(await rider.put('/me', { name: 'Asha Rao' }), { name: 'Asha Rao', email: 'asha@example.com' });
+    has(await rider.put('/me', {}), { name: 'Asha Rao', email: 'asha@example.com' });
+    for (const cleared of [null, '']) {
+      await rider.put('/me', { email: 'asha@example.com' });
+      has(await rider.put('/me', { email: cleared }), { name: 'Asha Rao', email: null });
+    }
+  });
+
+  test('a name is kept as typed, up to 80 characters of any script', async () => {
+    const rider = await server.signIn();
+    for (const name of ['आशा राव 🚕', '<b>Asha</b>\nRao', "Robert'); --", '🚕'.repeat(80), '007']) {
+      await rider.put('/me', { name });
+      has(await rider.get('/me'), { name });
+    }
+  });
+
+  test('a refused profile change names its field and saves nothing', async () => {
+    const rider = await server.signIn({ name: 'Asha' });
+    await refuses(rider.put('/me', { name: 'New', email: 'a@example.com,b@example.com' }), 'INVALID_EMAIL', 'email');
+    for (const name of ['', '   ', 'a'.repeat(81)]) await refuses(rider.put('/me', { name }), 'INVALID_INPUT', 'name');
+    await refuses(rider.put('/me', { defaultPayment: 'pay_later' }), 'INVALID_INPUT', 'defaultPayment');
+    assert.deepEqual(await rider.get('/me'), rider.user);
+  });
+
+  test('a profile change cannot move the account to another phone or id', async () => {
+    const [rider, other] = [await server.signIn(), await server.signIn()];
+    await rider.request('PUT', '/me', { body: { id: other.user.id, phone: '+919876543210', name: 'Asha' } });
+    has(await rider.get('/me'), { id: rider.user.id, phone: rider.phone });
+    assert.deepEqual(await other.get('/me'), other.user);
+  });
+
+  test('two emergency contacts can be added, edited and removed', async () => {
+    const rider = await server.signIn();
+    const listed = async () => (await rider.get('/me/contacts')).map(({ slot, name, phone }) => [slot, name, phone]);
+    assert.deepEqual(await listed(), []);
+    has(await rider.put('/me/contacts/2', { name: 'माँ', phone: '098765 43210' }), { slot: 2, userId: rider.user.id });
+    await rider.put('/me/contacts/1', { name: 'Ravi', phone: '9198765432' });
+    await rider.put('/me/contacts/1', { name: 'Ravi K', phone: '9198765432' });
+    assert.deepEqual(await listed(), [
+      [1, 'Ravi K', '+919198765432'],
+      [2, 'माँ', '+919876543210'],
+    ]);
+    await rider.delete('/me/contacts/1');
+    assert.deepEqual(await listed(), [[2, 'माँ', '+919876543210']]);
+  });
+
+  test('a contact needs one of the two slots, a mobile number and a name of up to 40 characters', async () => {
+    const rider = await server.signIn();
+    const contact = { name: 'Ravi', phone: '9876543210' };
+    for (const slot of [0, 3, 1.5, 'one']) await refuses(rider.put(`/me/contacts/${slot}`, contact), 'INVALID_INPUT');
+    await refuses(rider.put('/me/contacts/1', { ...contact, phone: '011 2345 6789' }), 'INVALID_PHONE', 'phone');
+    await refuses(rider.put('/me/contacts/1', { ...contact, name: 'a'.repeat(41) }), 'INVALID_INPUT', 'name');
+    assert.deepEqual(await rider.get('/me/contacts'), []);
+  });
+
+  test('saving one contact or one business profile five times at once keeps one', async () => {
+    const rider = await server.signIn();
+    await Promise.all(times(5, () => rider.put('/me/contacts/1', { name: 'Ravi', phone: '9876543210' })));
+    await Promise.all(times(5, () => rider.put('/me/business', BUSINESS)));
+    assert.equal((await rider.get('/me/contacts')).length, 1);
+    has(await rider.get('/me/business'), BUSINESS);
+  });
+
+  test('a business profile takes any GSTIN of 15 digits and letters, in any case and spacing', async () => {
+    const rider = await server.signIn();
+    await refuses(rider.get('/me/business'), 'NOT_FOUND');
+    has(await rider.put('/me/business', { ...BUSINESS, gstin: '27 aaacz9999z 1zc' }), BUSINESS);
+    for (const gstin of ['38AAACZ9999Z1Z9', '27AAACZ9999Z1ZD']) {
+      has(await rider.put('/me/business', { ...BUSINESS, gstin }), { gstin, userId: rider.user.id });
+    }
+    await refuses(rider.put('/me/business', { ...BUSINESS, gstin: '27AAACZ9999Z1Z' }), 'INVALID_GSTIN', 'gstin');
+    await refuses(rider.put('/me/business', { ...BUSINESS, billingEmail: 'desk' }), 'INVALID_EMAIL', 'billingEmail');
+    has(await rider.get('/me/business'), { ...BUSINESS, gstin: '27AAACZ9999Z1ZD' });
+  });
+
+  test('an SOS is stored with its trip, place, contacts and the time at which it was raised', async () => {
+    const { rider, booking } = await rideAt(server, 'on_trip');
+    const at = server.clock.iso(-10 * MINUTE);
+    const alert = { bookingId: booking.id, lat: 19.07, lng: 72.85, at, sentTo: ['+919876543210', '+919198765432'] };
+    has(await rider.post('/sos', alert), { ...alert, userId: rider.user.id });
+  });
+
+  test('an SOS with no trip, no position and no contacts is stored too', async () => {
+    const rider = await server.signIn();
+    const stored = { bookingId: null, lat: null, lng: null, sentTo: [], at: server.clock.iso() };
+    has(await rider.post('/sos', { sentTo: [] }), stored);
+  });
+});

@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import Sqlite from 'better-sqlite3';
+import { createDeployment } from '../../test-support/deployment.js';
+import { HOUR, movableClock } from '../../test-support/movableClock.js';
+import { onBothDatabases } from '../../test-support/onBothDatabases.js';
+import { queryPostgres } from '../../test-support/postgres.js';
+import { accept, driveTo, rideAt } from '../../test-support/rides.js';
+import { BUSINESS } from '../../test-support/samples.js';
+import { startTestServer } from '../../test-support/testServer.js';
+import { readSettings } from '../settings.js';
+import { has } from './support/checks.js';
+import { asTimePasses, chargesTo, reload } from './support/riders.js';
+
+const FOLDER = new URL('releases/', import.meta.url);
+const read = (name) => readFileSync(new URL(name, FOLDER), 'utf8');
+
+async function load(deployment, dump) {
+  const { databaseUrl, dataDir, databaseFile } = readSettings(deployment.envWith());
+  if (databaseUrl) return queryPostgres(databaseUrl, dump);
+  mkdirSync(dataDir);
+  new Sqlite(databaseFile).exec(`begin; ${dump} commit;`).close();
+}
+
+/** The answer without the fields that have been added since it was recorded. */
+function asRecorded(answer, recorded) {
+  if (!answer || !recorded || typeof recorded !== 'object') return answer;
+  if (Array.isArray(answer)) return answer.map((item, index) => asRecorded(item, recorded[index]));
+  return Object.fromEntries(Object.keys(recorded).map((name) => [name, asRecorded(answer[name], recorded[name])]));
+}
+
+onBothDatabases('the database of each release', (database) => {
+  for (const dump of readdirSync(FOLDER).filter((name) => name.endsWith('.sql'))) {
+    test(`${dump} opens whole, and what it left unfinished goes on`, async (t) => {
+      const { now, session, unfinished, answers } = JSON.parse(read(dump.replace(/sql$/, 'json')));
+      const deployment = await createDeployment({ database });
+      t.after(deployment.close);
+      await load(deployment, read(dump));
+      const server = await startTestServer({ deployment, clock: movableClock({ startAt: now }) });
+      const rider = server.riderFor(session);
+
+      for (const [path, recorded] of Object.entries(answers)) {
+        assert.deepEqual(asRecorded(await rider.get(path), recorded), recorded, path);
+      }
+
+      const { keyed, offer, signingIn, sticker, charging, upcoming } = unfinished;
+      has(await rider.post('/bookings', keyed.body, keyed), { id: offer.rideRequestId });
+      has(await driveTo(server, await accept(rider, offer), 'completed'), { finalFare: offer.fare });
+      const newcomer = server.riderFor(await server.visitor.post('/auth/verify', signingIn));
+      has(await newcomer.post('/tags', { qr: sticker }), { status: 'on_trip' });
+
+      await asTimePasses(server, () => server.gateways.mail.mails.some(({ to }) => to.includes(BUSINESS.billingEmail)));
+      await server.advance(HOUR);
+      has(await reload(rider, { id: charging }), { paymentStatus: 'paid' });
+      assert.equal(chargesTo(server, rider).length, 1);
+      has(await reload(rider, { id: upcoming }), { status: 'no_driver' });
+
+      const driver = await server.dispatch.addDriver({ id: 'a-new-driver' });
+      has((await rideAt(server, 'completed', { rider, driver })).booking, { status: 'completed' });
+    });
+  }
+});

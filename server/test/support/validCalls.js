@@ -1,0 +1,120 @@
+import { DAY, HOUR, MINUTE } from '../../../test-support/movableClock.js';
+import { METER, rideAt, schedule, search, walkUpTrip } from '../../../test-support/rides.js';
+import { BUSINESS, LOCAL_TRIP, newDriver, newPhone, OUTSTATION_TRIP, PLACES } from '../../../test-support/samples.js';
+import { pay } from './riders.js';
+
+const { lat, lng } = PLACES.bandra;
+const CONTACT = { name: 'Ravi', phone: '9876543210' };
+const SOS = { lat, lng, sentTo: [CONTACT.phone] };
+
+const fixed = (call) => () => call;
+const after = (setUp, call) => async (server, rider) => (await setUp(server, rider), call);
+const addContact = (_, rider) => rider.put('/me/contacts/1', CONTACT);
+const addWallet = (_, rider) => rider.post('/wallets', { provider: 'Play Wallet' });
+const addSearch = (_, rider) => search(rider);
+
+const onRide = (status, callFor) => async (server, rider) => {
+  const ride = await rideAt(server, status, { rider });
+  return { params: { id: ride.booking.id }, ...callFor?.(ride, server), isPrivate: true };
+};
+
+const returnTrip = ({ clock }) => ({
+  ...OUTSTATION_TRIP,
+  stops: [PLACES.colaba],
+  outstationKind: 'return',
+  scheduledAt: clock.iso(HOUR),
+  returnAt: clock.iso(DAY),
+});
+
+/** For each route, how to set up a call that succeeds. `isPrivate` marks one that names a record of its rider. */
+const SET_UPS = {
+  'GET /health': fixed({}),
+  'GET /config': fixed({}),
+  'GET /cities': fixed({}),
+  'GET /fare-rules': fixed({}),
+  'GET /rental-packages': fixed({ query: { cityId: 'mumbai' } }),
+  'GET /promos': fixed({}),
+  'GET /promos/{code}': fixed({ params: { code: 'SAVE10' }, query: { cityId: 'mumbai' } }),
+  'GET /places': fixed({ query: { q: 'dadar', lat, lng } }),
+  'GET /places/reverse': fixed({ query: { lat, lng } }),
+  'GET /places/labels': fixed({ query: { cityId: 'mumbai' } }),
+
+  'POST /auth/otp': () => ({ body: { phone: newPhone() } }),
+  async 'POST /auth/verify'({ visitor, gateways }) {
+    const phone = newPhone();
+    await visitor.post('/auth/otp', { phone });
+    return { body: { phone, code: gateways.sms.codeFor(phone) } };
+  },
+  'POST /auth/sign-out': fixed({ body: {} }),
+  'GET /me': fixed({}),
+  'PUT /me': fixed({ body: { name: 'Meera', email: 'meera@example.com' } }),
+  'GET /me/contacts': after(addContact, {}),
+  'GET /me/contacts/{slot}': after(addContact, { params: { slot: 1 }, isPrivate: true }),
+  'PUT /me/contacts/{slot}': fixed({ params: { slot: 1 }, body: CONTACT }),
+  'DELETE /me/contacts/{slot}': after(addContact, { params: { slot: 1 } }),
+  'GET /me/business': after((_, rider) => rider.put('/me/business', BUSINESS), { isPrivate: true }),
+  'PUT /me/business': fixed({ body: BUSINESS }),
+  'POST /sos': onRide('on_trip', ({ booking }) => ({ body: { ...SOS, bookingId: booking.id } })),
+  'GET /sos': after((_, rider) => rider.post('/sos', SOS), {}),
+
+  'POST /quotes': (server) => ({ body: returnTrip(server) }),
+  'POST /bookings': (server) => ({
+    body: { ...returnTrip(server), mode: 'later', carClass: 'suv', fareMode: 'exact' },
+  }),
+  'GET /bookings': after(addSearch, {}),
+  'GET /bookings/{id}': onRide('offered'),
+  'POST /bookings/{id}/accept': onRide('offered', ({ offer }) => ({ body: { offerId: offer.id, promoCode: 'HALF' } })),
+  'POST /bookings/{id}/cancel': onRide('arriving', () => ({ body: {} })),
+  'POST /bookings/{id}/rating': onRide('completed', () => ({ body: { stars: 4, tags: ['polite'], comment: 'Good' } })),
+  'POST /bookings/{id}/receipt': onRide('completed', () => ({ body: {} })),
+  'POST /tags': async (server) => ({ body: { plate: (await walkUpTrip(server)).driver.plate } }),
+
+  'POST /payments': onRide('completed', ({ booking }) => ({
+    body: { bookingId: booking.id, method: 'bharat_qr', qr: 'upi://pay?pa=testcab@example' },
+  })),
+  'GET /payment-account': fixed({}),
+  'GET /wallets': after(addWallet, {}),
+  'POST /wallets': fixed({ body: { provider: 'Play Wallet' } }),
+  'DELETE /wallets/{id}': async (_, rider) => ({ params: { id: (await addWallet(_, rider)).id }, isPrivate: true }),
+
+  'PUT /dispatch/drivers/{id}'() {
+    const { id, ...body } = newDriver();
+    return { params: { id }, body };
+  },
+  'POST /dispatch/locations': onRide('on_trip', ({ driver }, { clock }) => ({
+    body: { pings: [{ driverId: driver.id, lat, lng, heading: 90, at: clock.iso() }] },
+  })),
+  'GET /dispatch/requests': after(addSearch, { query: { limit: 5 } }),
+  'GET /dispatch/bookings': onRide('on_trip', () => ({ query: { active: 1, limit: 5 } })),
+  'GET /dispatch/bookings/{id}': onRide('completed'),
+  'POST /dispatch/offers': onRide('offered', ({ offer: { rideRequestId, driverId, fare, etaMin } }) => ({
+    body: { rideRequestId, driverId, fare, etaMin },
+  })),
+  async 'POST /dispatch/bookings/{id}/claim'(server, rider) {
+    const { id } = await schedule(server, rider, { scheduledAt: server.clock.iso(30 * MINUTE) });
+    return { params: { id }, body: { driverId: (await server.dispatch.addDriver()).id } };
+  },
+  'POST /dispatch/bookings/{id}/status': onRide('on_trip', ({ driver }) => ({
+    body: { driverId: driver.id, status: 'completed', ...METER, routeChanged: true },
+  })),
+  async 'POST /dispatch/bookings/{id}/tag'(server, rider) {
+    const { id } = await rider.post('/tags', { plate: (await walkUpTrip(server)).driver.plate });
+    return { params: { id }, body: { confirmed: true } };
+  },
+  async 'POST /dispatch/trips'(server, { phone }) {
+    const { pickup, drop } = LOCAL_TRIP;
+    return { body: { driverId: (await server.dispatch.addDriver()).id, origin: 'counter', pickup, drop, phone } };
+  },
+  async 'POST /dispatch/payments/{id}'(server, rider) {
+    const { booking } = await rideAt(server, 'completed', { rider });
+    return { params: { id: (await pay(rider, booking, 'cash')).id }, body: { status: 'failed' } };
+  },
+};
+
+/** A call to the operation that would succeed, the client that may make it, and the new rider whom it concerns. */
+export async function validCall(server, { name, door }) {
+  if (!SET_UPS[name]) throw new Error(`${name} is a new route: add a valid call to it in validCalls.js`);
+  const rider = await server.signIn({ name: 'Asha', email: 'asha@example.com' });
+  const { isPrivate = false, ...call } = await SET_UPS[name](server, rider);
+  return { call, isPrivate, rider, client: { public: server.visitor, rider, dispatch: server.dispatch }[door] };
+}
