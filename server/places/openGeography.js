@@ -1,31 +1,37 @@
-import { cityAt, metresBetween } from '../../core/geo.js';
-import { drivingSeconds, modelledRoadM } from './distanceModel.js';
-import { readGazetteer } from './readGazetteer.js';
+import { createNaming } from './createNaming.js';
+import { modelledRoute } from './distanceModel.js';
+import { loadPlaces } from './loadPlaces.js';
+import { mapLabels } from './mapLabels.js';
+import { currentMapFolder } from './osm/mapFolder.js';
+import { PACKAGED_CREDITS } from './packaged/packagedFile.js';
+import { createSearch } from './search/createSearch.js';
+
+async function openMapIfImported(mapDir, log) {
+  const folder = await currentMapFolder(mapDir);
+  if (!folder) return null;
+  const { openImportedMap } = await import('./osm/openImportedMap.js');
+  return openImportedMap(folder, log);
+}
 
 /** Place search, pin names, map labels and road distances for the operator's cities. */
-export async function openGeography({ cities }) {
-  const records = (await readGazetteer('mumbai')).sort((a, b) => b.rank - a.rank);
-  const placeOf = ({ name, region, lat, lng, kind }) => ({ label: name, address: region, lat, lng, kind });
+export async function openGeography({ cities, mapDir, log }) {
+  const places = await loadPlaces(cities);
+  const map = await openMapIfImported(mapDir, log);
+  const search = createSearch(places, map?.places);
+  const { describe, reverse } = createNaming({ places, cities, importedPlaces: map?.places });
+  const labelsByCity = new Map();
+
   return {
-    search: ({ q }) =>
-      records
-        .filter(({ name, aliases }) => [name, ...aliases].join().toLowerCase().includes(q.trim().toLowerCase()))
-        .slice(0, 8)
-        .map(placeOf),
-    reverse(point) {
-      const nearest = records.reduce((a, b) => (metresBetween(a, point) <= metresBetween(b, point) ? a : b));
-      return { label: `Near ${nearest.name}`, address: nearest.region, lat: point.lat, lng: point.lng, kind: 'pin' };
+    search: (request) => search(request).map(describe),
+    reverse,
+    labels(cityId) {
+      const city = cities.find(({ id }) => id === cityId);
+      if (!city) return [];
+      if (!labelsByCity.has(city)) labelsByCity.set(city, mapLabels(places, city));
+      return labelsByCity.get(city);
     },
-    labels: (cityId) => records.filter((record) => cityAt(cities, record)?.id === cityId).map(placeOf),
-    route(points, trip) {
-      const legs = points.slice(1).map((to, index) => modelledRoadM(points[index], to, trip));
-      return {
-        distanceM: Math.round(legs.reduce((sum, leg) => sum + leg, 0)),
-        durationS: Math.round(legs.reduce((sum, leg) => sum + drivingSeconds(leg, trip), 0)),
-        routeLine: null,
-      };
-    },
-    credits: [],
-    close() {},
+    route: map?.route ?? modelledRoute,
+    credits: map ? [map.credit, ...PACKAGED_CREDITS] : PACKAGED_CREDITS,
+    close: () => map?.places.close(),
   };
 }

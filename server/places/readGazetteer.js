@@ -1,29 +1,45 @@
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
+import { placeRecord } from './placeRecord.js';
 
+const FOLDER = new URL('gazetteer/', import.meta.url);
 const HEADING = /^\[([a-z ]+)\] (.+)$/;
 const ROW = /^(\d+\.\d+) (\d+\.\d+) (?:(\*{1,2}) )?(\S.*)$/;
+const STATION_CODE = /^[A-Z]+$/;
+const SUFFIXES = { station: ' Railway Station', metro: ' Metro Station' };
 
-/**
- * The rows of one file of gazetteer/, as `{kind, region, lat, lng, rank, name, aliases}`. A heading with two kinds
- * makes two places of each row: the station, and the locality around it.
- */
-export async function readGazetteer(name) {
-  const text = await readFile(new URL(`gazetteer/${name}.txt`, import.meta.url), 'utf8');
-  const records = [];
+/** A heading with two kinds makes two places of each row: the station, and the locality around it. */
+function placesOf([, lat, lng, stars = '', names], [, kindList, region]) {
+  const kinds = kindList.split(' ');
+  const [name, ...aliases] = names.split('; ');
+  return kinds.map((kind) =>
+    placeRecord({
+      label: name + (SUFFIXES[kind] ?? ''),
+      aliases: kind !== 'station' && kinds[0] === 'station' ? aliases.filter((a) => !STATION_CODE.test(a)) : aliases,
+      kind,
+      region,
+      lat: Number(lat),
+      lng: Number(lng),
+      // A metro stop is less often meant than the locality that it is named after.
+      rank: kind === 'metro' && kinds.length > 1 ? Math.max(1, stars.length) : stars.length + 1,
+    }),
+  );
+}
+
+async function readPlaces(file) {
+  const places = [];
   let heading;
-  for (const line of text.split(/\r?\n/)) {
+  for (const line of (await readFile(new URL(file, FOLDER), 'utf8')).split(/\r?\n/)) {
     if (line === '' || line.startsWith('#')) continue;
     const row = ROW.exec(line);
-    if (!row) {
-      heading = HEADING.exec(line);
-      if (!heading) throw new Error(`gazetteer/${name}.txt has a line that is neither heading nor place: ${line}`);
-      continue;
-    }
-    const [, lat, lng, stars = '', names] = row;
-    const [first, ...aliases] = names.split('; ');
-    for (const kind of heading[1].split(' ')) {
-      records.push({ kind, region: heading[2], lat: +lat, lng: +lng, rank: stars.length + 1, name: first, aliases });
-    }
+    if (row) places.push(...placesOf(row, heading));
+    else heading = HEADING.exec(line);
+    if (!heading) throw new Error(`gazetteer/${file} has a line that is neither a heading nor a place: ${line}`);
   }
-  return records;
+  return places;
+}
+
+/** The model-written places of gazetteer/. */
+export async function readGazetteer() {
+  const files = (await readdir(FOLDER)).filter((file) => file.endsWith('.txt')).sort();
+  return (await Promise.all(files.map(readPlaces))).flat();
 }

@@ -1,0 +1,86 @@
+import { metresBetween } from '../../../core/geo.js';
+import { keyOf, withoutAccents } from '../search/words.js';
+import { trustedPostOffices } from './trustedPostOffices.js';
+
+const SAME_NAME_M = 45_000;
+const SAME_AIRPORT_M = 6_000;
+
+/** Places by name, to find whether one of a name is already known nearby. */
+class KnownNames {
+  #byKey = new Map();
+
+  // Without its vowels, a name is the same in the post's spelling and in ours.
+  static #keyOf = (name) => keyOf(name.replace(/ (Railway|Metro) Station$/, '')).replace(/(?<=...)[aiu]/g, '');
+
+  add(place, names) {
+    for (const key of names.map(KnownNames.#keyOf)) this.#byKey.set(key, [...(this.#byKey.get(key) ?? []), place]);
+  }
+
+  find = (name, point) =>
+    this.#byKey.get(KnownNames.#keyOf(name))?.find((place) => metresBetween(place, point) < SAME_NAME_M);
+}
+
+const titleCase = (text) => text.toLowerCase().replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+const rounded = (degrees) => Number(Number(degrees).toFixed(4));
+
+/** "Rohini Sector7 S.O (North Delhi)" as "Rohini Sector 7". */
+const localityName = (officeName) =>
+  officeName
+    .replace(/\s*\(.*| [SBH]\.? ?O\b.*/, '')
+    .replace(/([a-z])(\d)/, '$1 $2')
+    .replace(/\b[A-Z]{6,}\b|^[a-z]+/g, titleCase)
+    .trim();
+// Sorting offices and the like, which name no place that a rider would ask for.
+const POSTAL_ONLY = /\b(NDC|BPC|RMS|MDG|GPO|G\.P\.O|Delivery|Parcel|Sorting|Nodal|Foreign Post)\b/i;
+
+/**
+ * The lists of packagedFile.js, from the rows of the three data packages. Where the gazetteer has a place of the same
+ * name nearby, its point stands and the packaged one is dropped.
+ */
+export function reducePackages({ gazetteer, worldTowns, states, postOffices, worldAirports }) {
+  const known = new KnownNames();
+  for (const place of gazetteer) known.add(place, [place.label, ...place.aliases]);
+  const rowsOfNew = (places) =>
+    places.flatMap((place) => {
+      if (known.find(place.name, place)) return [];
+      known.add(place, [place.name]);
+      return [[place.name, rounded(place.lat), rounded(place.lng), place.region]];
+    });
+
+  const offices = postOffices
+    .filter((office) => office.latitude && office.longitude && !POSTAL_ONLY.test(office.area))
+    .map((office) => ({
+      name: localityName(office.area),
+      pinCode: office.pincode,
+      district: `${office.district}, ${office.state}`,
+      region: titleCase(office.state),
+      isBranch: office.officeType === 'BO',
+      lat: office.latitude,
+      lng: office.longitude,
+    }));
+  const trustedOffices = trustedPostOffices(offices, known.find).filter(({ name }) => name.length > 3);
+
+  const stateNames = new Map(states.map(({ code, name }) => [code, withoutAccents(name)]));
+  const towns = rowsOfNew(
+    worldTowns
+      .filter((town) => town.country === 'IN' && town.name !== 'Sector')
+      .map(({ name, lat, lng, admin1 }) => ({
+        name: withoutAccents(name).replace(/^[a-z]+/, titleCase),
+        lat: Number(lat),
+        lng: Number(lng),
+        region: stateNames.get(`IN.${admin1}`) ?? 'India',
+      })),
+  );
+
+  const terminals = gazetteer.filter((place) => place.label.includes('Airport') && place.kind !== 'locality');
+  const airports = worldAirports
+    .filter((airport) => airport.iso_country === 'IN' && airport.scheduled_service === 'yes')
+    .map((airport) => ({ ...airport, lat: rounded(airport.latitude_deg), lng: rounded(airport.longitude_deg) }))
+    .filter((airport) => terminals.every((terminal) => metresBetween(airport, terminal) > SAME_AIRPORT_M))
+    .map(({ name, lat, lng, municipality, iata_code: code }) => {
+      const town = municipality.replace(/ \(.*/, '');
+      return [name.replace(/ \/ .*/, ''), lat, lng, town || 'India', town && `${town} Airport`, code].filter(Boolean);
+    });
+
+  return { towns, localities: rowsOfNew(trustedOffices), airports };
+}

@@ -1,0 +1,190 @@
+import { MOST_TERMS } from './parseQuery.js';
+import { SortedKeys } from './SortedKeys.js';
+import { COMMON_WEIGHT, isNumber, soundOf, weightOf, wordsOf } from './words.js';
+
+// How well a typed word is matched, in percent.
+export const EXACT = 100;
+const OTHER_READING = 96;
+const BEING_TYPED = 80;
+const CUT_SHORT = 66;
+const MISSPELT = 92;
+const MISSPELT_AND_UNFINISHED = 72;
+/** The share of a name's word that counts as matched when only its start was typed. */
+const PART_OF_WORD = 55;
+
+const MOST_JOINED_TERMS = 5;
+const MOST_FUZZY_WALKS = 4;
+const editBudget = (length) => (length < 4 ? 0 : length < 6 ? 2 : length < 9 ? 3 : 4);
+
+/**
+ * Finds the places whose names match a query's words. Every word of every name is the start of a key that runs to
+ * the name's end with no spaces, so a query matches however it is spaced.
+ *
+ * A search writes into arrays that the next one clears: read the matches before searching again.
+ */
+export class NameIndex {
+  /** Indexes into `places` of those that the current query matched. */
+  matched = [];
+
+  #keys;
+  #wordLength;
+  #wordWeight;
+  #wordName;
+  #namePlace;
+  #nameWeight;
+  #nameSpelling = [];
+  /** A place's names are those from its entry here up to the next place's. */
+  #firstName;
+
+  #isMatched;
+  #termQuality;
+  #wordCover;
+  #nameCover;
+  #bestOfTerm = new Uint8Array(MOST_TERMS);
+
+  constructor(places) {
+    const keys = [];
+    const [wordLength, wordWeight, wordName, namePlace, nameWeight, firstName] = [[], [], [], [], [], []];
+    places.forEach((place, placeId) => {
+      firstName.push(namePlace.length);
+      for (const name of [place.label, ...place.aliases]) {
+        const words = wordsOf(name);
+        const sounds = words.map(soundOf);
+        let key = sounds.join('');
+        let total = 0;
+        for (let at = 0; at < words.length; at++) {
+          const weight = weightOf(words[at]);
+          keys.push(key);
+          key = key.slice(sounds[at].length);
+          wordLength.push(sounds[at].length);
+          wordWeight.push(weight);
+          wordName.push(namePlace.length);
+          total += weight;
+        }
+        namePlace.push(placeId);
+        nameWeight.push(total);
+        this.#nameSpelling.push(words.join(''));
+      }
+    });
+    this.places = places;
+    this.#keys = new SortedKeys(keys);
+    this.#wordLength = Uint16Array.from(wordLength);
+    this.#wordWeight = Float32Array.from(wordWeight);
+    this.#wordName = Int32Array.from(wordName);
+    this.#namePlace = Int32Array.from(namePlace);
+    this.#nameWeight = Float32Array.from(nameWeight);
+    this.#firstName = Int32Array.from([...firstName, namePlace.length]);
+    this.#isMatched = new Uint8Array(places.length);
+    this.#termQuality = new Uint8Array(places.length * MOST_TERMS);
+    this.#wordCover = new Uint8Array(keys.length);
+    this.#nameCover = new Float32Array(namePlace.length);
+  }
+
+  hasPrefix = (sound) => this.#keys.startingWith(sound).length > 0;
+
+  hasWord = (sound) => this.#keys.startingWith(sound).some((word) => this.#endsWord(word, sound.length));
+
+  /** Starts a search with the names that have the query's words, or start with them. */
+  matchExactly({ terms }) {
+    this.matched = [];
+    for (const scratch of [this.#isMatched, this.#termQuality, this.#wordCover, this.#nameCover, this.#bestOfTerm]) {
+      scratch.fill(0);
+    }
+    terms.forEach((term, first) => {
+      for (const reading of term.readings) this.#matchText(reading, first, first, OTHER_READING, 0);
+      let text = '';
+      for (let last = first; last < Math.min(terms.length, first + MOST_JOINED_TERMS); last++) {
+        text += terms[last].sound;
+        const partial = last === terms.length - 1 ? BEING_TYPED : text.length > 2 ? CUT_SHORT : 0;
+        // One letter after other words narrows their matches, but does not bring in every name that starts with it.
+        const narrowsOnly = first > 0 && text.length === 1 && this.matched.length > 0;
+        const isWhole = isNumber(terms[last].sound);
+        if (!this.#matchText(text, first, last, EXACT, isWhole ? partial / 2 : partial, narrowsOnly)) break;
+      }
+    });
+  }
+
+  /** Adds the names that are a typo or two away from the query's words, or from two of them run together. */
+  matchLoosely({ terms }) {
+    const spans = [];
+    terms.forEach((term, first) => {
+      const doubt = EXACT - this.#bestOfTerm[first];
+      if (term.weight === 1) spans.push({ first, last: first, text: term.sound, doubt: doubt + 1 });
+      const next = terms[first + 1];
+      if (next && term.weight + next.weight > 1 + COMMON_WEIGHT / 2) {
+        const nextDoubt = EXACT - this.#bestOfTerm[first + 1];
+        spans.push({ first, last: first + 1, text: term.sound + next.sound, doubt: (doubt + nextDoubt) / 2 });
+      }
+    });
+    const likeliest = spans.filter(({ text }) => editBudget(text.length) > 0).sort((a, b) => b.doubt - a.doubt);
+    for (const { first, last, text } of likeliest.slice(0, MOST_FUZZY_WALKS)) {
+      const mayBeUnfinished = last === terms.length - 1 && text.length > 4;
+      this.#keys.forEachAlike(text, editBudget(text.length), (word, length, cost) => {
+        const isWhole = this.#endsWord(word, length);
+        if (cost === 0 || (!isWhole && (!mayBeUnfinished || cost * 3 > text.length))) return;
+        const quality = (isWhole ? MISSPELT : MISSPELT_AND_UNFINISHED) - (cost * 45) / text.length;
+        this.#record(word, length, first, last, quality);
+      });
+    }
+  }
+
+  /** How well one term of the query matches any name of the place, in percent. */
+  qualityOf(placeId, termId) {
+    return this.#termQuality[placeId * MOST_TERMS + termId];
+  }
+
+  /** The largest share of one of the place's names that the query covers, up to 1. */
+  coverOf(placeId) {
+    let best = 0;
+    for (let name = this.#firstName[placeId]; name < this.#firstName[placeId + 1]; name++) {
+      if (this.#nameCover[name] > 0) best = Math.max(best, this.#nameCover[name] / this.#nameWeight[name]);
+    }
+    return best / 100;
+  }
+
+  /** Whether one of the place's names starts with these very letters, and not just with their sound. */
+  isSpelled(placeId, spelling) {
+    for (let name = this.#firstName[placeId]; name < this.#firstName[placeId + 1]; name++) {
+      if (this.#nameSpelling[name].startsWith(spelling)) return true;
+    }
+    return false;
+  }
+
+  #endsWord(word, length) {
+    while (length > 0) length -= this.#wordLength[word++];
+    return length === 0;
+  }
+
+  /** Matches terms `first` to `last`, typed as `text`. False if no key starts with it. */
+  #matchText(text, first, last, whole, partial, narrowsOnly = false) {
+    const words = this.#keys.startingWith(text);
+    for (let at = 0; at < words.length; at++) {
+      const word = words[at];
+      if (narrowsOnly && !this.#isMatched[this.#namePlace[this.#wordName[word]]]) continue;
+      const quality = this.#endsWord(word, text.length) ? whole : partial;
+      if (quality > 0) this.#record(word, text.length, first, last, quality);
+    }
+    return words.length > 0;
+  }
+
+  #record(word, length, first, last, quality) {
+    const name = this.#wordName[word];
+    const placeId = this.#namePlace[name];
+    if (!this.#isMatched[placeId]) {
+      this.#isMatched[placeId] = 1;
+      this.matched.push(placeId);
+    }
+    for (let term = first; term <= last; term++) {
+      const slot = placeId * MOST_TERMS + term;
+      if (quality > this.#termQuality[slot]) this.#termQuality[slot] = quality;
+      if (quality > this.#bestOfTerm[term]) this.#bestOfTerm[term] = quality;
+    }
+    for (; length > 0; word++) {
+      length -= this.#wordLength[word];
+      const gain = (length >= 0 ? 100 : PART_OF_WORD) - this.#wordCover[word];
+      if (gain <= 0) continue;
+      this.#wordCover[word] += gain;
+      this.#nameCover[name] += gain * this.#wordWeight[word];
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import { metresBetween } from '../../../core/geo.js';
+import { NameIndex } from './NameIndex.js';
+import { parseQuery } from './parseQuery.js';
+import { areasNamed, rankMatches, SCORE_SPREAD } from './rankMatches.js';
+import { keyOf } from './words.js';
+
+const MOST_RESULTS = 8;
+const SAME_PLACE_M = 1_500;
+
+/** Typos cost the most to look for, so they are tried only when the words as typed find nothing sure. */
+function searchIndex(index, query, options) {
+  const rank = () => {
+    const areas = options.areas ?? areasNamed(index, query);
+    return { areas, hits: rankMatches(index, query, { ...options, areas, limit: MOST_RESULTS }) };
+  };
+  index.matchExactly(query);
+  const exact = rank();
+  if (exact.hits[0]?.isSure) return exact;
+  index.matchLoosely(query);
+  return rank();
+}
+
+const isSamePlace = (a, b) => metresBetween(a, b) < SAME_PLACE_M && keyOf(a.label) === keyOf(b.label);
+
+/** `search({q, near, preferTowns})` over the built-in places and, if there is one, the imported map's. */
+export function createSearch(places, importedPlaces) {
+  const index = new NameIndex(places);
+
+  return ({ q, near, preferTowns }) => {
+    const query = parseQuery(q, index);
+    if (!query) return [];
+    const { hits, areas } = searchIndex(index, query, { near, preferTowns });
+
+    if (importedPlaces) {
+      const candidates = new NameIndex(importedPlaces.candidatesFor(query, { near, areas }));
+      for (const hit of searchIndex(candidates, query, { near, preferTowns, areas }).hits) {
+        if (!hits.some(({ place }) => isSamePlace(place, hit.place))) hits.push(hit);
+      }
+      hits.sort((a, b) => b.score - a.score);
+    }
+    return hits
+      .filter(({ score }) => score > hits[0].score - SCORE_SPREAD)
+      .slice(0, MOST_RESULTS)
+      .map(({ place }) => place);
+  };
+}

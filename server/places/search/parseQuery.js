@@ -1,0 +1,48 @@
+import { LIMITS } from '../../../core/limits.js';
+import { KIND_WORDS, OTHER_READINGS } from './vocabulary.js';
+import { FILLER_WEIGHT, isNumber, soundOf, weightOf, wordsOf } from './words.js';
+
+export const MOST_TERMS = 10;
+const PIN_CODE = /^\d{6}$/;
+const READINGS = new Map(OTHER_READINGS.map(([word, ...readings]) => [word, readings]));
+
+function termOf(word) {
+  const readings = READINGS.get(word) ?? [];
+  return {
+    word,
+    sound: soundOf(word),
+    readings: readings.map(soundOf),
+    weight: Math.min(weightOf(word), ...readings.map(weightOf)),
+  };
+}
+
+/** "andheristation" as its two words, if no name starts that way and both parts are words of names. */
+function unglue(word, index) {
+  if (word.length < 6 || isNumber(word) || READINGS.has(word) || weightOf(word) < 1) return [word];
+  if (index.hasPrefix(soundOf(word))) return [word];
+  for (let cut = word.length - 3; cut >= 2; cut--) {
+    const parts = [word.slice(0, cut), word.slice(cut)];
+    if (parts.every((part) => READINGS.has(part) || index.hasWord(soundOf(part)))) return parts;
+  }
+  return [word];
+}
+
+/** What a rider typed, as `{terms, weight, spelling, kind}`, or null if it has no word. */
+export function parseQuery(text, index) {
+  let words = wordsOf(text.slice(0, LIMITS.placeQuery * 2)).filter((word) => !PIN_CODE.test(word));
+  // A pasted address: its numbers and fillers would crowd out the locality at its end.
+  if (words.length > MOST_TERMS) words = words.filter((word) => weightOf(word) > FILLER_WEIGHT && !isNumber(word));
+  words = words
+    .slice(0, MOST_TERMS)
+    .flatMap((word) => unglue(word, index))
+    .slice(0, MOST_TERMS);
+  if (words.length === 0) return null;
+
+  const terms = words.map(termOf);
+  return {
+    terms,
+    weight: terms.reduce((sum, term) => sum + term.weight, 0),
+    spelling: words.join(''),
+    kind: Object.keys(KIND_WORDS).find((kind) => KIND_WORDS[kind].some((word) => words.includes(word))),
+  };
+}
