@@ -12,6 +12,7 @@ export const LIMITS = {
   placeQuery: 120,
   promoCode: 40,
   stops: 5,
+  upcomingRides: 50,
   contacts: 2,
   signInCode: 6,
 };

@@ -21,6 +21,7 @@ export const REFUSALS = {
   RETURN_TOO_EARLY: [422, 'The return must be after the trip starts.'],
   FARE_CHANGED: [409, 'The fare has changed. Please check the new fare.'],
   ACTIVE_BOOKING_EXISTS: [409, 'You already have a ride in progress.'],
+  TOO_MANY_UPCOMING: [409, 'You have too many rides booked ahead. Cancel one to book another.'],
   INVALID_STATE: [409, 'This trip has moved on, so that is no longer possible.'],
 
   OFFER_EXPIRED: [409, 'Offer expired. Please pick another.'],

@@ -5,6 +5,11 @@ import { SetupError } from './SetupError.js';
 const MIN_KEY_LENGTH = 16;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
+function isProxyEntry(entry) {
+  const [, ip, bits = '1'] = /^(.*?)(?:\/(\d+))?$/s.exec(entry);
+  return entry === 'loopback' || (bits >= 1 && bits <= { 4: 32, 6: 128 }[isIP(ip)]);
+}
+
 // A kind of setting: what it must be, and its value for a text, or undefined if the text is not that.
 const anyText = { parse: (text) => text };
 const kind = (mustBe, accepts, convert = String) => ({
@@ -14,16 +19,25 @@ const kind = (mustBe, accepts, convert = String) => ({
 const wholeNumber = (min, max) =>
   kind(`a whole number from ${min} to ${max}`, (text) => /^\d+$/.test(text) && text >= min && text <= max, Number);
 const address = (...schemes) =>
-  kind(`an address starting with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`, (text) =>
-    schemes.some((scheme) => text.startsWith(`${scheme}://`) && (scheme.startsWith('postgres') || URL.canParse(text))),
+  kind(
+    `an address starting with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}, with any % written as %25`,
+    (text) =>
+      schemes.some((scheme) => text.startsWith(`${scheme}://`)) &&
+      !/%(?![0-9a-f]{2})/i.test(text) &&
+      // PostgreSQL's own form may leave out the host.
+      (text.startsWith('postgres') || URL.canParse(text)),
   );
 const secret = kind(
   `at least ${MIN_KEY_LENGTH} ASCII characters with no spaces`,
   (text) => text.length >= MIN_KEY_LENGTH && /^[!-~]+$/.test(text),
 );
-const proxies = kind('the addresses or CIDR ranges of your proxies with commas between, or "loopback"', (text) =>
-  text.split(',').every((entry) => entry.trim() === 'loopback' || isIP(entry.trim().replace(/\/\d{1,3}$/, ''))),
-);
+const proxies = {
+  mustBe: 'the addresses or CIDR ranges of your proxies with commas between, or "loopback"',
+  parse(text) {
+    const entries = text.split(',').map((entry) => entry.trim());
+    return entries.every(isProxyEntry) ? entries : undefined;
+  },
+};
 const logLevel = kind(`one of ${LOG_LEVELS.join(', ')}`, (text) => LOG_LEVELS.includes(text));
 const sender = kind('an e-mail address, with or without a name', (text) => /\S@\S/.test(text));
 

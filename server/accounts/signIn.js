@@ -2,7 +2,6 @@ import { createHmac, randomInt } from 'node:crypto';
 import { LIMITS } from '../../core/limits.js';
 import { normalizeCode } from '../../core/typedText.js';
 import { refundAllowance, spendAllowance } from '../db/allowances.js';
-import { addressOf } from '../http/createDoors.js';
 import { neverConnected, postJson } from '../http/postJson.js';
 import { Refusal, refuse } from '../Refusal.js';
 import { countTryOfCode, deleteCode, storeCode } from './queries.js';
@@ -24,10 +23,10 @@ const smsAllowances = (phone, address, { rateLimitPerMin }) => [
   { key: `sms hour ${address}`, max: rateLimitPerMin, minutes: 60 },
 ];
 
-export async function sendSignInCode({ clock, settings }, { body, request, write }) {
+export async function sendSignInCode({ clock, settings, doors }, { body, request, write }) {
   const phone = requirePhone(body.phone);
   const code = String(randomInt(10 ** LIMITS.signInCode)).padStart(LIMITS.signInCode, '0');
-  const allowances = smsAllowances(phone, addressOf(request.ip), settings);
+  const allowances = smsAllowances(phone, doors.addressOf(request.raw), settings);
 
   await write(async (tx) => {
     const now = clock.now();

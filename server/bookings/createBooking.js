@@ -1,10 +1,14 @@
 import { CAR_CLASSES } from '../../core/carClasses.js';
+import { LIMITS } from '../../core/limits.js';
+import { lockUser } from '../accounts/queries.js';
 import { withNearbyDrivers } from '../dispatch/inviteNearbyDrivers.js';
 import { checkTrip, tripFrom } from '../pricing/checkTrip.js';
 import { fareOfClass, quoteTrip } from '../pricing/quoteTrip.js';
 import { refuse, refuseMissing } from '../Refusal.js';
 import { isoTime } from '../stamps.js';
 import { agreeTerms } from './agreeTerms.js';
+import { meetDeadlines } from './meetDeadlines.js';
+import { countUpcoming } from './queries.js';
 import { addBooking, draftBooking } from './records.js';
 import { riderView } from './views.js';
 
@@ -16,34 +20,46 @@ function faresAsked(quote, { mode, carClass, carClasses }) {
   );
 }
 
-const asSearch = ({ settings, presence }, draft, now) => ({
-  searchExpiresAt: isoTime(now + settings.searchTtlS * 1000),
-  ...withNearbyDrivers(presence, draft),
-});
+async function startSearch(services, draft, { write }) {
+  const searchExpiresAt = isoTime(Date.parse(draft.createdAt) + services.settings.searchTtlS * 1000);
+  const booking = Object.assign(draft, { searchExpiresAt }, withNearbyDrivers(services.presence, draft));
+  const add = () => write(async (tx) => addBooking(tx, booking));
+  try {
+    return await add();
+  } catch (error) {
+    if (error.code !== 'ACTIVE_BOOKING_EXISTS') throw error;
+    // The ride in the way may be a search that ran out since the last sweep.
+    await meetDeadlines(services);
+    return add();
+  }
+}
 
-function asReservation(services, draft, { rider, body }) {
+function bookAhead(services, draft, { rider, body, write }) {
   const [fare] = draft.fares;
   const fareMode = body.fareMode ?? refuseMissing('fareMode');
   if ((body.expectedFare ?? fare.estimate) !== fare.estimate) refuse('FARE_CHANGED');
   const quotedFare = fareMode === 'exact' ? fare.estimate : null;
-  return {
+  const booking = {
+    ...draft,
     fareMode,
     ...(fareMode === 'estimate' && { estimateLow: fare.low, estimateHigh: fare.high }),
     ...agreeTerms(services, { booking: draft, rider, fare, quotedFare, choices: body }),
   };
+  return write(async (tx) => {
+    const [, upcoming] = await Promise.all([lockUser(tx, rider), countUpcoming(tx, { userId: rider.id })]);
+    if (upcoming >= LIMITS.upcomingRides) refuse('TOO_MANY_UPCOMING');
+    return addBooking(tx, booking);
+  });
 }
 
 export async function createBooking(services, call) {
-  const { rider, body, write } = call;
+  const { rider, body } = call;
   const isLater = body.mode === 'later';
   const trip = tripFrom(body);
   trip.scheduledAt = isLater ? (trip.scheduledAt ?? refuseMissing('scheduledAt')) : null;
   if (trip.outstationKind === 'return' && !trip.returnAt) refuseMissing('returnAt');
   const city = checkTrip(services, trip);
   const quote = await quoteTrip(services, city, trip);
-
-  const now = services.clock.now();
-  const draft = draftBooking({ rider, city, trip, quote, fares: faresAsked(quote, body), now });
-  const booking = Object.assign(draft, isLater ? asReservation(services, draft, call) : asSearch(services, draft, now));
-  return write(async (tx) => riderView(addBooking(tx, booking)));
+  const draft = draftBooking({ rider, city, trip, quote, fares: faresAsked(quote, body), now: services.clock.now() });
+  return riderView(await (isLater ? bookAhead : startSearch)(services, draft, call));
 }

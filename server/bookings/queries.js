@@ -60,6 +60,15 @@ export const RIDER_LISTS = {
   ),
 };
 
+export const countUpcoming = defineQuery(
+  (db, p) =>
+    ofRider(db.selectFrom('bookings'), p)
+      .select(db.fn.countAll().as('count'))
+      .where(unsettled)
+      .where('status', '=', 'confirmed'),
+  ([row]) => row.count,
+);
+
 export const listAllBookings = page((query) => query);
 export const listLiveTrips = pageOfFew((query) => query.where(inPhase('driving')));
 export const listRequests = pageOfFew((query) => query.where(inPhase('requested')));

@@ -8,6 +8,7 @@ const HIDDEN_PLACES = {
   routeLine: null,
   distanceM: null,
   durationS: null,
+  fares: [],
 };
 
 export const dispatchView = (booking) => ({ ...booking, internal: undefined });

@@ -13,7 +13,8 @@ export async function startWalkUpTrip(services, { body, write }) {
   const { driverId, origin, pickup, drop } = body;
   const phone = body.phone ? requirePhone(body.phone) : null;
   const city = servingCity(services.operator, pickup);
-  const trip = tripFrom({ tripType: drop && !isInside(city, drop) ? 'outstation' : 'local', pickup, drop });
+  const tripType = drop && !isInside(city, drop) ? 'outstation' : 'local';
+  const trip = tripFrom({ tripType, pickup, drop, outstationKind: 'one_way' });
   const quote = await quoteTrip(services, city, trip);
 
   return write(async (tx) => {

@@ -19,7 +19,7 @@ const findAnswer = defineQuery(
  * A repeat is therefore refused, by the rules or else by the key's unique index, and is given that answer.
  * With `reload(id)`, only the record's id is stored, and a repeat is given the record as it now stands.
  */
-export async function actOnce({ db, clock }, scopedKey, act, reload) {
+export async function actOnce({ db, clock }, scopedKey, act, { reload, actsOutside }) {
   const key = hash('sha256', scopedKey, 'base64url').slice(0, KEY_LENGTH);
   const write = (action) =>
     db.write(async (tx) => {
@@ -30,7 +30,8 @@ export async function actOnce({ db, clock }, scopedKey, act, reload) {
     });
 
   try {
-    return await act(write);
+    // A rollback cannot undo a call to a gateway, so there the key is looked up first.
+    return (actsOutside && (await findAnswer(db, { key }))) || (await act(write));
   } catch (error) {
     const stored = error instanceof Refusal && error.status < 500 && (await findAnswer(db, { key }));
     if (!stored) throw error;

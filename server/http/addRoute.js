@@ -11,19 +11,20 @@ const SECURITY = { rider: [{ riderToken: [] }], dispatch: [{ dispatchKey: [] }] 
 const bearerOf = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization)?.[1];
 
 /**
- * Adds a route `{call: 'POST /path', door, summary, params?, query?, body?, answer, act, finish?, reload?}`.
+ * Adds a route `{call: 'POST /path', door, summary, params?, query?, body?, answer, act, finish?, reload?, actsOutside?}`.
  * `act(services, call)` changes things through `call.write`. `finish(services, record)` runs after it,
  * for a repeated request too, to wait for a gateway and give the answer.
  * `reload(services, id, rider)` reads the record again for a repeated request, which spares storing it.
+ * `actsOutside` marks an act that calls a gateway before it writes.
  */
 export function addRoute(app, services, tag, route) {
-  const { call, door, summary, params, query, body, answer, act, finish, reload } = route;
+  const { call, door, summary, params, query, body, answer, act, finish, reload, actsOutside } = route;
   const [method, url] = call.split(' ');
   const takesKey = door === 'rider' && method === 'POST';
   const parts = { params, querystring: query, body, headers: takesKey && IDEMPOTENCY_HEADER };
 
   async function admit(request) {
-    request.session = await services.doors[door](bearerOf(request), request);
+    request.session = await services.doors[door](bearerOf(request), request.raw);
   }
 
   function perform(request) {
@@ -32,7 +33,10 @@ export function addRoute(app, services, tag, route) {
     const key = takesKey && request.headers['idempotency-key'];
     if (!key) return actWith(services.db.write);
     const scopedKey = `${session.rider.id} ${url} ${params.id ?? ''} ${key}`;
-    return actOnce(services, scopedKey, actWith, reload && ((id) => reload(services, id, session.rider)));
+    return actOnce(services, scopedKey, actWith, {
+      actsOutside,
+      reload: reload && ((id) => reload(services, id, session.rider)),
+    });
   }
 
   app.route({

@@ -21,13 +21,12 @@ function logAnswers(app) {
   });
 }
 
-export function createApp({ logLevel, trustProxy }) {
+export function createApp({ logLevel }) {
   const app = Fastify({
     loggerInstance: createLogger(logLevel),
     // Addresses hold what riders searched for, so only route patterns are logged.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
-    trustProxy: trustProxy ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     return503OnClosing: false,

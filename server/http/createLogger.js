@@ -2,14 +2,14 @@ import pino from 'pino';
 
 const MAX_UNWRITTEN_BYTES = 1024 * 1024;
 
-// An error from a driver or a gateway may quote the values it was given.
-const withoutLongNumbers = (text) => text?.replace(/\d{6,}/g, '…');
+// An error from a driver or a gateway may quote an e-mail address, a phone or a code.
+const masked = (text) => text?.replace(/[^\s/]{1,64}@[\w-]+\.[\w.-]+|\d{6,}/g, '…');
 const describeError = (error) =>
   error && {
     type: error.name,
     code: error.code,
-    message: withoutLongNumbers(error.message),
-    stack: withoutLongNumbers(error.stack),
+    message: masked(error.message),
+    stack: masked(error.stack),
     cause: describeError(error.cause),
   };
 

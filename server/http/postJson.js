@@ -1,10 +1,12 @@
+import { unescape } from 'node:querystring';
+
 /** Calls one of the operator's gateways. Throws unless it answers 2xx in time. */
 export async function postJson(address, body, timeoutMs) {
   const url = new URL(address);
   const headers = { 'content-type': 'application/json' };
   if (url.username) {
     // fetch refuses credentials in an address.
-    headers.authorization = `Basic ${Buffer.from(decodeURIComponent(`${url.username}:${url.password}`)).toString('base64')}`;
+    headers.authorization = `Basic ${Buffer.from(unescape(`${url.username}:${url.password}`)).toString('base64')}`;
     url.username = url.password = '';
   }
   const signal = AbortSignal.timeout(timeoutMs);

@@ -1,10 +1,13 @@
 import { checksum } from 'promptparse';
 import { parseRupees } from '../../core/money.js';
 
+const RUPEE_CURRENCY_CODE = '356';
+
 function readUpiLink(text) {
   const fields = new URLSearchParams(text.slice(text.indexOf('?')));
   // With a field twice, the gateway might not read the one that was checked.
   if (fields.getAll('pa').length !== 1 || fields.getAll('am').length > 1) return null;
+  if ((fields.get('cu') || 'INR').toUpperCase() !== 'INR') return null;
   return { payee: fields.get('pa'), rupees: fields.get('am') };
 }
 
@@ -24,6 +27,7 @@ function readBharatQr(text) {
   const signed = /^(000201.*6304)([0-9a-f]{4})$/i.exec(text);
   if (!signed || checksum(signed[1]) !== signed[2].toUpperCase()) return null;
   const tags = readTags(text);
+  if ((tags['53'] ?? RUPEE_CURRENCY_CODE) !== RUPEE_CURRENCY_CODE) return null;
   return { payee: readTags(tags['26'] ?? '')['01'], rupees: tags['54'] };
 }
 

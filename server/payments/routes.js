@@ -25,6 +25,7 @@ export const paymentRoutes = [
     body: t.input({ provider: t.filledText(40) }),
     answer: WalletLink,
     act: linkWallet,
+    actsOutside: true,
   },
   { call: 'DELETE /wallets/:id', summary: 'Unlink a wallet', params: t.byId, answer: WalletLink, act: unlinkWallet },
   {

@@ -15,7 +15,7 @@ export const isInside = (city, place) => cityAt([city], place) !== null;
 
 /** A trip with every field present, and none left over from another trip type. */
 export function tripFrom({ tripType, pickup, drop, stops, packageId, outstationKind, returnAt, scheduledAt }) {
-  const kind = tripType === 'outstation' ? (outstationKind ?? 'one_way') : null;
+  const kind = tripType === 'outstation' ? (outstationKind ?? refuseMissing('outstationKind')) : null;
   return {
     tripType,
     pickup,

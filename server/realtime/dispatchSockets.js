@@ -6,7 +6,7 @@ const MAX_BACKLOG = 20_000;
 
 export function serveDispatchSockets(namespace, { bus, doors, presence, log }) {
   guardSockets(namespace, {
-    admit: (socket, source) => doors.dispatch(socket.handshake.auth.key, source),
+    admit: (socket) => doors.dispatch(socket.handshake.auth.key, socket.request),
     maxBacklog: MAX_BACKLOG,
     log,
   });

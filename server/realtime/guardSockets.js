@@ -16,7 +16,7 @@ function gatherWrites(socket) {
 /** Lets a socket in only if `admit` does, and cuts one off that falls more than `maxBacklog` events behind. */
 export function guardSockets(namespace, { admit, maxBacklog, log }) {
   namespace.use((socket, next) =>
-    admit(socket, { ip: socket.handshake.address }).then(
+    admit(socket).then(
       () => next(),
       (error) => {
         const code = codeOf(error, log);

@@ -17,14 +17,14 @@ const sessionRoom = (tokenHash) => `session ${tokenHash}`;
 export function serveRiderSockets(namespace, { bus, db, doors, log }) {
   const { rooms } = namespace.adapter;
 
-  async function admit(socket, source) {
-    socket.data = await doors.rider(socket.handshake.auth.token, source);
+  async function admit(socket) {
+    socket.data = await doors.rider(socket.handshake.auth.token, socket.request);
     if (rooms.get(riderRoom(socket.data.rider.id))?.size >= MAX_SOCKETS_PER_RIDER) refuse('RATE_LIMITED');
   }
 
   async function join(socket, bookingId) {
     const [{ rider }, ownerId] = await Promise.all([
-      doors.rider(socket.handshake.auth.token, { ip: socket.handshake.address }),
+      doors.rider(socket.handshake.auth.token, socket.request),
       findOwnerOfBooking(db, { id: bookingId }),
     ]);
     if (ownerId !== rider.id) refuse('NOT_FOUND');

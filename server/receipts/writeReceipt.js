@@ -20,6 +20,9 @@ const CLASS_NAMES = { hatchback: 'Hatchback', sedan: 'Sedan', suv: 'SUV' };
 
 const placeName = ({ label, address, lat, lng }) => [label, address].filter(Boolean).join(', ') || `${lat}, ${lng}`;
 
+// So that a line break in a rider's text cannot pass for a line of the receipt.
+const indented = (text) => text.replace(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/g, '\n    ');
+
 function paidBy(payment, { paymentStatus }) {
   if (!payment) return paymentStatus === 'paid' ? 'Nothing to pay' : 'Not paid yet';
   return `${METHOD_NAMES[payment.method]}${payment.walletProvider ? ` (${payment.walletProvider})` : ''}`;
@@ -60,7 +63,7 @@ export function writeReceipt(booking, payment) {
     ],
   ];
   const written = sections.map((rows) =>
-    rows.flatMap(([name, value]) => (value ? `${name}: ${value}` : [])).join('\n'),
+    rows.flatMap(([name, value]) => (value ? `${name}: ${indented(value)}` : [])).join('\n'),
   );
   return {
     subject: `Your City Cab receipt for ${inCity(trip.endedAt)}`,
