@@ -2,7 +2,10 @@ import { metresBetween } from '../../../core/geo.js';
 import { keyOf, withoutAccents } from '../search/words.js';
 import { trustedPostOffices } from './trustedPostOffices.js';
 
-const SAME_NAME_M = 45_000;
+// The post's points are out by tens of kilometres at times, and GeoNames' by a few.
+const SAME_OFFICE_M = 50_000;
+const SAME_TOWN_M = 20_000;
+const PART_OF_LOCALITY_M = 5_000;
 const SAME_AIRPORT_M = 6_000;
 
 /** Places by name, to find whether one of a name is already known nearby. */
@@ -16,8 +19,8 @@ class KnownNames {
     for (const key of names.map(KnownNames.#keyOf)) this.#byKey.set(key, [...(this.#byKey.get(key) ?? []), place]);
   }
 
-  find = (name, point) =>
-    this.#byKey.get(KnownNames.#keyOf(name))?.find((place) => metresBetween(place, point) < SAME_NAME_M);
+  find = (name, point, metres = SAME_OFFICE_M) =>
+    this.#byKey.get(KnownNames.#keyOf(name))?.find((place) => metresBetween(place, point) < metres);
 }
 
 const titleCase = (text) => text.toLowerCase().replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
@@ -28,10 +31,19 @@ const localityName = (officeName) =>
   officeName
     .replace(/\s*\(.*| [SBH]\.? ?O\b.*/, '')
     .replace(/([a-z])(\d)/, '$1 $2')
-    .replace(/\b[A-Z]{6,}\b|^[a-z]+/g, titleCase)
+    .replace(/\b[A-Z]{5,}\b|^[a-z]+/g, titleCase)
     .trim();
 // Sorting offices and the like, which name no place that a rider would ask for.
-const POSTAL_ONLY = /\b(NDC|BPC|RMS|MDG|GPO|G\.P\.O|Delivery|Parcel|Sorting|Nodal|Foreign Post)\b/i;
+const POSTAL_ONLY = /\b(NDC|BPC|BNPL|RMS|MDG|MDO|GPO|G\.P\.O|Delivery|Parcel|Sorting|Nodal|Foreign Post)\b|^Airport$/i;
+
+/** "Janakpuri B 1" must be in Janakpuri. */
+function contradictsItsName(office, known) {
+  const words = office.name.split(' ');
+  return [1, 2, 3].some((count) => {
+    const start = words.slice(0, count).join(' ');
+    return known.find(start, office)?.kind === 'locality' && !known.find(start, office, PART_OF_LOCALITY_M);
+  });
+}
 
 /**
  * The lists of packagedFile.js, from the rows of the three data packages. Where the gazetteer has a place of the same
@@ -40,9 +52,9 @@ const POSTAL_ONLY = /\b(NDC|BPC|RMS|MDG|GPO|G\.P\.O|Delivery|Parcel|Sorting|Noda
 export function reducePackages({ gazetteer, worldTowns, states, postOffices, worldAirports }) {
   const known = new KnownNames();
   for (const place of gazetteer) known.add(place, [place.label, ...place.aliases]);
-  const rowsOfNew = (places) =>
+  const rowsOfNew = (places, metres) =>
     places.flatMap((place) => {
-      if (known.find(place.name, place)) return [];
+      if (known.find(place.name, place, metres)) return [];
       known.add(place, [place.name]);
       return [[place.name, rounded(place.lat), rounded(place.lng), place.region]];
     });
@@ -58,7 +70,9 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
       lat: office.latitude,
       lng: office.longitude,
     }));
-  const trustedOffices = trustedPostOffices(offices, known.find).filter(({ name }) => name.length > 3);
+  const trustedOffices = trustedPostOffices(offices, known.find).filter(
+    (office) => office.name.length > 3 && !contradictsItsName(office, known),
+  );
 
   const stateNames = new Map(states.map(({ code, name }) => [code, withoutAccents(name)]));
   const towns = rowsOfNew(
@@ -70,6 +84,7 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
         lng: Number(lng),
         region: stateNames.get(`IN.${admin1}`) ?? 'India',
       })),
+    SAME_TOWN_M,
   );
 
   const terminals = gazetteer.filter((place) => place.label.includes('Airport') && place.kind !== 'locality');
@@ -82,5 +97,5 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
       return [name.replace(/ \/ .*/, ''), lat, lng, town || 'India', town && `${town} Airport`, code].filter(Boolean);
     });
 
-  return { towns, localities: rowsOfNew(trustedOffices), airports };
+  return { towns, localities: rowsOfNew(trustedOffices, SAME_OFFICE_M), airports };
 }

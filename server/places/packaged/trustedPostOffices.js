@@ -50,7 +50,8 @@ export function trustedPostOffices(offices, knownPlace) {
       const peers = candidates.filter((office) => !office.isBranch);
       return peers.filter(
         (office) =>
-          near(office, peers, SAME_PIN_CODE_M) * 2 >= peers.length - 1 && near(office, townOffices, SAME_TOWN_M) >= 3,
+          near(office, peers, SAME_PIN_CODE_M) >= Math.max(1, (peers.length - 1) / 2) &&
+          near(office, townOffices, SAME_TOWN_M) >= 3,
       );
     });
   });

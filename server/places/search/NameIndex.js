@@ -1,6 +1,6 @@
 import { MOST_TERMS } from './parseQuery.js';
 import { SortedKeys } from './SortedKeys.js';
-import { COMMON_WEIGHT, isNumber, soundOf, weightOf, wordsOf } from './words.js';
+import { isNumber, soundOf, weightOf, wordsOf } from './words.js';
 
 // How well a typed word is matched, in percent.
 export const EXACT = 100;
@@ -13,7 +13,8 @@ const MISSPELT_AND_UNFINISHED = 72;
 const PART_OF_WORD = 55;
 
 const MOST_JOINED_TERMS = 5;
-const MOST_FUZZY_WALKS = 4;
+/** By the number of words run together. Each walk costs as much as ten exact searches. */
+const MOST_FUZZY_WALKS = { 1: 3, 2: 1 };
 const editBudget = (length) => (length < 4 ? 0 : length < 6 ? 2 : length < 9 ? 3 : 4);
 
 /**
@@ -104,20 +105,17 @@ export class NameIndex {
     });
   }
 
-  /** Adds the names that are a typo or two away from the query's words, or from two of them run together. */
-  matchLoosely({ terms }) {
+  /** Adds the names that are a typo or two away from `width` of the query's words, run together. */
+  matchLoosely({ terms }, width) {
     const spans = [];
-    terms.forEach((term, first) => {
-      const doubt = EXACT - this.#bestOfTerm[first];
-      if (term.weight === 1) spans.push({ first, last: first, text: term.sound, doubt: doubt + 1 });
-      const next = terms[first + 1];
-      if (next && term.weight + next.weight > 1 + COMMON_WEIGHT / 2) {
-        const nextDoubt = EXACT - this.#bestOfTerm[first + 1];
-        spans.push({ first, last: first + 1, text: term.sound + next.sound, doubt: (doubt + nextDoubt) / 2 });
-      }
-    });
-    const likeliest = spans.filter(({ text }) => editBudget(text.length) > 0).sort((a, b) => b.doubt - a.doubt);
-    for (const { first, last, text } of likeliest.slice(0, MOST_FUZZY_WALKS)) {
+    for (let first = 0, last = width - 1; last < terms.length; first++, last++) {
+      const span = terms.slice(first, last + 1);
+      const text = span.map((term) => term.sound).join('');
+      if (editBudget(text.length) === 0 || span.every((term) => term.weight < 1)) continue;
+      spans.push({ first, last, text, certainty: Math.min(...this.#bestOfTerm.subarray(first, last + 1)) });
+    }
+    spans.sort((a, b) => a.certainty - b.certainty);
+    for (const { first, last, text } of spans.slice(0, MOST_FUZZY_WALKS[width])) {
       const mayBeUnfinished = last === terms.length - 1 && text.length > 4;
       this.#keys.forEachAlike(text, editBudget(text.length), (word, length, cost) => {
         const isWhole = this.#endsWord(word, length);

@@ -14,10 +14,13 @@ function searchIndex(index, query, options) {
     return { areas, hits: rankMatches(index, query, { ...options, areas, limit: MOST_RESULTS }) };
   };
   index.matchExactly(query);
-  const exact = rank();
-  if (exact.hits[0]?.isSure) return exact;
-  index.matchLoosely(query);
-  return rank();
+  let ranked = rank();
+  for (const width of [1, 2]) {
+    if (ranked.hits[0]?.isSure || width > query.terms.length) break;
+    index.matchLoosely(query, width);
+    ranked = rank();
+  }
+  return ranked;
 }
 
 const isSamePlace = (a, b) => metresBetween(a, b) < SAME_PLACE_M && keyOf(a.label) === keyOf(b.label);

@@ -7,6 +7,7 @@ const POINTS = {
   queryMatched: 100,
   nameCovered: 26,
   namedFirst: 8,
+  eachWordNamed: 3,
   spelledAsTyped: 6,
   askedKind: 12,
   preferredTown: 24,
@@ -79,6 +80,7 @@ export function rankMatches(index, query, { areas, near, preferTowns, limit }) {
     let score =
       POINTS.queryMatched * matched +
       POINTS.nameCovered * index.coverOf(placeId) +
+      (POINTS.eachWordNamed * byName) / EXACT +
       POINTS_BY_RANK[place.rank] +
       (index.qualityOf(placeId, leading) > 0 ? POINTS.namedFirst : 0) +
       (place.kind === query.kind ? POINTS.askedKind : 0) +
@@ -86,9 +88,10 @@ export function rankMatches(index, query, { areas, near, preferTowns, limit }) {
     if (score + POINTS.spelledAsTyped + POINTS.inReach + POINTS.nextDoor <= floor) continue;
     const nearness = metresTo ? nearnessPoints(metresTo(place)) : 0;
     score += nearness + (index.isSpelled(placeId, query.spelling) ? POINTS.spelledAsTyped : 0);
-    if (score <= floor) continue;
+    const isInReach = !near || nearness >= POINTS.inReach;
+    if (score <= floor || (matched < 0.7 && place.rank === 0 && !isInReach)) continue;
 
-    const isSure = matched > 0.78 && (place.rank === 3 || (place.rank > 0 && (!near || nearness >= POINTS.inReach)));
+    const isSure = matched > 0.78 && (place.rank === 3 || (place.rank > 0 && isInReach));
     const at = best.findIndex((other) => other.score < score);
     best.splice(at < 0 ? best.length : at, 0, { place, score, isSure });
     if (best.length > limit) best.pop();
