@@ -14,9 +14,9 @@ export function MapCredits({ credits, style }) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Touchable label={t('map.credits')} onPress={() => setOpen(true)} style={[styles.target, style]}>
+      <Touchable onPress={() => setOpen(true)} style={[styles.target, style]}>
         <MapText color={colors.textMuted} numberOfLines={1} style={styles.line}>
-          {credits.join(' · ')}
+          {`${t('map.credits')}: ${credits.join(' · ')}`}
         </MapText>
       </Touchable>
       <Sheet visible={open} onClose={() => setOpen(false)} title={t('map.credits')}>

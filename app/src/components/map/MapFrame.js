@@ -17,7 +17,8 @@ import { MapCredits } from './MapCredits';
 import { PIN_BOX } from './PlacePin';
 import { RiderDot } from './RiderDot';
 
-const CLOSEST_FIT = 13.5;
+const CLOSEST_FIT = 13;
+const CREDITS_HEIGHT = 14;
 
 function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets, onMoveStart, onSettle, children }) {
   const { t } = useTranslation();
@@ -27,8 +28,13 @@ function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets,
   const cities = useMemo(() => allCities?.filter(({ active }) => active) ?? [], [allCities]);
 
   const padding = useMemo(() => {
-    const [side, end] = [PIN_BOX.width / 2 + space.xs, PIN_BOX.height / 2 + space.xs];
-    return { left: side, right: side, top: centred ? 0 : top + end, bottom: centred ? 0 : bottom + end };
+    const [side, end] = [PIN_BOX.width / 2 + space.xs, PIN_BOX.height / 2];
+    return {
+      left: side,
+      right: side,
+      top: centred ? 0 : top + end,
+      bottom: centred ? 0 : bottom + CREDITS_HEIGHT + end,
+    };
   }, [top, bottom, centred]);
   const camera = useMapCamera({ points, size, padding, maxZoom: CLOSEST_FIT });
   const { view } = camera;
@@ -36,7 +42,7 @@ function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets,
   const taken = [
     ...pins.map((pin) => ({ ...screenPointOf(pin, view), width: PIN_BOX.width - 24, height: PIN_BOX.height - 16 })),
     { x: size.width / 2, y: 0, width: size.width, height: 2 * top },
-    { x: size.width / 2, y: size.height, width: size.width, height: 2 * bottom + space.lg },
+    { x: size.width / 2, y: size.height, width: size.width, height: 2 * (bottom + CREDITS_HEIGHT) },
   ];
 
   return (

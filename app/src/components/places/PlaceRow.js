@@ -15,9 +15,8 @@ const roughly = (metres) => (metres < ROUGHLY_M ? metres : Math.round(metres / 1
 /** A place to choose, with what matches `typed` in bold and its distance from `near`. */
 export function PlaceRow({ place, typed, near, icon = iconOfPlace(place), ...props }) {
   const hasRoom = !useLargeText();
-  const parts = typed ? matchedParts(place.label, typed) : [];
-  const title = parts.some(({ matched }) => matched)
-    ? parts.map(({ text, matched }, index) => (
+  const title = typed
+    ? matchedParts(place.label, typed).map(({ text, matched }, index) => (
         <AppText key={index} variant={matched ? 'strong' : 'body'} testID={matched ? 'match' : undefined}>
           {text}
         </AppText>

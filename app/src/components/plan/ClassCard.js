@@ -1,10 +1,11 @@
 import { SEATS } from '@citycab/core/carClasses.js';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, selectedStyle, space } from '../../constants/layout';
 import { useLargeText } from '../../hooks/useLargeText';
+import { useNarrowScreen } from '../../hooks/useNarrowScreen';
 import { formatFareRange, formatMoney } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -12,52 +13,57 @@ import { Touchable } from '../common/Touchable';
 import { CarArt } from '../ride/CarArt';
 import { Tick } from './Tick';
 
-const NARROW = 360;
+const inRupees = (round, paise) => round(paise / 100) * 100;
 
 // Whole rupees read faster. Rounded outwards, the range still holds every offer; the details have it to the paisa.
-const rangeOf = ({ low, high }) =>
-  low === high ? formatMoney(low) : formatFareRange(Math.floor(low / 100) * 100, Math.ceil(high / 100) * 100);
+function priceOf({ estimate, low, high, tariff }, t) {
+  if (tariff.includedKm !== undefined) {
+    const rates = { perKm: formatMoney(tariff.extraKm), perHour: formatMoney(tariff.extraHour) };
+    return { amount: formatMoney(estimate), terms: t('rental.extras', rates) };
+  }
+  return {
+    amount: `~${formatMoney(inRupees(Math.round, estimate))}`,
+    terms: formatFareRange(inRupees(Math.floor, low), inRupees(Math.ceil, high)),
+  };
+}
 
-/** A class with its fare range: one of several to tick, or if `single` the one to choose. */
+/** A class with its estimate and range: one of several to tick, or if `single` the one to choose. */
 export function ClassCard({ fare, selected, single, onPress, onDetails }) {
   const { t } = useTranslation();
   const isStacked = useLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW;
-  const { carClass, tariff } = fare;
-  const name = t(`carClass.${carClass}`);
-  const seats = t('common.seats', { count: SEATS[carClass] });
-  const extras =
-    tariff.includedKm !== undefined &&
-    t('rental.extras', { perKm: formatMoney(tariff.extraKm), perHour: formatMoney(tariff.extraHour) });
+  const isNarrow = useNarrowScreen() && !isStacked;
+  const name = t(`carClass.${fare.carClass}`);
+  const seats = t('common.seats', { count: SEATS[fare.carClass] });
+  const { amount, terms } = priceOf(fare, t);
 
   return (
     <View style={[styles.card, selected && selectedStyle]}>
       <Touchable
         role={single ? 'radio' : 'checkbox'}
         aria-checked={selected}
-        label={[name, seats, rangeOf(fare), extras].filter(Boolean).join(', ')}
+        label={[name, amount, seats, terms].join(', ')}
         onPress={onPress}
         style={[styles.choice, isStacked && styles.stacked]}
       >
-        <View style={styles.picture}>
+        <View style={isNarrow ? styles.narrowPicture : styles.picture}>
           <Tick selected={selected} round={single} />
-          <CarArt carClass={carClass} width={isNarrow ? 64 : 76} />
+          <CarArt carClass={fare.carClass} width={isNarrow ? 56 : 76} />
         </View>
-        <View style={[styles.words, !isStacked && styles.beside]}>
-          <View style={styles.name}>
+        <View style={!isStacked && styles.beside}>
+          <View style={styles.line}>
             <AppText variant="strong">{name}</AppText>
+            <AppText variant={isNarrow ? 'heading' : 'amount'} color={selected ? colors.primaryDark : colors.text}>
+              {amount}
+            </AppText>
+          </View>
+          <View style={styles.line}>
             <AppText variant="caption" color={colors.textMuted}>
               {seats}
             </AppText>
-          </View>
-          <AppText variant="heading" color={selected ? colors.primaryDark : colors.text}>
-            {rangeOf(fare)}
-          </AppText>
-          {extras && (
-            <AppText variant="caption" color={colors.textMuted} style={styles.extras}>
-              {extras}
+            <AppText variant="caption" color={colors.textMuted}>
+              {terms}
             </AppText>
-          )}
+          </View>
         </View>
       </Touchable>
       <IconButton
@@ -85,8 +91,13 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch', paddingRight: space.md },
   corner: { position: 'absolute', top: 0, right: 0 },
   picture: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  narrowPicture: { gap: 2 },
   beside: { flex: 1 },
-  name: { flexGrow: 1, flexShrink: 1 },
-  extras: { width: '100%' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.xs,
+  },
 });

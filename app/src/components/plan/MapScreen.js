@@ -13,7 +13,7 @@ import { IconButton } from '../common/IconButton';
 import { OfflineNotice } from '../common/OfflineNotice';
 
 const SHEET_OVERLAP = radius.xl;
-const LEAST_MAP_SHARE = 0.17;
+const LEAST_MAP_SHARE = 0.19;
 
 function BackButton() {
   const { t } = useTranslation();

@@ -66,7 +66,7 @@ export default {
   rental: {
     package: 'Package',
     allowance: '{{hours}} h · {{km}} km',
-    extras: 'Then {{perKm}}/km, {{perHour}}/h',
+    extras: '+{{perKm}}/km, +{{perHour}}/h',
     included: 'Included',
     extraKm: 'Each extra km',
     extraHour: 'Each extra hour started',
@@ -109,5 +109,5 @@ export default {
     extra_km: 'Extra distance, {{quantity}} km',
     extra_hours: 'Extra time, {{quantity}} h',
   },
-  map: { name: 'Map', recentre: 'Centre the map', credits: 'Map and place data' },
+  map: { name: 'Map', recentre: 'Centre the map', credits: 'Map data' },
 };

@@ -66,7 +66,7 @@ export default {
   rental: {
     package: 'पैकेज',
     allowance: '{{hours}} घं · {{km}} किमी',
-    extras: 'फिर {{perKm}}/किमी, {{perHour}}/घं',
+    extras: '+{{perKm}}/किमी, +{{perHour}}/घं',
     included: 'शामिल',
     extraKm: 'हर अतिरिक्त किमी',
     extraHour: 'हर शुरू हुआ अतिरिक्त घंटा',
@@ -109,5 +109,5 @@ export default {
     extra_km: 'अतिरिक्त दूरी, {{quantity}} किमी',
     extra_hours: 'अतिरिक्त समय, {{quantity}} घं',
   },
-  map: { name: 'नक्शा', recentre: 'नक्शा बीच में लाएँ', credits: 'नक्शे और जगहों का डेटा' },
+  map: { name: 'नक्शा', recentre: 'नक्शा बीच में लाएँ', credits: 'नक्शे का डेटा' },
 };
