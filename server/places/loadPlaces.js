@@ -1,44 +1,34 @@
 import { cityAt } from '../../core/geo.js';
 import { nearestOf } from './nearness.js';
-import { readPackagedFile } from './packaged/packagedFile.js';
+import { readPlacesFile } from './packaged/placesFile.js';
 import { placeRecord } from './placeRecord.js';
-import { readGazetteer } from './readGazetteer.js';
-import { keyOf } from './search/words.js';
 
-/** The operator's own cities and pickup points, where nothing else names them. */
-function operatorPlaces(cities, known) {
-  const spots = known.filter((place) => place.radiusM === 0);
-  return cities.flatMap((city) => {
-    const points = city.pickupPoints
-      .filter((point) => !nearestOf(spots, point, () => point.radiusM))
-      .map(({ name, lat, lng }) =>
-        placeRecord({ label: name, kind: 'landmark', region: city.name, lat, lng, rank: 3 }),
-      );
-    const isListed = known.some((place) => place.rank > 0 && place.radiusM > 0 && place.label === city.name);
-    return isListed ? points : [...points, placeRecord({ label: city.name, kind: 'town', ...city.center, rank: 3 })];
-  });
+const CITY_CENTRE_M = 20_000;
+
+/** Fits a packaged place to the operator's cities: a "town" inside one is a suburb, and its airport is well known. */
+function fitted(fields, cities) {
+  const city = fields.rank === 0 && cityAt(cities, fields);
+  if (!city) return fields;
+  if (fields.kind === 'airport') return { ...fields, rank: 3, region: city.name };
+  return fields.label === city.name ? { ...fields, rank: 3 } : { ...fields, kind: 'locality', region: null };
 }
 
-/** Every place that is known without a map: the gazetteer's, the operator's and the packaged ones. */
-export async function loadPlaces(cities) {
-  const [gazetteer, packaged] = await Promise.all([readGazetteer(), readPackagedFile()]);
-  const places = [...gazetteer, ...operatorPlaces(cities, gazetteer)];
+/** The operator's own cities and pickup points, where nothing else names them. */
+function operatorPlaces(city, known) {
+  const named = known.filter((place) => place.label === city.name);
+  const spots = known.filter((place) => place.radiusM === 0 && place.rank > 0);
+  const points = city.pickupPoints
+    .filter((point) => !nearestOf(spots, point, () => point.radiusM))
+    .map(({ name, lat, lng }) => ({ label: name, kind: 'landmark', lat, lng }));
+  const centre = nearestOf(named, city.center, () => CITY_CENTRE_M)
+    ? []
+    : [{ label: city.name, kind: 'town', ...city.center }];
+  return [...points, ...centre].map((fields) => placeRecord({ ...fields, region: city.name, rank: 3 }));
+}
 
-  for (const [label, lat, lng, region, ...aliases] of packaged.airports) {
-    const city = cityAt(cities, { lat, lng });
-    places.push(
-      placeRecord({ label, aliases, kind: 'airport', region: city?.name ?? region, lat, lng, rank: city ? 3 : 1 }),
-    );
-  }
-  for (const kind of ['town', 'locality']) {
-    for (const [label, lat, lng, region] of kind === 'town' ? packaged.towns : packaged.localities) {
-      const city = cityAt(cities, { lat, lng });
-      if (city && keyOf(label) !== keyOf(city.name)) {
-        places.push(placeRecord({ label, kind: 'locality', lat, lng }));
-      } else if (!city && kind === 'town') {
-        places.push(placeRecord({ label, kind, region, lat, lng }));
-      }
-    }
-  }
-  return places;
+/** Every place that is known without a map: `builtIn`, with the `tables` that index them, and the operator's `own`. */
+export async function loadPlaces(cities) {
+  const { places, tables } = await readPlacesFile();
+  const builtIn = places.map((fields) => placeRecord(fitted(fields, cities)));
+  return { builtIn, tables, own: cities.flatMap((city) => operatorPlaces(city, builtIn)) };
 }

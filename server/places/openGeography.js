@@ -3,7 +3,7 @@ import { modelledRoute } from './distanceModel.js';
 import { loadPlaces } from './loadPlaces.js';
 import { mapLabels } from './mapLabels.js';
 import { currentMapFolder } from './osm/mapFolder.js';
-import { PACKAGED_CREDITS } from './packaged/packagedFile.js';
+import { PACKAGED_CREDITS } from './packaged/placesFile.js';
 import { createSearch } from './search/createSearch.js';
 
 async function openMapIfImported(mapDir, log) {
@@ -15,9 +15,10 @@ async function openMapIfImported(mapDir, log) {
 
 /** Place search, pin names, map labels and road distances for the operator's cities. */
 export async function openGeography({ cities, mapDir, log }) {
-  const places = await loadPlaces(cities);
+  const known = await loadPlaces(cities);
+  const places = known.builtIn.concat(known.own);
   const map = await openMapIfImported(mapDir, log);
-  const search = createSearch(places, map?.places);
+  const search = createSearch(known, map?.places);
   const { describe, reverse } = createNaming({ places, cities, importedPlaces: map?.places });
   const labelsByCity = new Map();
 

@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 import { SetupError } from '../../SetupError.js';
 import { nearestOf } from '../nearness.js';
 import { placeRecord } from '../placeRecord.js';
-import { COMMON_WEIGHT, FILLER_WEIGHT, isNumber } from '../search/words.js';
+import { FILLER_WEIGHT, isNumber } from '../search/words.js';
 import { cellWord, FORMAT, PIN_GRID, SEARCH_GRIDS, skeletonWord } from './placesSchema.js';
 
 const CANDIDATES_PER_RING = 20;
@@ -23,7 +23,7 @@ const misspelt = (term) =>
 function expressionsFor({ terms }, areas) {
   const typed = terms.filter((term) => term.weight > FILLER_WEIGHT).slice(0, MOST_WORDS);
   const ofName = typed.filter((term) => !areas.some(({ qualities }) => qualities[terms.indexOf(term)] > 0));
-  const telling = ofName.filter((term) => term.weight > COMMON_WEIGHT);
+  const telling = ofName.filter((term) => term.weight === 1 || isNumber(term.sound));
   const runTogether = prefix(terms.map((term) => term.sound).join(''));
   const expressions = [
     anyOf([runTogether, ...(typed.length > 0 ? [allOf(typed.map(asTyped))] : [])]),

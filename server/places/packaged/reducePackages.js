@@ -1,4 +1,5 @@
 import { metresBetween } from '../../../core/geo.js';
+import { placeRecord } from '../placeRecord.js';
 import { keyOf, withoutAccents } from '../search/words.js';
 import { trustedPostOffices } from './trustedPostOffices.js';
 
@@ -46,17 +47,25 @@ function contradictsItsName(office, known) {
 }
 
 /**
- * The lists of packagedFile.js, from the rows of the three data packages. Where the gazetteer has a place of the same
+ * The `towns`, `localities` and `airports` worth keeping, from the rows of the three data packages. Where the gazetteer has a place of the same
  * name nearby, its point stands and the packaged one is dropped.
  */
 export function reducePackages({ gazetteer, worldTowns, states, postOffices, worldAirports }) {
   const known = new KnownNames();
   for (const place of gazetteer) known.add(place, [place.label, ...place.aliases]);
-  const rowsOfNew = (places, metres) =>
+  const notYetKnown = (places, kind, metres) =>
     places.flatMap((place) => {
       if (known.find(place.name, place, metres)) return [];
       known.add(place, [place.name]);
-      return [[place.name, rounded(place.lat), rounded(place.lng), place.region]];
+      return [
+        placeRecord({
+          label: place.name,
+          kind,
+          lat: rounded(place.lat),
+          lng: rounded(place.lng),
+          region: place.region,
+        }),
+      ];
     });
 
   const offices = postOffices
@@ -65,7 +74,7 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
       name: localityName(office.area),
       pinCode: office.pincode,
       district: `${office.district}, ${office.state}`,
-      region: titleCase(office.state),
+      region: `${titleCase(office.district)}, ${titleCase(office.state)}`,
       isBranch: office.officeType === 'BO',
       lat: office.latitude,
       lng: office.longitude,
@@ -75,7 +84,7 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
   );
 
   const stateNames = new Map(states.map(({ code, name }) => [code, withoutAccents(name)]));
-  const towns = rowsOfNew(
+  const towns = notYetKnown(
     worldTowns
       .filter((town) => town.country === 'IN' && town.name !== 'Sector')
       .map(({ name, lat, lng, admin1 }) => ({
@@ -84,6 +93,7 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
         lng: Number(lng),
         region: stateNames.get(`IN.${admin1}`) ?? 'India',
       })),
+    'town',
     SAME_TOWN_M,
   );
 
@@ -94,8 +104,16 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
     .filter((airport) => terminals.every((terminal) => metresBetween(airport, terminal) > SAME_AIRPORT_M))
     .map(({ name, lat, lng, municipality, iata_code: code }) => {
       const town = municipality.replace(/ \(.*/, '');
-      return [name.replace(/ \/ .*/, ''), lat, lng, town || 'India', town && `${town} Airport`, code].filter(Boolean);
+      const aliases = [town && `${town} Airport`, code].filter(Boolean);
+      return placeRecord({
+        label: name.replace(/ \/ .*/, ''),
+        aliases,
+        kind: 'airport',
+        lat,
+        lng,
+        region: town || 'India',
+      });
     });
 
-  return { towns, localities: rowsOfNew(trustedOffices, SAME_OFFICE_M), airports };
+  return { towns, localities: notYetKnown(trustedOffices, 'locality', SAME_OFFICE_M), airports };
 }

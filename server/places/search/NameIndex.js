@@ -1,11 +1,12 @@
+import { nameTables } from './nameTables.js';
 import { MOST_TERMS } from './parseQuery.js';
 import { SortedKeys } from './SortedKeys.js';
-import { isNumber, soundOf, weightOf, wordsOf } from './words.js';
+import { isNumber } from './words.js';
 
 // How well a typed word is matched, in percent.
 export const EXACT = 100;
 const OTHER_READING = 96;
-const BEING_TYPED = 80;
+const BEING_TYPED = 86;
 const CUT_SHORT = 66;
 const MISSPELT = 92;
 const MISSPELT_AND_UNFINISHED = 72;
@@ -18,8 +19,7 @@ const MOST_FUZZY_WALKS = { 1: 3, 2: 1 };
 const editBudget = (length) => (length < 4 ? 0 : length < 6 ? 2 : length < 9 ? 3 : 4);
 
 /**
- * Finds the places whose names match a query's words. Every word of every name is the start of a key that runs to
- * the name's end with no spaces, so a query matches however it is spaced.
+ * Finds the places whose names match a query's words.
  *
  * A search writes into arrays that the next one clears: read the matches before searching again.
  */
@@ -33,7 +33,7 @@ export class NameIndex {
   #wordName;
   #namePlace;
   #nameWeight;
-  #nameSpelling = [];
+  #nameSpelling;
   /** A place's names are those from its entry here up to the next place's. */
   #firstName;
 
@@ -43,42 +43,20 @@ export class NameIndex {
   #nameCover;
   #bestOfTerm = new Uint8Array(MOST_TERMS);
 
-  constructor(places) {
-    const keys = [];
-    const [wordLength, wordWeight, wordName, namePlace, nameWeight, firstName] = [[], [], [], [], [], []];
-    places.forEach((place, placeId) => {
-      firstName.push(namePlace.length);
-      for (const name of [place.label, ...place.aliases]) {
-        const words = wordsOf(name);
-        const sounds = words.map(soundOf);
-        let key = sounds.join('');
-        let total = 0;
-        for (let at = 0; at < words.length; at++) {
-          const weight = weightOf(words[at]);
-          keys.push(key);
-          key = key.slice(sounds[at].length);
-          wordLength.push(sounds[at].length);
-          wordWeight.push(weight);
-          wordName.push(namePlace.length);
-          total += weight;
-        }
-        namePlace.push(placeId);
-        nameWeight.push(total);
-        this.#nameSpelling.push(words.join(''));
-      }
-    });
+  constructor(places, { keys, word, name, firstName } = nameTables(places)) {
     this.places = places;
     this.#keys = new SortedKeys(keys);
-    this.#wordLength = Uint16Array.from(wordLength);
-    this.#wordWeight = Float32Array.from(wordWeight);
-    this.#wordName = Int32Array.from(wordName);
-    this.#namePlace = Int32Array.from(namePlace);
-    this.#nameWeight = Float32Array.from(nameWeight);
-    this.#firstName = Int32Array.from([...firstName, namePlace.length]);
+    this.#wordLength = new Uint16Array(word.length);
+    this.#wordWeight = new Float32Array(word.weight);
+    this.#wordName = new Int32Array(word.name);
+    this.#namePlace = new Int32Array(name.place);
+    this.#nameWeight = new Float32Array(name.weight);
+    this.#nameSpelling = name.spelling;
+    this.#firstName = new Int32Array(firstName);
     this.#isMatched = new Uint8Array(places.length);
     this.#termQuality = new Uint8Array(places.length * MOST_TERMS);
-    this.#wordCover = new Uint8Array(keys.length);
-    this.#nameCover = new Float32Array(namePlace.length);
+    this.#wordCover = new Uint8Array(word.name.length);
+    this.#nameCover = new Float32Array(name.place.length);
   }
 
   hasPrefix = (sound) => this.#keys.startingWith(sound).length > 0;
@@ -91,12 +69,13 @@ export class NameIndex {
     for (const scratch of [this.#isMatched, this.#termQuality, this.#wordCover, this.#nameCover, this.#bestOfTerm]) {
       scratch.fill(0);
     }
+    const shortestCut = terms.length > 3 ? 4 : 3;
     terms.forEach((term, first) => {
       for (const reading of term.readings) this.#matchText(reading, first, first, OTHER_READING, 0);
       let text = '';
       for (let last = first; last < Math.min(terms.length, first + MOST_JOINED_TERMS); last++) {
         text += terms[last].sound;
-        const partial = last === terms.length - 1 ? BEING_TYPED : text.length > 2 ? CUT_SHORT : 0;
+        const partial = last === terms.length - 1 ? BEING_TYPED : text.length >= shortestCut ? CUT_SHORT : 0;
         // One letter after other words narrows their matches, but does not bring in every name that starts with it.
         const narrowsOnly = first > 0 && text.length === 1 && this.matched.length > 0;
         const isWhole = isNumber(terms[last].sound);
@@ -119,7 +98,8 @@ export class NameIndex {
       const mayBeUnfinished = last === terms.length - 1 && text.length > 4;
       this.#keys.forEachAlike(text, editBudget(text.length), (word, length, cost) => {
         const isWhole = this.#endsWord(word, length);
-        if (cost === 0 || (!isWhole && (!mayBeUnfinished || cost * 3 > text.length))) return;
+        // A match of three letters would mostly be some station's code.
+        if (cost === 0 || length < 4 || (!isWhole && (!mayBeUnfinished || cost * 3 > text.length))) return;
         const quality = (isWhole ? MISSPELT : MISSPELT_AND_UNFINISHED) - (cost * 45) / text.length;
         this.#record(word, length, first, last, quality);
       });

@@ -48,10 +48,19 @@ function fillRow(typed, key, depth) {
   return least;
 }
 
-/**
- * ASCII keys, searched by exact or misspelt prefix. Sorted, they can be walked as a trie at a fraction of a trie's
- * memory. A key is known by its index in the array that was given.
- */
+/** What SortedKeys searches. A key is known by its index in `keys`. */
+export function keyTables(keys) {
+  const ids = keys.map((_, id) => id).sort((a, b) => (keys[a] < keys[b] ? -1 : keys[a] > keys[b] ? 1 : 0));
+  const sorted = ids.map((id) => keys[id]);
+  const shared = sorted.map((key, at) => {
+    let length = 0;
+    while (at > 0 && length < key.length && key[length] === sorted[at - 1][length]) length++;
+    return length;
+  });
+  return { sorted, ids, shared };
+}
+
+/** ASCII keys, searched by exact or misspelt prefix. Sorted, they are walked as a trie in a fraction of its memory. */
 export class SortedKeys {
   #keys;
   #ids;
@@ -60,26 +69,17 @@ export class SortedKeys {
   /** The next key that shares fewer, by which a walk leaves a branch. */
   #nextBranch;
 
-  constructor(keys) {
-    const ids = keys.map((_, id) => id).sort((a, b) => (keys[a] < keys[b] ? -1 : keys[a] > keys[b] ? 1 : 0));
-    const sorted = ids.map((id) => keys[id]);
-    const shared = new Uint8Array(sorted.length + 1);
-    for (let at = 1; at < sorted.length; at++) {
-      const limit = Math.min(sorted[at].length, LONGEST_KEY);
-      let length = 0;
-      while (length < limit && sorted[at].charCodeAt(length) === sorted[at - 1].charCodeAt(length)) length++;
-      shared[at] = length;
-    }
-    const nextBranch = new Int32Array(sorted.length);
+  constructor({ sorted, ids, shared }) {
+    this.#keys = sorted;
+    this.#ids = new Int32Array(ids);
+    this.#shared = new Uint16Array(sorted.length + 1);
+    this.#shared.set(shared);
+    this.#nextBranch = new Int32Array(sorted.length);
     for (let at = sorted.length - 1; at >= 0; at--) {
       let next = at + 1;
-      while (next < sorted.length && shared[next] >= shared[at]) next = nextBranch[next];
-      nextBranch[at] = next;
+      while (next < sorted.length && shared[next] >= shared[at]) next = this.#nextBranch[next];
+      this.#nextBranch[at] = next;
     }
-    this.#keys = sorted;
-    this.#ids = Int32Array.from(ids);
-    this.#shared = shared;
-    this.#nextBranch = nextBranch;
   }
 
   #endOfBranch(start, depth) {

@@ -25,18 +25,19 @@ function searchIndex(index, query, options) {
 
 const isSamePlace = (a, b) => metresBetween(a, b) < SAME_PLACE_M && keyOf(a.label) === keyOf(b.label);
 
-/** `search({q, near, preferTowns})` over the built-in places and, if there is one, the imported map's. */
-export function createSearch(places, importedPlaces) {
-  const index = new NameIndex(places);
+/** `search({q, near, preferTowns})` over the places of loadPlaces and, if there is one, the imported map's. */
+export function createSearch({ builtIn, tables, own }, importedPlaces) {
+  const index = new NameIndex(builtIn, tables);
+  const ownIndexes = own.length > 0 ? [new NameIndex(own)] : [];
 
   return ({ q, near, preferTowns }) => {
     const query = parseQuery(q, index);
     if (!query) return [];
     const { hits, areas } = searchIndex(index, query, { near, preferTowns });
 
-    if (importedPlaces) {
-      const candidates = new NameIndex(importedPlaces.candidatesFor(query, { near, areas }));
-      for (const hit of searchIndex(candidates, query, { near, preferTowns, areas }).hits) {
+    const imported = importedPlaces ? [new NameIndex(importedPlaces.candidatesFor(query, { near, areas }))] : [];
+    for (const other of [...ownIndexes, ...imported]) {
+      for (const hit of searchIndex(other, query, { near, preferTowns, areas }).hits) {
         if (!hits.some(({ place }) => isSamePlace(place, hit.place))) hits.push(hit);
       }
       hits.sort((a, b) => b.score - a.score);

@@ -1,18 +1,22 @@
 import { LIMITS } from '../../../core/limits.js';
-import { KIND_WORDS, OTHER_READINGS } from './vocabulary.js';
-import { FILLER_WEIGHT, isNumber, soundOf, weightOf, wordsOf } from './words.js';
+import { CATEGORY_WORDS, KIND_WORDS, OTHER_READINGS } from './vocabulary.js';
+import { COMMON_WEIGHT, FILLER_WEIGHT, isNumber, soundOf, weightOf, wordsOf } from './words.js';
 
 export const MOST_TERMS = 10;
+const CATEGORY_WEIGHT = 0.7;
 const PIN_CODE = /^\d{6}$/;
 const READINGS = new Map(OTHER_READINGS.map(([word, ...readings]) => [word, readings]));
 
-function termOf(word) {
+function termOf(word, at, words) {
+  const isJustBegun = at > 0 && at === words.length - 1 && word.length < 3 && !isNumber(word);
   const readings = READINGS.get(word) ?? [];
+  const meanings = [word, ...readings];
+  const isCategory = meanings.some((meaning) => CATEGORY_WORDS.includes(meaning));
   return {
     word,
     sound: soundOf(word),
     readings: readings.map(soundOf),
-    weight: Math.min(weightOf(word), ...readings.map(weightOf)),
+    weight: isCategory ? CATEGORY_WEIGHT : Math.min(isJustBegun ? COMMON_WEIGHT : 1, ...meanings.map(weightOf)),
   };
 }
 

@@ -1,6 +1,6 @@
 import { metresFrom } from '../nearness.js';
 import { EXACT } from './NameIndex.js';
-import { COMMON_WEIGHT, FILLER_WEIGHT } from './words.js';
+import { COMMON_WEIGHT, FILLER_WEIGHT, isNumber } from './words.js';
 
 // A place's score is the sum of these, each times a share from 0 to 1.
 const POINTS = {
@@ -13,11 +13,14 @@ const POINTS = {
   preferredTown: 24,
   inReach: 18,
   nextDoor: 6,
+  unlikelyTrip: -12,
+  otherNumber: -24,
 };
 const POINTS_BY_RANK = [0, 7, 11, 15];
 /** Places that score this much less than the best are noise beside it. */
 export const SCORE_SPREAD = 36;
 
+const REACH_M = 60_000;
 const MOST_AREAS = 12;
 const CITY_SIZED_M = 10_000;
 
@@ -48,7 +51,15 @@ function qualityByArea(place, termId, areas) {
 
 /** Whatever is within a city's width is in reach, and the nearer part of it a little better. */
 const nearnessPoints = (metres) =>
-  POINTS.inReach * Math.min(1, (60_000 / (metres + 1)) ** 0.8) + POINTS.nextDoor / (1 + metres / 6_000);
+  POINTS.inReach * Math.min(1, (REACH_M / (metres + 1)) ** 0.8) + POINTS.nextDoor / (1 + metres / 6_000);
+
+/** Sector 45 is not Sector 18, however much of its name it shares. */
+const hasOtherNumber = (index, placeId, numberTerms) =>
+  numberTerms.length > 0 &&
+  numberTerms.every((termId) => index.qualityOf(placeId, termId) === 0) &&
+  /\d/.test(index.places[placeId].label);
+
+const isDestination = ({ kind, rank }, preferTowns) => (kind === 'town' ? rank > 0 || preferTowns : kind === 'airport');
 
 /**
  * The best `limit` of the index's current matches, best first, as `{place, score, isSure}`. A sure match has every
@@ -56,9 +67,12 @@ const nearnessPoints = (metres) =>
  */
 export function rankMatches(index, query, { areas, near, preferTowns, limit }) {
   const { terms } = query;
-  const metresTo = near && metresFrom(near);
+  const metresTo = near ? metresFrom(near) : () => 0;
   const heaviest = Math.max(...terms.map((term) => term.weight));
   const leading = terms.findIndex((term) => term.weight > FILLER_WEIGHT || term.weight === heaviest);
+  const numberTerms = terms.flatMap((term, termId) => (isNumber(term.word) ? [termId] : []));
+  // Two or three letters sound like too many names, so their spelling counts for more.
+  const spellingPoints = POINTS.spelledAsTyped * (query.spelling.length < 4 ? 4 : 1);
   const best = [];
   let floor = 0;
 
@@ -85,11 +99,17 @@ export function rankMatches(index, query, { areas, near, preferTowns, limit }) {
       (index.qualityOf(placeId, leading) > 0 ? POINTS.namedFirst : 0) +
       (place.kind === query.kind ? POINTS.askedKind : 0) +
       (preferTowns && place.kind === 'town' ? POINTS.preferredTown : 0);
-    if (score + POINTS.spelledAsTyped + POINTS.inReach + POINTS.nextDoor <= floor) continue;
-    const nearness = metresTo ? nearnessPoints(metresTo(place)) : 0;
-    score += nearness + (index.isSpelled(placeId, query.spelling) ? POINTS.spelledAsTyped : 0);
-    const isInReach = !near || nearness >= POINTS.inReach;
-    if (score <= floor || (matched < 0.7 && place.rank === 0 && !isInReach)) continue;
+    if (score + spellingPoints + POINTS.inReach + POINTS.nextDoor <= floor) continue;
+
+    const metres = metresTo(place);
+    const isInReach = metres <= REACH_M;
+    if (!isInReach && place.rank === 0 && matched < 0.7) continue;
+    score +=
+      nearnessPoints(metres) +
+      (index.isSpelled(placeId, query.spelling) ? spellingPoints : 0) +
+      (isInReach || isDestination(place, preferTowns) ? 0 : POINTS.unlikelyTrip) +
+      (hasOtherNumber(index, placeId, numberTerms) ? POINTS.otherNumber : 0);
+    if (score <= floor) continue;
 
     const isSure = matched > 0.78 && (place.rank === 3 || (place.rank > 0 && isInReach));
     const at = best.findIndex((other) => other.score < score);

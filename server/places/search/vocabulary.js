@@ -18,7 +18,10 @@ export const COMMON_WORDS = list(`
   building apartment apartments society office it tech business
 `);
 
-/** Each line is a typed word, then the words that it may also stand for. */
+/** Common words that say what sort of place is wanted: "saket mall" is a mall before it is Saket. */
+export const CATEGORY_WORDS = list('hospital mall hotel college university temple stadium beach');
+
+/** Each entry is a typed word, then the words that it may also stand for. */
 export const OTHER_READINGS = `
   stn station; sta station; rly railway; rlwy railway; rail railway; rs railway; train railway; local railway
   jn junction station; jct junction station; jnc junction station; junction station; terminus terminal station

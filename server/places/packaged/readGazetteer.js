@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { placeRecord } from './placeRecord.js';
+import { placeRecord } from '../placeRecord.js';
 
-const FOLDER = new URL('gazetteer/', import.meta.url);
+const FOLDER = new URL('../gazetteer/', import.meta.url);
 const HEADING = /^\[([a-z ]+)\] (.+)$/;
 const ROW = /^(\d+\.\d+) (\d+\.\d+) (?:(\*{1,2}) )?(\S.*)$/;
 const STATION_CODE = /^[A-Z]+$/;
