@@ -26,12 +26,14 @@ export function createJobs(services, kinds) {
   }
 
   function start(kind, job) {
+    // A try that has outlived its lease is slow, not dead.
+    if (running.has(job.id)) return;
     underWay[kind]++;
     const trying = attempt(kind, job)
       .catch((err) => log.warn({ err, kind, id: job.id }, 'job waits for its lease to end'))
       .finally(() => {
         underWay[kind]--;
-        if (running.get(job.id) === trying) running.delete(job.id);
+        running.delete(job.id);
       });
     running.set(job.id, trying);
   }
