@@ -20,11 +20,3 @@ export function tripFareText({ status, amountDue, estimateLow, estimateHigh, pro
   if (amountDue !== null) return formatMoney(amountDue);
   return estimateLow === null ? null : formatFareRange(payableOn(estimateLow, promo), payableOn(estimateHigh, promo));
 }
-
-/** How a paid trip was paid. `payment` is unknown for a trip read from the phone, and absent for a free one. */
-export function paidText({ amountDue }, payment) {
-  if (amountDue === 0) return i18n.t('payment.nothingToPay');
-  const amount = formatMoney(amountDue);
-  if (!payment) return i18n.t('payment.paidPlain', { amount });
-  return i18n.t(`payment.paid.${payment.method}`, { amount, provider: payment.walletProvider });
-}

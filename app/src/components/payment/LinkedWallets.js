@@ -1,10 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { useOnline } from '../../hooks/useOnline';
 import { useUnlinkWallet } from '../../hooks/useWalletActions';
-import { formatMoney } from '../../utils/format';
+import { availableText } from '../../utils/paymentText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -23,8 +24,6 @@ export function LinkedWallets({ wallets }) {
 
   function renderRow(wallet) {
     const { id, provider, balance } = wallet;
-    const subtitle =
-      balance === null ? t('payment.about.wallet') : t('payment.available.wallet', { amount: formatMoney(balance) });
     const action = {
       title: t('wallets.unlink'),
       label: t('wallets.unlinkNamed', { provider }),
@@ -36,13 +35,13 @@ export function LinkedWallets({ wallets }) {
         setSheet('unlink');
       },
     };
-    return <WalletRow key={id} title={provider} subtitle={subtitle} action={action} />;
+    return <WalletRow key={id} title={provider} subtitle={availableText('wallet', balance)} action={action} />;
   }
 
   return (
     <Section title={t('wallets.heading')}>
       {wallets.length === 0 && <AppText color={colors.textMuted}>{t('wallets.none')}</AppText>}
-      {wallets.map(renderRow)}
+      {wallets.length > 0 && <View>{wallets.map(renderRow)}</View>}
       <Button
         compact
         variant="secondary"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/colors';
 import { usePaymentOptions } from '../../hooks/usePaymentOptions';
 import { CASH, choiceOf, isSameChoice, optionFor } from '../../utils/paymentChoices';
+import { optionText } from '../../utils/paymentText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
@@ -18,6 +19,7 @@ export function PaymentMethodPicker({ value, onChange, disabled }) {
   const [isOpen, setOpen] = useState(false);
   const [isLinking, setLinking] = useState(false);
   const option = optionFor(options, value);
+  const shown = option ?? { choice: value };
 
   // A saved choice can outlive its wallet, or the operator's gateway.
   const usable = option?.choice ?? CASH;
@@ -34,8 +36,8 @@ export function PaymentMethodPicker({ value, onChange, disabled }) {
   return (
     <>
       <PaymentOptionRow
-        option={option ?? { choice: value }}
-        label={t('payment.changeMode', { mode: option?.provider ?? t(`paymentMethod.${value.paymentMethod}`) })}
+        option={shown}
+        label={t('payment.changeMode', optionText(shown))}
         right={
           <AppText variant="label" color={colors.primaryDark}>
             {t('payment.change')}

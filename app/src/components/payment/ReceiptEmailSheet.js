@@ -2,8 +2,8 @@ import { parseEmail } from '@citycab/core/email.js';
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { EmailField } from '../account/EmailField';
 import { Button } from '../common/Button';
-import { FormField } from '../common/FormField';
 import { Sheet } from '../common/Sheet';
 
 const SCHEMA = object({
@@ -25,14 +25,10 @@ export function ReceiptEmailSheet({ visible, onClose, onSubmit }) {
   return (
     <Sheet visible={visible} title={t('receipt.sheetTitle')} onClose={onClose}>
       <FormikProvider value={form}>
-        <FormField
+        <EmailField
           name="email"
           label={t('receipt.email')}
           hint={t('receipt.emailHint')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
           enterKeyHint="send"
           onSubmitEditing={form.submitForm}
         />

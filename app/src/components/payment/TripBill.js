@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/colors';
 import { formatMoney } from '../../utils/format';
+import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { FareLines } from '../ride/FareLines';
 
 /** A completed trip's fare, line by line, down to what is paid. */
-export function TripBill({ booking: { fareLines, finalFare, discount, promoCode, amountDue }, isPaid }) {
+export function TripBill({ booking, isPaid }) {
   const { t } = useTranslation();
+  const { tripType, fareLines, quotedFare, finalFare, discount, promoCode, amountDue } = booking;
+  // Its lines then give the planned distance and time, which the meter's will not match.
+  const isAsAgreed = tripType !== 'rental' && finalFare === quotedFare;
   const discounted = [
     { label: t('payment.beforeDiscount'), value: formatMoney(finalFare) },
     { label: t('payment.discount', { code: promoCode }), value: formatMoney(-discount), color: colors.successText },
@@ -20,6 +24,11 @@ export function TripBill({ booking: { fareLines, finalFare, discount, promoCode,
   return (
     <Card>
       <FareLines lines={fareLines} totals={discount > 0 ? [...discounted, total] : [total]} />
+      {isAsAgreed && (
+        <AppText variant="caption" color={colors.textMuted}>
+          {t('payment.agreed')}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { colors } from '../../constants/colors';
+import { useAfterClose } from '../../hooks/useAfterClose';
 import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
 import { DemoCode } from './DemoCode';
@@ -10,23 +11,21 @@ import { Viewfinder } from './Viewfinder';
  * `demo`, `{code: 'tagQr' | 'paymentQr', driverId?}`, says which simulated cab's code the demo offers.
  */
 export function ScanSheet({ visible, title, text, demo, onClose, onCode }) {
-  // A ref, because the camera reports a code many times before the next render.
-  const firstCode = useRef(null);
+  const { closeThen, onClosed } = useAfterClose(onClose);
+  // A ref, because the camera reports a code many times before the next render, and even after it is closed.
+  const isWaiting = useRef(false);
+  useEffect(() => {
+    isWaiting.current = visible;
+  }, [visible]);
 
   function read(code) {
-    if (firstCode.current !== null) return;
-    firstCode.current = code;
-    onClose();
-  }
-
-  function handOver() {
-    const code = firstCode.current;
-    firstCode.current = null;
-    if (code !== null) onCode(code);
+    if (!isWaiting.current) return;
+    isWaiting.current = false;
+    closeThen(() => onCode(code));
   }
 
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} onClosed={handOver}>
+    <Sheet visible={visible} title={title} onClose={onClose} onClosed={onClosed}>
       <AppText color={colors.textMuted}>{text}</AppText>
       <Viewfinder isActive={visible} onRead={read} />
       <DemoCode {...demo} onUse={read} />

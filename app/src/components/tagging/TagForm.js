@@ -1,10 +1,11 @@
-import { parsePlate } from '@citycab/core/plate.js';
+import { formatPlate, parsePlate } from '@citycab/core/plate.js';
 import { FormikProvider, useFormik } from 'formik';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { colors } from '../../constants/colors';
+import { useDemoCab } from '../../hooks/useDemoCab';
 import { useOnline } from '../../hooks/useOnline';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { AppText } from '../common/AppText';
@@ -24,6 +25,7 @@ export function TagForm({ tag }) {
   const { t } = useTranslation();
   const disabled = !useOnline() || tag.busy;
   const takesWallets = usePaymentMethods().includes('wallet');
+  const demoCab = useDemoCab();
   const [isScanning, setScanning] = useState(false);
   const [way, setWay] = useState(null);
 
@@ -35,8 +37,6 @@ export function TagForm({ tag }) {
   const form = useFormik({
     initialValues: { plate: '' },
     validationSchema: SCHEMA,
-    // Leaving the field to scan instead is no mistake.
-    validateOnBlur: false,
     onSubmit: ({ plate }) => submit('plate', parsePlate(plate)),
   });
   const refusalOf = (by) => way === by && <RefusalNotice error={tag.error} onRetry={tag.retry} />;
@@ -59,6 +59,7 @@ export function TagForm({ tag }) {
           <FormField
             name="plate"
             label={t('tagRide.plate')}
+            hint={demoCab && t('tagRide.demoPlate', { plate: formatPlate(demoCab.plate) })}
             placeholder="MH 01 AB 1234"
             autoCapitalize="characters"
             autoComplete="off"

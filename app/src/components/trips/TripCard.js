@@ -27,7 +27,7 @@ export function TripCard({ booking, onPress }) {
   ];
 
   return (
-    <Touchable onPress={onPress}>
+    <Touchable testID="trip" onPress={onPress}>
       <Card>
         <Row wrap style={styles.apart}>
           <AppText variant="label">{formatCityDateTime(tripTime(booking), city)}</AppText>

@@ -4,7 +4,7 @@ export default {
     completed: 'Trip completed',
     mode: 'Payment mode',
     change: 'Change',
-    changeMode: 'Payment mode: {{mode}}. Change',
+    changeMode: 'Payment mode: {{title}}. {{subtitle}}. Change',
     about: {
       cash: 'Pay the driver directly',
       wallet: 'Balance not available',
@@ -14,6 +14,7 @@ export default {
     available: { wallet: 'Balance {{amount}}', pay_later: '{{amount}} available' },
     beforeDiscount: 'Fare before discount',
     discount: 'Discount ({{code}})',
+    agreed: 'This is the fare agreed at booking, priced on the planned route.',
     totalDue: 'To pay',
     totalPaid: 'Paid',
     pay: {
@@ -28,6 +29,7 @@ export default {
       pay_later: '{{amount}} added to your pay-later bill',
       bharat_qr: '{{amount}} paid by Bharat QR',
     },
+    due: '{{amount}} to pay',
     paidPlain: '{{amount}} paid',
     nothingToPay: 'Nothing to pay',
     failed: {
@@ -92,6 +94,7 @@ export default {
     scan: 'Scan the sticker',
     scanHow: 'Point the camera at the City Cab sticker inside the cab.',
     plate: 'Or enter the cab number',
+    demoPlate: 'Demo: cab {{plate}} is waiting to be tagged.',
     submit: 'Tag this cab',
     tagged: 'Ride tagged',
     walletPays: '{{provider}} pays when the trip ends.',

@@ -46,7 +46,7 @@ export default {
   },
   rateTrip: {
     title: 'Rate trip',
-    question: 'How was your trip with {{name}}?',
+    question: 'How was your trip?',
     stars: 'Stars',
     star_one: '{{count}} star',
     star_other: '{{count}} stars',

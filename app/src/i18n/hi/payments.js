@@ -4,7 +4,7 @@ export default {
     completed: 'यात्रा पूरी हुई',
     mode: 'भुगतान का तरीका',
     change: 'बदलें',
-    changeMode: 'भुगतान का तरीका: {{mode}}। बदलें',
+    changeMode: 'भुगतान का तरीका: {{title}}, {{subtitle}}, बदलें',
     about: {
       cash: 'सीधे ड्राइवर को दें',
       wallet: 'बैलेंस उपलब्ध नहीं',
@@ -14,6 +14,7 @@ export default {
     available: { wallet: 'बैलेंस {{amount}}', pay_later: '{{amount}} उपलब्ध' },
     beforeDiscount: 'छूट से पहले किराया',
     discount: 'छूट ({{code}})',
+    agreed: 'यह बुकिंग के समय तय हुआ किराया है, जो तय रास्ते के हिसाब से है।',
     totalDue: 'देना है',
     totalPaid: 'चुकाया',
     pay: {
@@ -28,6 +29,7 @@ export default {
       pay_later: '{{amount}} बाद के बिल में जुड़े',
       bharat_qr: 'भारत QR से {{amount}} चुकाए',
     },
+    due: '{{amount}} देने हैं',
     paidPlain: '{{amount}} चुकाए',
     nothingToPay: 'कुछ नहीं देना है',
     failed: {
@@ -92,6 +94,7 @@ export default {
     scan: 'स्टिकर स्कैन करें',
     scanHow: 'कैमरा कैब के अंदर लगे सिटी कैब स्टिकर के सामने रखें।',
     plate: 'या कैब का नंबर लिखें',
+    demoPlate: 'डेमो: कैब {{plate}} को टैग करके देखें।',
     submit: 'यह कैब टैग करें',
     tagged: 'राइड टैग हो गई',
     walletPays: 'यात्रा खत्म होने पर {{provider}} से भुगतान होगा।',

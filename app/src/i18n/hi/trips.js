@@ -42,7 +42,7 @@ export default {
   },
   rateTrip: {
     title: 'रेटिंग दें',
-    question: '{{name}} के साथ यात्रा कैसी रही?',
+    question: 'यात्रा कैसी रही?',
     stars: 'स्टार',
     star_one: '{{count}} स्टार',
     star_other: '{{count}} स्टार',

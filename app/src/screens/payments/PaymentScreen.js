@@ -13,7 +13,9 @@ import { TripLoader } from '../../components/trips/TripLoader';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { usePayment } from '../../hooks/usePayment';
-import { meterText, paidText } from '../../utils/tripText';
+import { formatMoney } from '../../utils/format';
+import { paidText } from '../../utils/paymentText';
+import { meterText } from '../../utils/tripText';
 
 function TripPayment({ booking, navigation }) {
   const { t } = useTranslation();
@@ -35,7 +37,7 @@ function TripPayment({ booking, navigation }) {
     <ActionScreen key={isPaid} title={t('payment.title')} actions={actions[payment.status]}>
       <DoneHeading
         title={isPaid ? paidText(booking, payment.payment) : t('payment.completed')}
-        text={meterText(booking.meter)}
+        text={isPaid ? meterText(booking.meter) : t('payment.due', { amount: formatMoney(booking.amountDue) })}
         color={isPaid ? colors.successText : colors.primary}
       />
       {isPaid && <Receipt booking={booking} />}

@@ -1,19 +1,23 @@
 import { LIMITS, textLength } from '@citycab/core/limits.js';
-import { useFormik } from 'formik';
+import { FormikProvider } from 'formik';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { number, object, string } from 'yup';
+import { DiscardGuard } from '../../components/account/DiscardGuard';
 import { ActionScreen } from '../../components/common/ActionScreen';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { RefusalNotice } from '../../components/common/RefusalNotice';
+import { Row } from '../../components/common/Row';
 import { TextField } from '../../components/common/TextField';
 import { StarPicker } from '../../components/rating/StarPicker';
 import { TagPicker } from '../../components/rating/TagPicker';
 import { DriverPhoto } from '../../components/ride/DriverPhoto';
 import { TripLoader } from '../../components/trips/TripLoader';
+import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
-import { useAction } from '../../hooks/useAction';
+import { useSavingForm } from '../../hooks/useSavingForm';
 import { refreshBooking } from '../../store/bookingCache';
 import { tagsFor } from '../../utils/ratingTags';
 
@@ -24,31 +28,33 @@ const SCHEMA = object({
 
 function RatingForm({ booking: { id, driver }, navigation }) {
   const { t } = useTranslation();
-  const leave = () => navigation.goBack();
-  const rate = useAction((send, rating) => send.post(`/bookings/${id}/rating`, rating), {
-    onSuccess() {
-      refreshBooking(id);
-      leave();
-    },
-  });
-  const { values, errors, setFieldValue, submitForm } = useFormik({
+  const { form, save } = useSavingForm({
     initialValues: { stars: 0, tags: [], comment: '' },
-    validationSchema: SCHEMA,
-    onSubmit: ({ stars, tags, comment }) =>
-      rate.run({ stars, comment, tags: tags.filter((tag) => tagsFor(stars).includes(tag)) }),
+    rules: SCHEMA,
+    submit: (send, { stars, tags, comment }) =>
+      send.post(`/bookings/${id}/rating`, { stars, comment, tags: tags.filter((tag) => tagsFor(stars).includes(tag)) }),
+    onSaved: () => refreshBooking(id),
   });
+  const { values, errors, setFieldValue, submitForm } = form;
+  // In an effect, so that the guard has already stood down.
+  useEffect(() => {
+    if (save.result) navigation.goBack();
+  }, [save.result, navigation]);
   const counts = { length: textLength(values.comment), most: LIMITS.comment };
 
   const actions = (
     <>
-      <RefusalNotice error={rate.error} />
-      <Button
-        title={t('rateTrip.submit')}
-        busy={rate.busy}
-        disabled={!values.stars || Boolean(errors.comment)}
-        onPress={submitForm}
-      />
-      <Button compact variant="ghost" title={t('common.skip')} onPress={leave} />
+      <RefusalNotice error={save.error} />
+      <Row wrap>
+        <Button variant="ghost" title={t('common.skip')} onPress={() => navigation.goBack()} style={styles.skip} />
+        <Button
+          title={t('rateTrip.submit')}
+          busy={save.busy}
+          disabled={!values.stars || Boolean(errors.comment)}
+          onPress={submitForm}
+          style={styles.submit}
+        />
+      </Row>
     </>
   );
 
@@ -57,7 +63,10 @@ function RatingForm({ booking: { id, driver }, navigation }) {
       <View style={styles.driver}>
         <DriverPhoto name={driver.name} photoUrl={driver.photoUrl} size={72} />
         <AppText variant="title" role="heading" center>
-          {t('rateTrip.question', { name: driver.name })}
+          {t('rateTrip.question')}
+        </AppText>
+        <AppText color={colors.textMuted} center>
+          {driver.name} · {driver.carModel}
         </AppText>
       </View>
       <StarPicker value={values.stars} onChange={(stars) => setFieldValue('stars', stars)} />
@@ -74,6 +83,7 @@ function RatingForm({ booking: { id, driver }, navigation }) {
           />
         </>
       )}
+      <FormikProvider value={form}>{values.comment.trim() !== '' && <DiscardGuard />}</FormikProvider>
     </ActionScreen>
   );
 }
@@ -87,4 +97,8 @@ export function RateTripScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ driver: { alignItems: 'center', gap: space.md } });
+const styles = StyleSheet.create({
+  driver: { alignItems: 'center', gap: space.xs },
+  skip: { flexGrow: 1 },
+  submit: { flexGrow: 4 },
+});

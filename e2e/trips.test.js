@@ -1,0 +1,163 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { formatMoney } from '../core/money.js';
+import { schedule, search, walkUpTrip } from '../test-support/rides.js';
+import { BUSINESS, LOCAL_TRIP, PLACES } from '../test-support/samples.js';
+import { waitFor } from '../test-support/waitFor.js';
+import { browserTest } from './support/browserTest.js';
+import { WEB_ROOT } from './support/chromium.js';
+import { expectAccessible } from './support/expectAccessible.js';
+import { saveScreenshot } from './support/saveScreenshot.js';
+import {
+  button,
+  openFromMenu,
+  openNewestTrip,
+  paidTrip,
+  radio,
+  riderWith,
+  sees,
+  tripCards,
+} from './support/tripPages.js';
+
+/** Cuts the network but leaves the app's own files, which a phone has installed. */
+async function airplaneMode(page, server) {
+  await server.stop();
+  await page.context().setOffline(true);
+  await page.route('**', (route) => {
+    const { pathname } = new URL(route.request().url());
+    const path = join(WEB_ROOT, pathname === '/' ? 'index.html' : decodeURIComponent(pathname));
+    return existsSync(path) ? route.fulfill({ path }) : route.abort('internetdisconnected');
+  });
+}
+
+browserTest(
+  'acceptance check 11: Resend receipt succeeds, and the mail lists route, fare and method',
+  async ({ server, open }) => {
+    const { mail } = server.gateways;
+    const rider = await riderWith(server, [], { email: 'asha@example.com' });
+    const booking = await paidTrip(server, rider);
+    await waitFor(() => mail.mails.length === 1, 'the first receipt');
+    const page = await open({ rider });
+    await openNewestTrip(page);
+
+    await button(page, 'Resend receipt').click();
+    await sees(page, 'Receipt sent to asha@example.com.');
+    const [, { to, text }] = mail.mails;
+    assert.deepEqual(to, ['asha@example.com']);
+    for (const part of [PLACES.mumbaiAirport.label, PLACES.bandra.label, formatMoney(booking.amountDue), 'Cash']) {
+      assert.ok(text.includes(part), `${part} is missing from:\n${text}`);
+    }
+
+    mail.fault = 'down';
+    await button(page, 'Resend receipt').click();
+    await sees(page, 'The receipt could not be sent yet.');
+    assert.equal(await page.getByText('Receipt sent').count(), 0);
+  },
+);
+
+browserTest(
+  'a business trip’s receipt goes to the billing address, with no other e-mail asked for',
+  async ({ server, open }) => {
+    const rider = await riderWith(server);
+    await rider.put('/me/business', BUSINESS);
+    await paidTrip(server, rider, { choices: { isBusiness: true } });
+    const page = await open({ rider });
+    await openNewestTrip(page);
+
+    await button(page, 'Resend receipt').click();
+    await sees(page, `Receipt sent to ${BUSINESS.billingEmail}.`);
+  },
+);
+
+browserTest(
+  'acceptance check 12: in airplane mode Trips lists cached trips, and Book now is disabled',
+  async ({ server, open }) => {
+    const rider = await riderWith(server);
+    const past = await paidTrip(server, rider);
+    const upcoming = await schedule(server, rider, { trip: { ...LOCAL_TRIP, drop: PLACES.colaba } });
+    const page = await open({ rider });
+    // Trips has not been opened: the app saves them by itself.
+    await page.waitForFunction(
+      (ids) => ids.every((id) => localStorage.getItem('rider.queries')?.includes(id)),
+      [past.id, upcoming.id],
+    );
+    await airplaneMode(page, server);
+
+    for (const start of ['running', 'cold']) {
+      if (start === 'cold') await page.reload();
+      await sees(page, 'You are offline.');
+      assert.equal(await button(page, 'Book now').isDisabled(), true);
+
+      await openFromMenu(page, 'Trips');
+      await tripCards(page).filter({ hasText: 'Colaba' }).waitFor();
+      await radio(page, 'Past').click();
+      await sees(page, 'These are the trips saved on this phone.');
+      await saveScreenshot(page, 'trips offline');
+      await tripCards(page).filter({ hasText: 'Bandra West' }).click();
+      await sees(page, `Paid${formatMoney(past.amountDue)}`);
+      await expectAccessible(page);
+      await button(page, 'Back').click();
+      await button(page, 'Back').click();
+    }
+  },
+);
+
+browserTest('past trips come a page at a time, newest first, each once', async ({ server, open }) => {
+  const rider = await riderWith(server);
+  const labels = Array.from({ length: 45 }, (_, index) => `Place ${index + 1}`);
+  for (const label of labels) {
+    const booking = await search(rider, { trip: { ...LOCAL_TRIP, drop: { ...PLACES.bandra, label } } });
+    await rider.post(`/bookings/${booking.id}/cancel`, {});
+  }
+  // Tall enough that the list, which draws only what is near the screen, draws them all.
+  const page = await open({ rider, viewport: { width: 390, height: 2000 } });
+  await openFromMenu(page, 'Trips');
+
+  for (const count of [20, 40, 45]) {
+    if (count > 20) await button(page, 'Show older trips').click();
+    await waitFor(async () => (await tripCards(page).count()) === count, `${count} trips`);
+  }
+  const shown = (await tripCards(page).allInnerTexts()).map((text) => /Place \d+/.exec(text)[0]);
+  assert.deepEqual(shown, labels.toReversed());
+  assert.equal(await button(page, 'Show older trips').count(), 0);
+});
+
+browserTest('an upcoming trip is cancelled after a question, and moves to Past', async ({ server, open }) => {
+  const rider = await riderWith(server);
+  const booking = await schedule(server, rider);
+  const page = await open({ rider });
+  await openNewestTrip(page);
+  await sees(page, `Exact fare${formatMoney(booking.quotedFare)}`);
+
+  await button(page, 'Cancel trip').click();
+  await button(page, 'Keep trip').click();
+  assert.equal((await rider.get(`/bookings/${booking.id}`)).status, 'confirmed');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await button(page, 'Cancel trip').click();
+  await button(page.getByRole('dialog'), 'Cancel trip').click();
+  await sees(page, 'You cancelled this trip.');
+
+  await button(page, 'Back').click();
+  await tripCards(page).filter({ hasText: 'Cancelled' }).waitFor();
+  await radio(page, 'Upcoming').click();
+  await sees(page, 'No upcoming trips');
+});
+
+browserTest('a counter booking appears in Trips while it is open', async ({ server, open }) => {
+  const rider = await riderWith(server);
+  const page = await open({ rider });
+  await openFromMenu(page, 'Trips');
+  await sees(page, 'No past trips yet');
+
+  await walkUpTrip(server, { origin: 'counter', phone: rider.phone });
+  await tripCards(page).filter({ hasText: 'Counter booking' }).waitFor();
+});
+
+browserTest('Offers lists each active code with its terms and expiry, in the city’s time', async ({ server, open }) => {
+  const page = await open({ rider: await riderWith(server), timezoneId: 'America/Los_Angeles' });
+  await openFromMenu(page, 'Offers');
+
+  for (const text of ['HALF', 'For tests only.', '50%, up to ₹25', /1 Jan.* 2099.*5:30 am/]) await sees(page, text);
+  assert.equal(await page.getByText('OLD20').count(), 0);
+});
