@@ -49,3 +49,7 @@ export async function settledMapNames(page) {
     return isStill && boxes;
   }, 'the map to settle');
 }
+
+/** The rider's open booking, once the server has one. */
+export const openBookingOf = (rider) =>
+  waitFor(async () => (await rider.get('/bookings', { scope: 'open' }))[0], 'a booking to be made');

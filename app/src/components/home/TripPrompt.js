@@ -1,9 +1,11 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, size, space } from '../../constants/layout';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { RouteDot } from '../places/RouteBox';
@@ -11,6 +13,7 @@ import { RouteDot } from '../places/RouteBox';
 /** The pickup, and under it the large pill that starts a trip. */
 export function TripPrompt({ pickup, tripType, disabled, onEditPickup, onStart }) {
   const { t } = useTranslation();
+  const isLarge = useLargeText();
   const Icon = tripType === 'rental' ? Timer : Search;
 
   return (
@@ -26,15 +29,15 @@ export function TripPrompt({ pickup, tripType, disabled, onEditPickup, onStart }
         <AppText color={pickup ? colors.text : colors.textMuted} style={styles.wide}>
           {pickup?.label ?? t('home.typePickup')}
         </AppText>
-        {pickup && (
-          <AppText variant="label" color={colors.primaryDark}>
-            {t('home.change')}
-          </AppText>
-        )}
+        <Pencil size={16} color={colors.primary} />
       </Touchable>
       <Touchable disabled={disabled} onPress={onStart} style={styles.pill}>
         <Icon size={24} color={disabled ? colors.textMuted : colors.primary} />
-        <AppText variant="title" color={disabled ? colors.textMuted : colors.text} style={styles.wide}>
+        <AppText
+          variant={isLarge ? 'heading' : 'title'}
+          color={disabled ? colors.textMuted : colors.text}
+          style={styles.wide}
+        >
           {t(`home.prompt.${tripType}`)}
         </AppText>
       </Touchable>
@@ -44,7 +47,13 @@ export function TripPrompt({ pickup, tripType, disabled, onEditPickup, onStart }
 
 const styles = StyleSheet.create({
   prompt: { marginTop: -space.sm },
-  pickup: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg },
+  pickup: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   mark: { width: 24, alignItems: 'center' },
   wide: { flex: 1 },
   pill: {

@@ -14,10 +14,12 @@ import { BaseMap } from './BaseMap';
 import { CabMarker } from './CabMarker';
 import { MapCanvas, MapOutline } from './MapCanvas';
 import { MapCredits } from './MapCredits';
-import { PIN_BOX } from './PlacePin';
+import { PIN_BOX, PinNamesContext } from './PlacePin';
 import { RiderDot } from './RiderDot';
 
 const CLOSEST_FIT = 13;
+// On a shorter map, the pins' names would leave no room for the route.
+const ROOM_FOR_NAMES = 150;
 const CREDITS_HEIGHT = 14;
 
 function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets, onMoveStart, onSettle, children }) {
@@ -27,15 +29,16 @@ function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets,
   const allCities = useCities().data;
   const cities = useMemo(() => allCities?.filter(({ active }) => active) ?? [], [allCities]);
 
+  const hasRoom = size.height - top - bottom >= ROOM_FOR_NAMES;
   const padding = useMemo(() => {
-    const [side, end] = [PIN_BOX.width / 2 + space.xs, PIN_BOX.height / 2];
+    const [side, end] = hasRoom ? [PIN_BOX.width / 2 + space.xs, PIN_BOX.height / 2] : [space.xxxl, space.lg];
     return {
       left: side,
       right: side,
       top: centred ? 0 : top + end,
       bottom: centred ? 0 : bottom + CREDITS_HEIGHT + end,
     };
-  }, [top, bottom, centred]);
+  }, [top, bottom, centred, hasRoom]);
   const camera = useMapCamera({ points, size, padding, maxZoom: CLOSEST_FIT });
   const { view } = camera;
 
@@ -63,7 +66,7 @@ function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets,
         {cities.map((city) => (
           <MapOutline key={city.id} points={city.serviceArea} color={mapColors.boundary} />
         ))}
-        {children}
+        <PinNamesContext value={hasRoom}>{children}</PinNamesContext>
         <RiderDot />
         {bookingId ? <CabMarker key={bookingId} bookingId={bookingId} onMove={camera.follow} /> : null}
       </MapCanvas>

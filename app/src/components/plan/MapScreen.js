@@ -21,12 +21,16 @@ function BackButton() {
   return <IconButton floating icon={ArrowLeft} label={t('common.back')} onPress={() => navigation.goBack()} />;
 }
 
-/** A full-bleed map under a floating button and title, and a sheet that takes the room it needs and then scrolls. */
-export function MapScreen({ title, button = <BackButton />, renderMap, footer, children }) {
+/**
+ * A full-bleed map under a floating button and title, and a sheet that takes the room it needs and then scrolls.
+ * With `mapFirst` the map is what the rider works with, and keeps more of the screen.
+ */
+export function MapScreen({ title, button = <BackButton />, renderMap, mapFirst, footer, children }) {
   const { top } = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(top + space.md + 48);
   const { height } = useWindowDimensions();
-  const leastMap = useLargeText() ? size.target : height * LEAST_MAP_SHARE;
+  const usualMap = useLargeText() ? size.target + space.lg : height * LEAST_MAP_SHARE;
+  const leastMap = mapFirst ? height / 3 : usualMap;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

@@ -11,8 +11,9 @@ import { MapScreen } from './MapScreen';
 function titleOf({ draft, quote }, t) {
   const title = t(`plan.title.${draft.tripType}`);
   if (!quote.data || draft.tripType === 'rental') return title;
-  const route = `${formatDistance(quote.data.distanceM)} · ${formatDuration(quote.data.durationS)}`;
-  return draft.tripType === 'outstation' && draft.outstationKind === 'return' ? t('plan.bothWays', { route }) : route;
+  const distance = formatDistance(quote.data.distanceM);
+  if (draft.tripType === 'outstation' && draft.outstationKind === 'return') return t('plan.bothWays', { distance });
+  return `${distance} · ${formatDuration(quote.data.durationS)}`;
 }
 
 /** The frame of the three set-up screens: the trip on the map, its details, and the step to offers or to a time. */

@@ -31,30 +31,41 @@ const SELECT = {
 /** Three lists, since a browser's own date field knows only the device's zone and lets any time be typed. */
 export function DateTimeControl({ label, value, range, city, wrong, onPick }) {
   const { t } = useTranslation();
+  const choices = timeChoices(value, range, city);
+
+  const list = (part) => (
+    <View style={[controlStyles.box, wrong && controlStyles.wrong]}>
+      <select
+        aria-label={t('schedule.part', { label, part: t(`schedule.${part}`) })}
+        aria-invalid={wrong}
+        value={value}
+        onChange={(event) => onPick(Number(event.target.value))}
+        style={SELECT}
+      >
+        {choices[part].map(({ starts, gives, allowed }) => (
+          <option key={starts} value={gives} disabled={!allowed}>
+            {CAPTIONS[part](starts, city)}
+          </option>
+        ))}
+      </select>
+      <View style={styles.chevron}>
+        <ChevronDown size={16} color={colors.textMuted} />
+      </View>
+    </View>
+  );
+
   return (
     <Row wrap>
-      {Object.entries(timeChoices(value, range, city)).map(([part, choices]) => (
-        <View key={part} style={[controlStyles.box, wrong && controlStyles.wrong]}>
-          <select
-            aria-label={t('schedule.part', { label, part: t(`schedule.${part}`) })}
-            aria-invalid={wrong}
-            value={value}
-            onChange={(event) => onPick(Number(event.target.value))}
-            style={SELECT}
-          >
-            {choices.map(({ starts, gives, allowed }) => (
-              <option key={starts} value={gives} disabled={!allowed}>
-                {CAPTIONS[part](starts, city)}
-              </option>
-            ))}
-          </select>
-          <View style={styles.chevron}>
-            <ChevronDown size={16} color={colors.textMuted} />
-          </View>
-        </View>
-      ))}
+      {list('date')}
+      <Row wrap style={styles.time}>
+        {list('hour')}
+        {list('minute')}
+      </Row>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ chevron: { position: 'absolute', right: space.sm, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  time: { flexGrow: 1, maxWidth: '100%' },
+  chevron: { position: 'absolute', right: space.sm, pointerEvents: 'none' },
+});

@@ -38,6 +38,7 @@ export function PickOnMapScreen({ navigation, route: { params } }) {
   return (
     <MapScreen
       title={t('places.moveMap')}
+      mapFirst
       renderMap={(insets) => (
         <>
           <MapFrame
