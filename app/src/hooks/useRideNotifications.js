@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { Notifier } from '../services/notifier/Notifier';
 import { onBookingChange } from '../store/bookingCache';
 import { onSignOut } from '../store/riderData';
+import { isRideInView } from '../utils/isRideInView';
 import { rideNotification } from '../utils/rideNotification';
 
 onSignOut(Notifier.clear);
@@ -21,8 +22,7 @@ export function useRideNotifications() {
     () =>
       Notifier.onOpen(({ bookingId }) => {
         // Tracking leads on from there if the ride has ended since.
-        const isInView = navigation.getCurrentRoute()?.params?.bookingId === bookingId;
-        if (!isInView) navigation.navigate('Tracking', { bookingId }, { pop: true });
+        if (!isRideInView(navigation, bookingId)) navigation.navigate('Tracking', { bookingId }, { pop: true });
       }),
     [navigation],
   );

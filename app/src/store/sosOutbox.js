@@ -25,7 +25,8 @@ export async function deliverSosEvent({ key, event }) {
   try {
     await store(key, event);
   } catch (refusal) {
-    if (refusal.retryable) return;
+    // After a 401 the outbox has gone with the session.
+    if (refusal.retryable || refusal.status === 401) return;
     console.warn('The server refused an SOS event.', refusal);
   }
   change((waiting) => waiting.filter((entry) => entry.key !== key));

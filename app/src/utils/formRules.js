@@ -5,7 +5,7 @@ import { parsePhone } from '@citycab/core/phone.js';
 import { object, string } from 'yup';
 
 // Each message is a translation key. Fields are judged by the parsers and limits that the server uses.
-const readBy = (parse, message) => string().test('parses', message, (text = '') => parse(text) !== null);
+export const readBy = (parse, message) => string().test('parses', message, (text = '') => parse(text) !== null);
 
 const words = (limit, missing) =>
   string()

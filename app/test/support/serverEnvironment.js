@@ -11,7 +11,8 @@ module.exports = class ServerEnvironment extends ReactNativeEnvironment {
       import('../../../test-support/samples.js'),
     ]);
     this.deployment = await createDeployment();
-    this.global.backend = { server: await startServerProcess(this.deployment), rides, samples };
+    const startAnother = () => startServerProcess(this.deployment);
+    this.global.backend = { server: { ...(await startAnother()), startAnother }, rides, samples };
   }
 
   async teardown() {

@@ -48,7 +48,7 @@ export function SavedContact({ contact: { slot, name, phone }, disabled, onEdit 
         visible={isAsking}
         title={t('contacts.removeTitle', { name })}
         text={t('contacts.removeText')}
-        confirmTitle={t('common.remove')}
+        confirmTitle={t('contacts.removeConfirm')}
         danger
         busy={remove.busy}
         error={remove.error}

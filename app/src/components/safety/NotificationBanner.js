@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { colors } from '../../constants/colors';
 import { radius, shadow, space } from '../../constants/layout';
 import { bannerStore, dismissBanner, openNotification } from '../../services/notifier/Notifier';
+import { isRideInView } from '../../utils/isRideInView';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Row';
@@ -21,7 +22,7 @@ export function NotificationBanner() {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const banner = useStore(bannerStore, (state) => state.banner);
-  const isInView = Boolean(banner) && navigation.getCurrentRoute()?.params?.bookingId === banner.data.bookingId;
+  const isInView = Boolean(banner) && isRideInView(navigation, banner.data.bookingId);
 
   useEffect(() => {
     if (!banner) return undefined;

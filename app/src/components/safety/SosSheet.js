@@ -40,8 +40,9 @@ function SosActions({ booking, contacts, onAddContacts }) {
   return (
     <>
       {police}
-      <Notice tone="warning" text={contacts ? t('sos.noContacts') : t('sos.contactsNotLoaded')} />
       <Button variant="secondary" icon={UserRoundPlus} title={t('sos.addContacts')} onPress={onAddContacts} />
+      {/* Last, because this is where a repeated tap on SOS lands. */}
+      <Notice tone="warning" text={contacts ? t('sos.noContacts') : t('sos.contactsNotLoaded')} />
     </>
   );
 }
@@ -55,7 +56,7 @@ export function SosSheet() {
   const { closeThen, onClosed } = useAfterClose(closeSos);
 
   return (
-    <Sheet visible={isOpen} title={t('sos.title')} onClose={closeSos} onClosed={onClosed}>
+    <Sheet ignoresBackdrop visible={isOpen} title={t('sos.title')} onClose={closeSos} onClosed={onClosed}>
       {booking && (
         <SosActions
           booking={booking}

@@ -9,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
 import { radius, shadow, size, space } from '../../constants/layout';
 import { useDialer } from '../../hooks/useDialer';
-import { useIsReconnecting } from '../../hooks/useIsReconnecting';
 import { useLargeText } from '../../hooks/useLargeText';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
@@ -17,6 +16,7 @@ import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
 import { RideMap } from '../map/RideMap';
+import { CarArt } from '../ride/CarArt';
 import { DriverCard } from '../ride/DriverCard';
 import { RouteSummary } from '../ride/RouteSummary';
 import { SosButton } from '../safety/SosButton';
@@ -26,12 +26,11 @@ import { RideStatus } from './RideStatus';
 import { RideTerms } from './RideTerms';
 
 /** A ride that has a driver: the map, the details under it, and Call and SOS in a bar that never scrolls away. */
-export function LiveRide({ booking, onCancel }) {
+export function LiveRide({ booking, isReconnecting, onCancel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const largeText = useLargeText();
-  const isReconnecting = useIsReconnecting();
   const dialer = useDialer();
   const { id, status, cityId, pickup, drop, stops, routeLine, pickupNote, placesHidden, driver } = booking;
   const isBeforePickup = status !== 'on_trip';
@@ -54,7 +53,7 @@ export function LiveRide({ booking, onCancel }) {
         <ScrollView contentContainerStyle={styles.details} tabIndex={0}>
           <RideStatus booking={booking} />
           {placesHidden && <Notice icon={EyeOff} text={t('tracking.hidden')} />}
-          <DriverCard driver={driver} />
+          <DriverCard driver={driver} right={!largeText && <CarArt carClass={driver.carClass} width={72} />} />
           {isBeforePickup && pickupNote ? <Notice icon={MapPin} text={pickupNote} /> : null}
           <RideActions booking={booking} onCancel={onCancel} />
           {!placesHidden && <RouteSummary trip={booking} />}

@@ -67,6 +67,7 @@ export default {
     edit: 'Edit {{name}}',
     remove: 'Remove {{name}}',
     removeTitle: 'Remove {{name}}?',
+    removeConfirm: 'Yes, remove',
     removeText: 'They will no longer get your SOS alerts.',
   },
 };

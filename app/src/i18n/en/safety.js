@@ -9,7 +9,7 @@ export default {
     goingTo: 'Going to {{place}}',
     reconnecting: 'Reconnecting',
     hidden:
-      'You tagged this cab by its number, which anyone can read. Ask the driver to confirm that you are the passenger, and the map will appear.',
+      'You tagged this cab by its number, which anyone can read. Ask the driver to confirm that you are the passenger, and the route will appear.',
     callDriver: 'Call driver',
     share: 'Share',
     copied: 'Trip details copied. Paste them into a message.',
@@ -67,7 +67,7 @@ export default {
   },
   notifications: {
     channel: 'Trip updates',
-    cab: '{{driver}} · {{car}} · {{plate}}',
+    cab: '{{plate}} · {{car}} · {{driver}}',
     completed: 'Trip completed',
     completedText: 'Tap to see your fare and payment.',
   },

@@ -67,6 +67,7 @@ export default {
     edit: '{{name}} में बदलाव करें',
     remove: '{{name}} को हटाएँ',
     removeTitle: '{{name}} को हटाएँ?',
+    removeConfirm: 'हाँ, हटाएँ',
     removeText: 'इन्हें आपके SOS अलर्ट नहीं मिलेंगे।',
   },
 };

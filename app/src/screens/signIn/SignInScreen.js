@@ -71,7 +71,7 @@ export function SignInScreen({ navigation }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flexGrow: 1, gap: space.lg, padding: space.lg },
-  language: { alignSelf: 'flex-end' },
+  language: { alignSelf: 'flex-end', padding: 3, borderRadius: radius.pill, backgroundColor: colors.surface },
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.xs, paddingBottom: space.xxxl },
   logo: {
     alignSelf: 'center',

@@ -8,17 +8,16 @@ import { Screen } from '../../components/common/Screen';
 import { LiveRide } from '../../components/tracking/LiveRide';
 import { RideWithoutDriver } from '../../components/tracking/RideWithoutDriver';
 import { useAfterClose } from '../../hooks/useAfterClose';
-import { useBooking } from '../../hooks/useBooking';
 import { useCancelBooking } from '../../hooks/useCancelBooking';
-import { useOpenBookings } from '../../hooks/useOpenBookings';
+import { useIsReconnecting } from '../../hooks/useIsReconnecting';
+import { useTrip } from '../../hooks/useTrip';
 
 export function TrackingScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { bookingId } = route.params;
-  const query = useBooking(bookingId);
-  // Opened with no network, the ride kept on the phone still gives the driver, Call and SOS.
-  const kept = useOpenBookings().query.data?.find(({ id }) => id === bookingId);
-  const booking = query.data ?? kept;
+  const query = useTrip(bookingId);
+  const booking = query.data;
+  const isReconnecting = useIsReconnecting(query.dataUpdatedAt);
 
   const [isAsking, setAsking] = useState(false);
   const { closeThen, onClosed } = useAfterClose(() => setAsking(false));
@@ -45,7 +44,7 @@ export function TrackingScreen({ navigation, route }) {
   return (
     <>
       {hasDriver(booking.status) ? (
-        <LiveRide booking={booking} onCancel={askToCancel} />
+        <LiveRide booking={booking} isReconnecting={isReconnecting} onCancel={askToCancel} />
       ) : (
         <RideWithoutDriver booking={booking} />
       )}

@@ -1,0 +1,181 @@
+/** @jest-environment ./test/support/serverEnvironment.js */
+import { screen, waitFor } from '@testing-library/react-native';
+import { usePingStore } from '../src/store/pingStore';
+import { whileOffline } from './support/account';
+import { rides, samples, server } from './support/backend';
+import { device } from './support/device';
+import { openApp, restartApp, savedOnPhone, tap } from './support/openApp';
+import { openOnRide } from './support/tracking';
+
+const RAVI = { name: 'Ravi', phone: '+919876500001' };
+const MEERA = { name: 'Meera', phone: '+919876500002' };
+const BOTH = [RAVI.phone, MEERA.phone];
+const AIRPORT_LINK = 'https://maps.google.com/?q=19.09740,72.87450';
+
+async function saveContacts(rider) {
+  await rider.put('/me/contacts/1', RAVI);
+  await rider.put('/me/contacts/2', MEERA);
+}
+
+const openOnTrip = () => openOnRide('on_trip', { prepare: saveContacts });
+
+async function sendAlert() {
+  await tap('SOS');
+  await tap('Send alert');
+  return device.sendSMSAsync.mock.lastCall;
+}
+
+async function storedEvents({ user }) {
+  const rows = await server.deployment.query(`select data from sos_events where user_id = '${user.id}' order by id`);
+  return rows.map(({ data }) => JSON.parse(data));
+}
+
+const expectStored = (rider, events) => waitFor(async () => expect(await storedEvents(rider)).toMatchObject(events));
+
+afterEach(() => jest.restoreAllMocks());
+
+test('acceptance check 7: Send alert opens the composer with both numbers and a location link, and an SosEvent is stored', async () => {
+  const { rider, driver, booking } = await openOnTrip();
+  const [numbers, text] = await sendAlert();
+
+  expect(numbers).toEqual(BOTH);
+  expect(text).toContain('This is Asha');
+  expect(text).toContain(`My location: ${AIRPORT_LINK}`);
+  expect(text.replaceAll(' ', '')).toContain(driver.plate);
+  await expectStored(rider, [{ bookingId: booking.id, lat: 19.0974, lng: 72.8745, sentTo: BOTH }]);
+});
+
+test('acceptance check 8: with no contacts, SOS prompts to add them and Call police dials the city hotline', async () => {
+  await openOnRide('on_trip');
+  await tap('SOS');
+  await screen.findByText(/You have no emergency contacts yet/);
+  expect(screen.queryByRole('button', { name: 'Send alert' })).toBeNull();
+
+  await tap(/^Call police/);
+  expect(device.openURL).toHaveBeenCalledWith('tel:112');
+  await tap('Add contacts');
+  await screen.findByText('Add contact 1');
+});
+
+test('with a hung location call and no last position, the composer opens on the tap and says so', async () => {
+  device.location = 'hangs';
+  const { rider } = await openOnTrip();
+  const [, text] = await sendAlert();
+
+  expect(text).toContain('My location is unknown.');
+  expect(text).not.toContain('https://');
+  await expectStored(rider, [{ lat: null, lng: null, sentTo: BOTH }]);
+});
+
+test('with location denied, the alert gives where the cab was last seen', async () => {
+  device.location = 'denied';
+  const { driver, booking } = await openOnTrip();
+  await waitFor(async () => {
+    await server.dispatch.locate(driver, samples.PLACES.bandra);
+    expect(usePingStore.getState()[booking.id]).toBeDefined();
+  });
+  const [, text] = await sendAlert();
+
+  expect(text).toMatch(/My location is unknown\.[^]*Cab last seen \(.+\): https:\S+19\.05960,72\.82950/);
+});
+
+test('with no fix, the alert carries the last known position and its time in the city', async () => {
+  const { now } = Date;
+  await openOnTrip();
+  jest.spyOn(Date, 'now').mockReturnValueOnce(Date.parse('2026-03-02T04:35:00Z')).mockImplementation(now);
+  device.moveTo(samples.PLACES.mumbaiAirport);
+  await waitFor(async () => expect(await savedOnPhone()).toMatch(/2026-03-02T04:35/));
+  device.location = 'hangs';
+  await restartApp();
+  const [, text] = await sendAlert();
+
+  expect(text).toMatch(/My last known location \(Mon, 2 Mar.* 10:05 am\): /);
+  expect(text).toContain(AIRPORT_LINK);
+});
+
+test('a composer that answers unknown claims no delivery, and each contact can be texted alone', async () => {
+  const { rider } = await openOnTrip();
+  await sendAlert();
+  await screen.findByText(/We cannot see whether it went/);
+
+  await tap('Text Meera alone');
+  expect(device.sendSMSAsync).toHaveBeenLastCalledWith([MEERA.phone], expect.stringContaining(AIRPORT_LINK));
+  await tap('Text Ravi alone');
+  expect(device.sendSMSAsync).toHaveBeenLastCalledWith([RAVI.phone], expect.stringContaining(AIRPORT_LINK));
+  await expectStored(rider, [{ sentTo: BOTH }, { sentTo: [MEERA.phone] }, { sentTo: [RAVI.phone] }]);
+});
+
+test.each([
+  ['never answers', () => new Promise(() => {}), /We cannot see whether it went/],
+  ['is cancelled', async () => ({ result: 'cancelled' }), /The alert was not sent/],
+  ['cannot open', () => Promise.reject(new Error('No messaging application')), /could not open a text message/],
+])(
+  'when the composer %s, the rider is told, can call a contact, and the event is stored',
+  async (_, composer, told) => {
+    const { rider } = await openOnTrip();
+    device.sendSMSAsync.mockImplementation(composer);
+    await sendAlert();
+    await screen.findByText(told);
+
+    await tap('Call Ravi');
+    expect(device.openURL).toHaveBeenCalledWith(`tel:${RAVI.phone}`);
+    await expectStored(rider, [{ sentTo: BOTH }]);
+  },
+);
+
+test('a device with no dialer shows the number to dial', async () => {
+  await openOnTrip();
+  device.openURL.mockRejectedValue(new Error('No activity found'));
+  await tap('SOS');
+  await tap(/^Call police/);
+  await screen.findByText(/Dial 112 from a phone/);
+});
+
+test('offline, even after a restart, the composer and the dialer open; the event is stored once back online', async () => {
+  const { rider, booking } = await openOnTrip();
+  await waitFor(async () => expect(await savedOnPhone()).toMatch(/^(?=.*Meera)(?=.*policeHotline)(?=.*on_trip)/));
+  let alertedBy;
+
+  await whileOffline(async () => {
+    await restartApp();
+    const [numbers, text] = await sendAlert();
+    alertedBy = Date.now();
+    expect(numbers).toEqual(BOTH);
+    expect(text).toContain(AIRPORT_LINK);
+    await tap(/^Call police/);
+    expect(device.openURL).toHaveBeenCalledWith('tel:112');
+    await waitFor(async () => expect(await savedOnPhone()).toMatch(/sentTo/));
+    await restartApp();
+    await screen.findByRole('button', { name: 'SOS' });
+  });
+
+  await expectStored(rider, [{ bookingId: booking.id, sentTo: BOTH }]);
+  await waitFor(async () => expect(await savedOnPhone()).not.toMatch(/sentTo/));
+  const events = await storedEvents(rider);
+  expect(events).toHaveLength(1);
+  expect(Date.parse(events[0].at)).toBeLessThan(alertedBy + 500);
+});
+
+test('the sheet stays open when the trip ends under it', async () => {
+  const { rider, booking } = await openOnTrip();
+  await tap('SOS');
+  await rides.report(server, booking, 'completed');
+  await screen.findByText(/^Pay .* in cash/, { includeHiddenElements: true });
+
+  await tap('Send alert');
+  await expectStored(rider, [{ bookingId: booking.id, sentTo: BOTH }]);
+});
+
+test('an alert is stored even after the driver has undone the rider’s tag', async () => {
+  const rider = await server.signIn({ name: 'Asha' });
+  await saveContacts(rider);
+  const { driver, booking } = await rides.walkUpTrip(server);
+  await rider.post('/tags', { plate: driver.plate });
+  await openApp({ rider });
+  await screen.findByRole('button', { name: 'Call driver' });
+  await tap('SOS');
+  await server.dispatch.post(`/dispatch/bookings/${booking.id}/tag`, { confirmed: false });
+
+  await tap('Send alert');
+  await expectStored(rider, [{ bookingId: null, sentTo: BOTH }]);
+});

@@ -1,0 +1,169 @@
+/** @jest-environment ./test/support/serverEnvironment.js */
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { usePingStore } from '../src/store/pingStore';
+import { openFromMenu } from './support/account';
+import { rides, samples, server } from './support/backend';
+import { device } from './support/device';
+import { openApp, tap } from './support/openApp';
+import { claimWhenOpen, openOnRide, scheduleSoon } from './support/tracking';
+
+const { PLACES } = samples;
+
+const heading = (name) => screen.findByRole('heading', { name });
+
+async function pingUntilHeard({ driver, booking }, { lat, lng }) {
+  await waitFor(async () => {
+    await server.dispatch.locate(driver, { lat, lng });
+    expect(usePingStore.getState()[booking.id]).toMatchObject({ lat, lng });
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the status line follows the ride, which ends at Payment', async () => {
+  const { booking } = await openOnRide('driver_assigned');
+  await heading('Your driver is on the way');
+  expect(screen.getByText('At Mumbai Airport Terminal 2 in about 5 min')).toBeOnTheScreen();
+  expect(screen.getByText(booking.pickupNote)).toBeOnTheScreen();
+
+  await rides.report(server, booking, 'arriving');
+  await heading('Your driver is arriving');
+  await rides.report(server, booking, 'on_trip');
+  await heading('On trip');
+  expect(screen.queryByRole('button', { name: 'Cancel ride' })).toBeNull();
+  await rides.report(server, booking, 'completed');
+  await screen.findByRole('button', { name: /^Pay .* in cash/ });
+});
+
+test('Call driver dials the masked number, and Share gives the driver, the plate and a link to the cab', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const ride = await openOnRide('arriving');
+  await tap('Call driver');
+  expect(device.openURL).toHaveBeenCalledWith(`tel:${ride.driver.phoneMasked}`);
+
+  await pingUntilHeard(ride, PLACES.andheri);
+  await tap('Share');
+  const [{ message }] = share.mock.lastCall;
+  expect(message).toContain(ride.driver.name);
+  expect(message.replaceAll(' ', '')).toContain(ride.driver.plate);
+  expect(message).toContain('https://maps.google.com/?q=19.13640,72.82960');
+});
+
+test('Cancel asks first, then returns Home', async () => {
+  const { rider, booking } = await openOnRide('driver_assigned');
+  await tap('Cancel ride');
+  await tap('Keep my ride');
+  expect((await rider.get(`/bookings/${booking.id}`)).status).toBe('driver_assigned');
+
+  await tap('Cancel ride');
+  await tap('Yes, cancel it');
+  await screen.findByRole('button', { name: 'Menu' });
+  expect(await rider.get(`/bookings/${booking.id}`)).toMatchObject({ status: 'cancelled', cancelledBy: 'rider' });
+});
+
+test('the question about cancelling goes when the trip starts', async () => {
+  const { booking } = await openOnRide('arriving');
+  await tap('Cancel ride');
+  await screen.findByText('Cancel this ride?');
+  await rides.report(server, booking, 'on_trip');
+  await waitFor(() => expect(screen.queryByText('Cancel this ride?')).toBeNull());
+  await heading('On trip');
+});
+
+test('after a driver’s cancel, one tap makes the same search again', async () => {
+  const { rider, booking } = await openOnRide('arriving');
+  await rides.report(server, booking, 'cancelled');
+  await heading('Your driver cancelled');
+  expect(screen.getByRole('button', { name: 'Book later' })).toBeEnabled();
+
+  await tap('Search again');
+  const { pickup, drop, carClasses } = booking;
+  await waitFor(async () =>
+    expect(await rider.get('/bookings', { scope: 'open' })).toMatchObject([
+      { status: 'searching', pickup, drop, carClasses },
+    ]),
+  );
+});
+
+test('a scheduled ride whose driver drops out stays booked, and is tracked again once claimed', async () => {
+  const rider = await server.signIn({ name: 'Asha' });
+  const claimed = await claimWhenOpen(await scheduleSoon(rider));
+  await openApp({ rider });
+  await heading('Your driver is on the way');
+
+  await rides.report(server, claimed, 'cancelled');
+  await screen.findByText(/Your booking stands/);
+  const { driver } = await claimWhenOpen(claimed);
+  await screen.findByText(driver.name);
+});
+
+test('the socket drops, the trip starts, the socket returns: Reconnecting, then on trip, and pings resume', async () => {
+  const ride = await openOnRide('arriving');
+  await pingUntilHeard(ride, PLACES.mumbaiAirport);
+  await waitFor(() => expect(screen.queryByText('Reconnecting')).toBeNull());
+
+  await server.kill();
+  await screen.findByText('Reconnecting');
+  // Through a server on another port, so that the app cannot hear of the change as it happens.
+  const elsewhere = await server.startAnother();
+  await rides.report(elsewhere, ride.booking, 'on_trip');
+  await elsewhere.stop();
+  expect(screen.getByText('Your driver is arriving')).toBeOnTheScreen();
+
+  await server.start();
+  await waitFor(() => expect(screen.queryByText('Reconnecting')).toBeNull());
+  expect(screen.getByRole('heading', { name: 'On trip' })).toBeOnTheScreen();
+  await pingUntilHeard(ride, PLACES.bandra);
+});
+
+test('after Tracking, Trips and Home, the live trip and SOS are each one tap away', async () => {
+  const { driver } = await openOnRide('on_trip');
+  await tap('Back');
+  await openFromMenu('Trips');
+  await tap('Back');
+
+  await tap('SOS');
+  await screen.findByRole('button', { name: /^Call police/ });
+  await tap('Close');
+  await tap(/On trip/);
+  await screen.findByRole('button', { name: 'Call driver' });
+  expect(screen.getByText(driver.name)).toBeOnTheScreen();
+});
+
+test('with location denied, Tracking still shows the status and the cab', async () => {
+  device.location = 'denied';
+  const ride = await openOnRide('arriving');
+  await heading('Your driver is arriving');
+  fireEvent(screen.getByTestId('map-frame'), 'layout', { nativeEvent: { layout: { width: 390, height: 340 } } });
+  await pingUntilHeard(ride, PLACES.andheri);
+  await screen.findByTestId('cab');
+});
+
+describe('a trip tagged by its plate', () => {
+  async function openOnTaggedTrip() {
+    const rider = await server.signIn({ name: 'Asha' });
+    const { driver, booking } = await rides.walkUpTrip(server);
+    await rider.post('/tags', { plate: driver.plate });
+    await openApp({ rider });
+    await screen.findByText(/Ask the driver to confirm/);
+    return (confirmed) => server.dispatch.post(`/dispatch/bookings/${booking.id}/tag`, { confirmed });
+  }
+
+  test('explains its hidden places until the driver confirms', async () => {
+    const answer = await openOnTaggedTrip();
+    expect(screen.queryByText(/Bandra/)).toBeNull();
+    await answer(true);
+    await screen.findByText('Going to Bandra West');
+    expect(screen.queryByText(/Ask the driver to confirm/)).toBeNull();
+  });
+
+  test('says so when the driver undoes the tag', async () => {
+    const answer = await openOnTaggedTrip();
+    await answer(false);
+    await heading('This trip is no longer yours');
+    await tap('Back to Home');
+    await screen.findByRole('button', { name: 'Menu' });
+    expect(screen.queryByRole('button', { name: 'SOS' })).toBeNull();
+  });
+});
