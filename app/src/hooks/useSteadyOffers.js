@@ -23,7 +23,7 @@ function createGrip() {
   let touching = false;
   let stillUntil = 0;
   const rest = (ms) => {
-    stillUntil = Math.max(stillUntil, serverNow() + ms);
+    stillUntil = Math.max(stillUntil, performance.now() + ms);
   };
   const press = () => {
     touching = true;
@@ -35,7 +35,7 @@ function createGrip() {
 
   return {
     rest,
-    mayMove: () => !touching && serverNow() >= stillUntil,
+    mayMove: () => !touching && performance.now() >= stillUntil,
     // A touch that has become a scroll can no longer pick a card, and its end may never be reported.
     onScroll: release,
     handlers: {

@@ -1,6 +1,6 @@
 import { SEATS } from '@citycab/core/carClasses.js';
 import { i18n } from '../i18n';
-import { formatMoney, formatRating } from './format';
+import { formatMoney } from './format';
 
 export const describeClass = (carClass) =>
   `${i18n.t(`carClass.${carClass}`)} · ${i18n.t('common.seats', { count: SEATS[carClass] })}`;
@@ -12,18 +12,3 @@ export function compareWithEstimate(fare, { estimate, low, high }) {
   const side = low === high ? 'fixed' : gap === 0 ? 'at' : direction;
   return { side, text: i18n.t(`offers.estimate.${side}`, { amount: formatMoney(gap) }) };
 }
-
-/** What a screen reader says for a card. It leaves out the time left, which would have it speak every second. */
-export const describeOffer = (offer, classFare, marks) =>
-  [
-    offer.gone && i18n.t(`offers.gone.${offer.gone}`),
-    offer.carModel,
-    formatMoney(offer.fare),
-    compareWithEstimate(offer.fare, classFare).text,
-    i18n.t('offers.away', { count: offer.etaMin }),
-    i18n.t('common.rated', { rating: formatRating(offer.driverRating) }),
-    describeClass(offer.carClass),
-    ...marks.map((mark) => i18n.t(`offers.mark.${mark}`)),
-  ]
-    .filter(Boolean)
-    .join(', ');

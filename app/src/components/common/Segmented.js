@@ -4,7 +4,7 @@ import { radius, space } from '../../constants/layout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export function Segmented({ label, options, value, onChange, style }) {
+export function Segmented({ label, options, value, onChange, style, segmentStyle }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -16,11 +16,16 @@ export function Segmented({ label, options, value, onChange, style }) {
             aria-checked={selected}
             label={option.spoken}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && styles.selected]}
+            style={[styles.segment, segmentStyle, selected && styles.selected]}
           >
             <AppText variant="label" color={selected ? colors.onPrimary : colors.text} center>
               {option.label}
             </AppText>
+            {option.detail ? (
+              <AppText variant="caption" color={selected ? colors.onPrimary : colors.textMuted} center>
+                {option.detail}
+              </AppText>
+            ) : null}
           </Touchable>
         );
       })}
@@ -35,6 +40,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.xl,
   },
   selected: { backgroundColor: colors.primary },

@@ -9,7 +9,7 @@ import { DriverPhoto } from '../ride/DriverPhoto';
 import { RatingBadge } from '../ride/RatingBadge';
 import { CarAndFare } from './CarAndFare';
 
-export function ChosenOffer({ offer, fare }) {
+export function ChosenOffer({ offer, ...fare }) {
   const { t } = useTranslation();
   return (
     <>
@@ -22,7 +22,7 @@ export function ChosenOffer({ offer, fare }) {
             <RatingBadge rating={offer.driverRating} />
           </Row>
           <AppText variant="caption" color={colors.textMuted}>
-            {t('offers.away', { count: offer.etaMin })} · {formatPlate(offer.plate)}
+            {t('offers.away', { count: offer.etaMin })} · {formatPlate(offer.plate).replaceAll(' ', '\u00a0')}
           </AppText>
         </View>
       </Row>

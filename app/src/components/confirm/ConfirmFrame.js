@@ -48,8 +48,7 @@ export function ConfirmFrame({ trip, route, messages, button, children }) {
 }
 
 const styles = StyleSheet.create({
-  // A drag that starts on the map scrolls the page.
-  map: { height: MAP_HEIGHT, pointerEvents: 'none' },
+  map: { height: MAP_HEIGHT },
   length: {
     position: 'absolute',
     top: space.sm,

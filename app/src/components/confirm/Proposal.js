@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, selectedStyle, space } from '../../constants/layout';
+import { useLargeText } from '../../hooks/useLargeText';
 import { formatMoney, formatRating } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -20,17 +21,20 @@ export function Proposal({ offer, lostOffer, promo, onTake }) {
   const payable = payableOn(offer.fare, promo);
   const gap = payable - payableOn(lostOffer.fare, promo);
   const { key, color } = DIFFERENCES[Math.sign(gap)];
-  const facts = [offer.carModel, t(`carClass.${offer.carClass}`), t('offers.away', { count: offer.etaMin })];
+  const largeText = useLargeText();
 
   return (
     <View testID="proposal" style={styles.proposal}>
       <Row wrap gap={space.xs}>
-        <View style={styles.who}>
+        <View style={[styles.who, largeText && styles.wholeRow]}>
           <AppText variant="strong">
             {t(offer.driverId === lostOffer.driverId ? 'confirm.renewed' : 'confirm.nearest', offer)}
           </AppText>
           <AppText variant="caption" color={colors.textMuted}>
-            {facts.join(' · ')} · ★ {formatRating(offer.driverRating)}
+            {offer.carModel} · {t(`carClass.${offer.carClass}`)}
+          </AppText>
+          <AppText variant="caption" color={colors.textMuted}>
+            {t('offers.away', { count: offer.etaMin })} · ★ {formatRating(offer.driverRating)}
           </AppText>
         </View>
         <View style={styles.price}>
@@ -48,5 +52,6 @@ export function Proposal({ offer, lostOffer, promo, onTake }) {
 const styles = StyleSheet.create({
   proposal: { ...selectedStyle, gap: space.sm, padding: space.md, borderRadius: radius.lg },
   who: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  wholeRow: { flexBasis: '100%' },
   price: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -7,6 +7,9 @@ import { formatMoney } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
+// Fixed shares of the row, so that a chip stays put as its figures change.
+const SHARES = { all: 4, hatchback: 10, sedan: 7.2, suv: 7 };
+
 /** A chip for each class asked for, with its number of offers and its lowest fare. */
 export function ClassFilter({ carClasses, tallies, value, onChange }) {
   const { t } = useTranslation();
@@ -27,12 +30,12 @@ export function ClassFilter({ carClasses, tallies, value, onChange }) {
             aria-checked={selected}
             label={`${title}, ${count > 0 ? t('offers.countFrom', { count, fare }) : t('offers.noneYet')}`}
             onPress={() => onChange(name)}
-            style={[styles.chip, selected && styles.selected]}
+            style={[styles.chip, largeText ? styles.roomy : { flex: SHARES[name] }, selected && styles.selected]}
           >
-            <AppText variant="label" color={selected ? colors.primaryDark : colors.text} numberOfLines={1}>
+            <AppText variant="label" color={selected ? colors.primaryDark : colors.text} center>
               {name === 'all' ? title : `${title} · ${count}`}
             </AppText>
-            <AppText variant="caption" color={colors.textMuted} numberOfLines={1}>
+            <AppText variant="caption" color={colors.textMuted} center>
               {name === 'all' ? count : (fare ?? '–')}
             </AppText>
           </Touchable>
@@ -46,14 +49,13 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: 6 },
   wrapping: { flexWrap: 'wrap' },
   chip: {
-    flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.xs,
+    paddingVertical: space.xs,
     borderRadius: radius.md,
     borderWidth: 2,
     borderColor: colors.border,
   },
+  roomy: { flexGrow: 1, paddingHorizontal: space.sm },
   selected: selectedStyle,
 });

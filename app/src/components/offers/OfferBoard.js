@@ -25,7 +25,7 @@ export function OfferBoard({ booking, widen, onPick }) {
   // Large text would leave no room under controls that stay in view, so they then scroll away with the list.
   const controlsScroll = useLargeText();
   const listSort = useDeferredValue(sort);
-  const { rows, tallies } = useMemo(
+  const { rows, best, tallies } = useMemo(
     () => arrangeOffers(offers, { sort: listSort, carClass, carClasses }),
     [offers, listSort, carClass, carClasses],
   );
@@ -33,7 +33,12 @@ export function OfferBoard({ booking, widen, onPick }) {
   const controls = (
     <View style={styles.controls}>
       <ClassFilter carClasses={carClasses} tallies={tallies} value={carClass} onChange={setCarClass} />
-      <SortControl sort={sort} />
+      <SortControl
+        sort={sort}
+        fare={best.cheapest?.fare}
+        etaMin={best.fastest?.etaMin}
+        rating={best.bestRated?.driverRating}
+      />
     </View>
   );
   const footer =

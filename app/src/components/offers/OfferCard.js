@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
 import { MARKS } from '../../utils/arrangeOffers';
-import { describeOffer } from '../../utils/describeOffer';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { OfferFacts } from './OfferFacts';
 
-const MARK_FILLS = { cheapest: colors.successText, fastest: colors.primary, bestRated: colors.warningText };
+const MARK_COLORS = {
+  cheapest: { fill: colors.successText, ink: colors.onPrimary },
+  fastest: { fill: colors.primary, ink: colors.onPrimary },
+  bestRated: { fill: colors.warning, ink: colors.text },
+};
 
 /** One driver's offer. It takes each mark that it holds as a prop: `cheapest`, `fastest`, `bestRated`. */
 export const OfferCard = memo(function OfferCard({ offer, classFare, layout, onPick, onLayout, ...held }) {
@@ -19,16 +22,15 @@ export const OfferCard = memo(function OfferCard({ offer, classFare, layout, onP
   return (
     <Touchable
       testID="offer"
-      label={describeOffer(offer, classFare, marks)}
       disabled={Boolean(offer.gone)}
       onPress={() => onPick(offer)}
       onLayout={onLayout}
-      style={[styles.card, marks.length > 0 && { borderColor: MARK_FILLS[marks[0]] }, offer.gone && styles.gone]}
+      style={[styles.card, marks.length > 0 && { borderColor: MARK_COLORS[marks[0]].fill }, offer.gone && styles.gone]}
     >
       {marks.length > 0 && (
         <View style={layout === 'stacked' ? styles.marksInside : styles.marksOnEdge}>
           {marks.map((mark) => (
-            <Tag key={mark} text={t(`offers.mark.${mark}`)} ink={colors.onPrimary} fill={MARK_FILLS[mark]} />
+            <Tag key={mark} text={t(`offers.mark.${mark}`)} {...MARK_COLORS[mark]} />
           ))}
         </View>
       )}

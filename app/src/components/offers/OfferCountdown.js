@@ -15,7 +15,8 @@ export function OfferCountdown({ offer, wide }) {
   const hurry = seconds <= HURRY_S;
 
   return (
-    <View style={styles.countdown}>
+    // Inside a card it is hidden from screen readers, or the card's name would change every second.
+    <View aria-hidden={!wide} style={styles.countdown}>
       <View style={[styles.track, wide && styles.wide]}>
         <View style={[styles.bar, hurry && styles.hurry, { transform: [{ scaleX: seconds / life }] }]} />
       </View>

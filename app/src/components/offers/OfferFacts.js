@@ -11,6 +11,7 @@ import { CarArt } from '../ride/CarArt';
 import { OfferCountdown } from './OfferCountdown';
 
 const GAP_COLORS = { below: colors.successText, above: colors.warningText };
+const ART_WIDTHS = { wide: 68, narrow: 44 };
 
 const STAR = <Star size={14} color={colors.warning} fill={colors.warning} />;
 
@@ -19,15 +20,16 @@ export const OfferFacts = memo(function OfferFacts({ offer, classFare, layout })
   const { t } = useTranslation();
   const gap = compareWithEstimate(offer.fare, classFare);
   const ink = offer.gone ? colors.textMuted : undefined;
+  const rating = formatRating(offer.driverRating);
   const stacked = layout === 'stacked';
   const line = stacked ? styles.stackedLine : styles.line;
 
   return (
     <>
       <View style={styles.top}>
-        {!stacked && (
+        {ART_WIDTHS[layout] && (
           <View style={offer.gone && styles.faded}>
-            <CarArt carClass={offer.carClass} width={layout === 'narrow' ? 44 : 68} />
+            <CarArt carClass={offer.carClass} width={ART_WIDTHS[layout]} />
           </View>
         )}
         <View style={styles.words}>
@@ -57,10 +59,10 @@ export const OfferFacts = memo(function OfferFacts({ offer, classFare, layout })
         <AppText variant="strong" color={ink} style={styles.eta}>
           {t('offers.away', { count: offer.etaMin })}
         </AppText>
-        <View style={styles.rating}>
+        <View role="img" aria-label={t('common.rated', { rating })} style={styles.rating}>
           {STAR}
           <AppText variant="strong" color={ink}>
-            {formatRating(offer.driverRating)}
+            {rating}
           </AppText>
         </View>
         {offer.gone ? (

@@ -10,9 +10,11 @@ const USUAL_CARD_HEIGHT = 103;
 const GAP = 14;
 const ROWS_ABOVE = 2;
 
+// The picture of the car gives way to the words, and at last the words stack.
 function layoutFor(roomForText) {
-  if (roomForText < 300) return 'stacked';
-  return roomForText < 380 ? 'narrow' : 'wide';
+  if (roomForText >= 384) return 'wide';
+  if (roomForText >= 356) return 'narrow';
+  return roomForText >= 300 ? 'plain' : 'stacked';
 }
 
 /**
@@ -48,7 +50,7 @@ export function OfferList({ rows, fares, grip, order, header, footer, onPick }) 
   const inView = rows.slice(first, topRow + Math.ceil(height / pitch));
 
   return (
-    <View testID="offer-list" style={styles.list} {...grip.handlers}>
+    <View testID="offer-list" dataSet={{ order }} style={styles.list} {...grip.handlers}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
@@ -80,5 +82,5 @@ export function OfferList({ rows, fares, grip, order, header, footer, onPick }) 
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { flexGrow: 1 },
-  rows: { marginTop: space.xl, marginHorizontal: space.md },
+  rows: { zIndex: 1, marginTop: space.xl, marginHorizontal: space.md },
 });

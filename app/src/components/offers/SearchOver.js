@@ -13,8 +13,8 @@ import { RefusalNotice } from '../common/RefusalNotice';
 import { Screen } from '../common/Screen';
 import { RouteSummary } from '../ride/RouteSummary';
 
-/** A search that ended with no driver, and the two ways on. */
-export function SearchOver({ booking }) {
+/** A booking that ended with no ride, and the two ways on. Unless given other words, it speaks of a search. */
+export function SearchOver({ booking, heading, title, text }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
@@ -30,7 +30,7 @@ export function SearchOver({ booking }) {
 
   return (
     <Screen
-      title={t('offers.title')}
+      title={heading ?? t('offers.title')}
       footer={
         <>
           <RefusalNotice error={searchAgain.error} />
@@ -44,7 +44,11 @@ export function SearchOver({ booking }) {
         </>
       }
     >
-      <EmptyState icon={SearchX} title={t(`offers.${ending}.title`)} text={t(`offers.${ending}.text`)} />
+      <EmptyState
+        icon={SearchX}
+        title={title ?? t(`offers.${ending}.title`)}
+        text={text ?? t(`offers.${ending}.text`)}
+      />
       <Card>
         <RouteSummary trip={booking} />
       </Card>

@@ -2,34 +2,38 @@ import { OFFER_SORTS } from '@citycab/core/offerOrder.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors } from '../../constants/colors';
+import { useLargeText } from '../../hooks/useLargeText';
 import { setOfferSort } from '../../store/preferencesStore';
-import { AppText } from '../common/AppText';
-import { Row } from '../common/Row';
+import { formatDuration, formatMoney, formatRating } from '../../utils/format';
 import { Segmented } from '../common/Segmented';
 
-export const SortControl = memo(function SortControl({ sort }) {
+/** The four sorts. Each shows the figure that it would put first, so the rider sees the trade-off without a tap. */
+export const SortControl = memo(function SortControl({ sort, fare, etaMin, rating }) {
   const { t } = useTranslation();
-  const options = OFFER_SORTS.map((value) => ({
-    value,
-    label: t(`offers.sort.${value}`),
-    spoken: t(`offers.sortInFull.${value}`),
-  }));
+  const largeText = useLargeText();
+  const leading =
+    fare === undefined
+      ? {}
+      : { fare: formatMoney(fare), eta: formatDuration(etaMin * 60), rating: formatRating(rating) };
+  const details = { ...leading, model: t('offers.aToZ') };
 
   return (
-    <Row wrap>
-      <AppText variant="caption" color={colors.textMuted} aria-hidden>
-        {t('offers.sortBy')}
-      </AppText>
-      <Segmented
-        label={t('offers.sortBy')}
-        options={options}
-        value={sort}
-        onChange={setOfferSort}
-        style={styles.sorts}
-      />
-    </Row>
+    <Segmented
+      label={t('offers.sortBy')}
+      options={OFFER_SORTS.map((value) => ({
+        value,
+        label: t(`offers.sort.${value}`),
+        detail: details[value] ?? '–',
+        spoken: [t(`offers.sortInFull.${value}`), details[value]].filter(Boolean).join(', '),
+      }))}
+      value={sort}
+      onChange={setOfferSort}
+      segmentStyle={largeText ? styles.half : styles.quarter}
+    />
   );
 });
 
-const styles = StyleSheet.create({ sorts: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  quarter: { flexBasis: '25%', paddingHorizontal: 0 },
+  half: { flexBasis: '50%', paddingHorizontal: 0 },
+});

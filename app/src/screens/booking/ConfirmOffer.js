@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Loading } from '../../components/common/Loading';
 import { Notice } from '../../components/common/Notice';
-import { RefusalNotice } from '../../components/common/RefusalNotice';
+import { BookingRefusal } from '../../components/confirm/BookingRefusal';
 import { Checkout } from '../../components/confirm/Checkout';
 import { ChosenOffer } from '../../components/confirm/ChosenOffer';
 import { ConfirmFrame } from '../../components/confirm/ConfirmFrame';
@@ -47,7 +47,7 @@ function Terms({ booking, phase, offer, lost, proposal }) {
     if (!loss) {
       return (
         <>
-          <RefusalNotice error={accept.error} onRetry={confirm} />
+          <BookingRefusal action={accept} onRetry={confirm} />
           <OfferCountdown wide offer={offer} />
         </>
       );
@@ -82,7 +82,10 @@ function Terms({ booking, phase, offer, lost, proposal }) {
       <Section first>
         <ChosenOffer
           offer={offer}
-          fare={{ amount: price.fare, note: compareWithEstimate(offer.fare, classFare).text, lost: Boolean(loss) }}
+          price={price}
+          promo={promo}
+          note={compareWithEstimate(offer.fare, classFare).text}
+          lost={Boolean(loss)}
         />
       </Section>
       <Section>

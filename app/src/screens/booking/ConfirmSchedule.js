@@ -7,8 +7,8 @@ import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { QueryState } from '../../components/common/QueryState';
-import { RefusalNotice } from '../../components/common/RefusalNotice';
 import { Screen } from '../../components/common/Screen';
+import { BookingRefusal } from '../../components/confirm/BookingRefusal';
 import { CarAndFare } from '../../components/confirm/CarAndFare';
 import { Checkout } from '../../components/confirm/Checkout';
 import { ConfirmFrame } from '../../components/confirm/ConfirmFrame';
@@ -24,8 +24,6 @@ import { tripOf, useDraftStore } from '../../store/draftStore';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { describePrice } from '../../utils/describePrice';
 import { finishBooking } from './finishBooking';
-
-const TIME_REFUSALS = ['SCHEDULE_OUT_OF_RANGE', 'RETURN_TOO_EARLY'];
 
 function Terms({ draft, quote, fare }) {
   const { t } = useTranslation();
@@ -62,7 +60,7 @@ function Terms({ draft, quote, fare }) {
       expectedFare: fare.estimate,
       expectedAmountDue: isExact ? payableOn(fare.estimate, choices.promo) : undefined,
     });
-  const changeTime = { title: t('confirm.changeTime'), onPress: () => navigation.goBack() };
+  const confirm = inDoubt ? schedule.retry : book;
 
   return (
     <ConfirmFrame
@@ -70,11 +68,7 @@ function Terms({ draft, quote, fare }) {
       route={quote.data}
       messages={
         <>
-          <RefusalNotice
-            error={schedule.error}
-            onRetry={inDoubt ? schedule.retry : book}
-            action={TIME_REFUSALS.includes(schedule.error?.code) ? changeTime : undefined}
-          />
+          <BookingRefusal action={schedule} onRetry={confirm} />
           {hasTwin && <Notice text={t('confirm.twin')} action={{ title: t('confirm.seeTrips'), onPress: showTrips }} />}
         </>
       }
@@ -83,7 +77,7 @@ function Terms({ draft, quote, fare }) {
           title={t('confirm.button', { amount: price.payable })}
           busy={busy}
           disabled={!online || choices.promoCheck.checking || quote.isFetching}
-          onPress={inDoubt ? schedule.retry : book}
+          onPress={confirm}
         />
       }
     >
@@ -91,7 +85,8 @@ function Terms({ draft, quote, fare }) {
         <CarAndFare
           carClass={fare.carClass}
           title={t(`tripType.${tripType}`)}
-          amount={price.fare}
+          price={price}
+          promo={choices.promo}
           note={t(`confirm.fareMode.${tripType === 'rental' ? 'rental' : fareMode}`)}
         />
         <ListRow

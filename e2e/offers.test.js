@@ -1,0 +1,295 @@
+import assert from 'node:assert/strict';
+import { formatMoney } from '../core/money.js';
+import { holdsFor } from '../test-support/holdsFor.js';
+import { MINUTE, SECOND } from '../test-support/movableClock.js';
+import { accept, bid, search } from '../test-support/rides.js';
+import { waitFor } from '../test-support/waitFor.js';
+import {
+  BIDDERS,
+  cardOf,
+  confirmButton,
+  expectOrder,
+  shownText,
+  skipAhead,
+  startAuction,
+  UNHURRIED,
+} from './support/auction.js';
+import { browserTest } from './support/browserTest.js';
+import { expectAccessible } from './support/expectAccessible.js';
+import { button, heading } from './support/planning.js';
+import { saveScreenshot } from './support/saveScreenshot.js';
+
+const { swift, amaze, innova, tiago, dzire, ertiga } = BIDDERS;
+
+const sortBy = (page, name) => page.getByRole('radio', { name }).click();
+const secondsOn = async (card) =>
+  Number(
+    await card
+      .getByText(/^\d+ s$/)
+      .textContent()
+      .then(parseFloat),
+  );
+const openBookings = (rider) => rider.get('/bookings', { scope: 'open' });
+
+/** A test that starts on the list of an open search, with these bidders' offers in it. */
+function listTest(name, bidders, run, options = UNHURRIED) {
+  browserTest(
+    name,
+    async ({ server, open }) => {
+      const auction = await startAuction(server, options.search);
+      const offers = await auction.offerAll(bidders);
+      const page = await open({ rider: auction.rider, ...options.page });
+      await heading(page, 'Pick an offer').waitFor();
+      await Promise.all(bidders.map((bidder) => cardOf(page, bidder).waitFor()));
+      await run({ ...auction, server, page, offers });
+    },
+    options,
+  );
+}
+
+listTest(
+  'acceptance check 3: with 3 offers, sorting by lowest ETA orders them by etaMin',
+  [swift, amaze, innova],
+  async ({ page }) => {
+    await expectOrder(page, [swift, amaze, innova]);
+    await sortBy(page, 'Lowest ETA');
+    await expectOrder(page, [innova, amaze, swift]);
+  },
+);
+
+listTest(
+  'each of the four sorts orders the list, and the choice survives a reload',
+  Object.values(BIDDERS),
+  async ({ page }) => {
+    await expectOrder(page, [swift, tiago, amaze, dzire, ertiga, innova]);
+    await sortBy(page, 'Lowest ETA');
+    await expectOrder(page, [innova, dzire, tiago, amaze, swift, ertiga]);
+    await sortBy(page, 'Car model');
+    await expectOrder(page, [amaze, dzire, ertiga, swift, tiago, innova]);
+    await sortBy(page, 'Highest rating');
+    await expectOrder(page, [amaze, tiago, innova, ertiga, swift, dzire]);
+    await page.reload();
+    await expectOrder(page, [amaze, tiago, innova, ertiga, swift, dzire]);
+  },
+);
+
+listTest(
+  'a card tells all of its offer, and a class chip narrows the list and its marks',
+  Object.values(BIDDERS),
+  async ({ page, offers }) => {
+    const told = `Cheapest Maruti Swift ${formatMoney(offers[0].fare)} Hatchback · 4 seats ₹30 below estimate 9 min away Rated 4.3 out of 5`;
+    await button(page, told).waitFor();
+    await cardOf(page, innova).getByText('Fastest').waitFor();
+    await cardOf(page, innova).getByText('₹24 above estimate').waitFor();
+    await cardOf(page, amaze).getByText('Best rated').waitFor();
+
+    await page.getByRole('radio', { name: `Sedan, 2 offers from ${formatMoney(offers[1].fare)}` }).click();
+    await expectOrder(page, [amaze, dzire]);
+    await cardOf(page, amaze).getByText('Cheapest').waitFor();
+    await cardOf(page, dzire).getByText('Fastest').waitFor();
+  },
+);
+
+listTest('a renewed offer takes over its driver’s card', [swift, amaze], async ({ page, offer }) => {
+  const renewed = await offer(swift, { offBy: 3000 });
+  await cardOf(page, swift).getByText(formatMoney(renewed.fare)).waitFor();
+  await expectOrder(page, [amaze, swift]);
+});
+
+listTest(
+  'a withdrawn offer greys out where it is, says why, and later leaves',
+  [swift, amaze],
+  async ({ server, page, offer }) => {
+    const rival = await server.signIn();
+    const rivalOffer = await offer(swift, { to: await search(rival) });
+    const greyed = cardOf(page, swift).and(page.locator(':disabled')).getByText('Driver taken').waitFor();
+    await accept(rival, rivalOffer);
+    await greyed;
+    await saveScreenshot(page, 'withdrawn');
+    await expectOrder(page, [amaze]);
+  },
+);
+
+listTest(
+  'a cheaper offer that arrives under a finger waits, and the touched offer opens',
+  [amaze, innova],
+  async ({ page, offer, offers }) => {
+    const { x, y } = await cardOf(page, amaze).boundingBox();
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 150, y: y + 40 }] });
+    await offer(swift);
+    await holdsFor(
+      async () => (await cardOf(page, amaze).boundingBox()).y === y,
+      'the card to stay under the finger',
+      2000,
+    );
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await button(page, `Confirm · ${formatMoney(offers[0].fare)}`).waitFor();
+    await button(page, 'Back').click();
+    await expectOrder(page, [swift, amaze, innova]);
+  },
+);
+
+listTest(
+  'a long list can be scrolled to its last offer, and that one picked',
+  [],
+  async ({ server, page, booking }) => {
+    for (let etaMin = 1; etaMin <= 40; etaMin++)
+      await bid(server, booking, await server.dispatch.addDriver(), { etaMin });
+    await page.getByRole('radio', { name: 'All, 40 offers' }).waitFor();
+    await page.getByText('More offers may come').scrollIntoViewIfNeeded();
+    await page.getByTestId('offer').filter({ hasText: '40 min away' }).click();
+    await shownText(page, /^40 min away · MH/).waitFor();
+  },
+);
+
+listTest(
+  'reopened a third of the way through an offer, the app has it back with the rest of its time',
+  [swift],
+  async ({ server, page, now }) => {
+    await server.advance(200 * SECOND);
+    await page.reload();
+    const left = await secondsOn(cardOf(page, swift));
+    assert.ok(left <= 401 && left > 300, `${left} s left`);
+    await cardOf(page, swift).click();
+    await confirmButton(page).click();
+    await heading(page, 'Your driver is on the way').waitFor();
+    assert.equal((await now()).status, 'driver_assigned');
+
+    await page.reload();
+    await heading(page, 'Your driver is on the way').waitFor();
+  },
+);
+
+for (const [wrong, minutes] of Object.entries({ fast: 10, slow: -10 })) {
+  const before = (page) =>
+    page.addInitScript((ms) => ((now) => (Date.now = () => now() + ms))(Date.now), minutes * MINUTE);
+  listTest(
+    `with the phone’s clock 10 minutes ${wrong}, countdowns and expiry are right`,
+    [swift],
+    async ({ server, page }) => {
+      await skipAhead(server, page, 300 * SECOND);
+      await waitFor(async () => (await secondsOn(cardOf(page, swift))) <= 301, 'the countdown to catch up');
+      assert.ok((await secondsOn(cardOf(page, swift))) > 200);
+      await cardOf(page, swift).click();
+      await confirmButton(page).waitFor();
+      await skipAhead(server, page, 300 * SECOND);
+      await button(page, 'Offer expired').waitFor();
+    },
+    { ...UNHURRIED, page: { before } },
+  );
+}
+
+const WAYS_BACK = {
+  'the header’s Back': (page) => button(page, 'Back').click(),
+  'the browser’s Back': (page) => page.evaluate(() => history.back()),
+};
+for (const [way, goBack] of Object.entries(WAYS_BACK)) {
+  listTest(`${way} asks first, and leaves no search behind`, [swift], async ({ page, now }) => {
+    await cardOf(page, swift).click();
+    await confirmButton(page).waitFor();
+    await goBack(page);
+    await heading(page, 'Pick an offer').waitFor();
+
+    await goBack(page);
+    await button(page, 'Keep looking').click();
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    assert.equal((await now()).status, 'searching');
+
+    await goBack(page);
+    await button(page, 'Stop searching').click();
+    await button(page, 'Book now').waitFor();
+    assert.equal((await now()).status, 'cancelled');
+  });
+}
+
+listTest('a search that cannot be cancelled offline stays in view on Home', [swift], async ({ page }) => {
+  await page.context().setOffline(true);
+  await button(page, 'Back').click();
+  await button(page, 'Stop searching').click();
+  await button(page, 'Leave it to run out').click();
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: /^Finding offers/ }).click();
+  await cardOf(page, swift).waitFor();
+});
+
+listTest(
+  'an offer of a cancelled search is not in the next one’s list',
+  [swift],
+  async ({ page, rider, booking, offer }) => {
+    await rider.post(`/bookings/${booking.id}/cancel`);
+    await button(page, 'Search again').click();
+    await shownText(page, 'Waiting for offers').waitFor();
+    const [again] = await openBookings(rider);
+    await offer(amaze, { to: again });
+    await expectOrder(page, [amaze]);
+  },
+);
+
+listTest(
+  'a server restart loses no offer, and the search still ends on time with a way to search again',
+  [swift],
+  async ({ server, page, rider, booking, offer }) => {
+    await server.restart();
+    await offer(amaze);
+    await expectOrder(page, [swift, amaze]);
+
+    await server.advance(900 * SECOND);
+    await heading(page, 'No driver this time').waitFor();
+    await button(page, 'Search again').click();
+    await shownText(page, 'Waiting for offers').waitFor();
+    const [again] = await openBookings(rider);
+    assert.notEqual(again.id, booking.id);
+    assert.deepEqual([again.pickup, again.drop, again.carClasses], [booking.pickup, booking.drop, booking.carClasses]);
+  },
+);
+
+listTest('after no_driver, Book later keeps the trip', [], async ({ server, page }) => {
+  await shownText(page, '6 drivers nearby have been asked').waitFor();
+  await server.advance(900 * SECOND);
+  await button(page, 'Book later').click();
+  await button(page, 'Choose a time').click();
+  await heading(page, 'Schedule').waitFor();
+  await shownText(page, 'Bandra West').waitFor();
+});
+
+listTest(
+  'a search of one class that draws no offer suggests asking all three',
+  [],
+  async ({ server, page, rider, offer, now }) => {
+    await skipAhead(server, page, 15 * SECOND);
+    await button(page, 'Ask all car classes').click();
+    await page.getByRole('radio', { name: /^Hatchback/ }).waitFor();
+    const [wider] = await openBookings(rider);
+    assert.deepEqual(wider.carClasses, ['hatchback', 'sedan', 'suv']);
+    assert.equal((await now()).status, 'cancelled');
+    await offer(swift, { to: wider });
+    await expectOrder(page, [swift]);
+  },
+  { ...UNHURRIED, search: { carClasses: ['suv'] } },
+);
+
+listTest('the fare guide gives each class’s estimate and range', [swift], async ({ page, booking }) => {
+  await button(page, 'How fares work').click();
+  for (const { low, high } of booking.fares)
+    await shownText(page, `${formatMoney(low)} – ${formatMoney(high)}`).waitFor();
+  await expectAccessible(page);
+});
+
+browserTest(
+  'a search that is slow to load shows a skeleton, and a retry if it fails',
+  async ({ server, open }) => {
+    const { rider, booking, offer } = await startAuction(server);
+    await offer(swift);
+    const detail = `**/bookings/${booking.id}`;
+    const page = await open({ rider, before: (blank) => blank.route(detail, (route) => route.abort()) });
+    await heading(page, 'Pick an offer').waitFor();
+    await shownText(page, 'No answer from the server').waitFor();
+    await expectAccessible(page);
+    await saveScreenshot(page, 'not loaded');
+    await page.unroute(detail);
+    await cardOf(page, swift).waitFor();
+  },
+  UNHURRIED,
+);
