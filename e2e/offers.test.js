@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { formatMoney } from '../core/money.js';
-import { holdsFor } from '../test-support/holdsFor.js';
 import { MINUTE, SECOND } from '../test-support/movableClock.js';
 import { accept, bid, search } from '../test-support/rides.js';
 import { waitFor } from '../test-support/waitFor.js';
@@ -118,10 +117,16 @@ listTest(
     const devtools = await page.context().newCDPSession(page);
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 150, y: y + 40 }] });
     await offer(swift);
-    await holdsFor(
-      async () => (await cardOf(page, amaze).boundingBox()).y === y,
-      'the card to stay under the finger',
-      2000,
+    // Longer than the list's rest, after which it would have moved.
+    const tops = await cardOf(page, amaze).evaluate(async (card) => {
+      const seen = new Set();
+      for (const end = performance.now() + 2500; performance.now() < end; await new Promise(requestAnimationFrame))
+        seen.add(card.getBoundingClientRect().top);
+      return [...seen];
+    });
+    assert.ok(
+      tops.every((top) => Math.abs(top - y) < 5),
+      `the card was at ${tops}`,
     );
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 
@@ -282,14 +287,31 @@ browserTest(
   async ({ server, open }) => {
     const { rider, booking, offer } = await startAuction(server);
     await offer(swift);
+    await server.advance(10 * SECOND);
     const detail = `**/bookings/${booking.id}`;
-    const page = await open({ rider, before: (blank) => blank.route(detail, (route) => route.abort()) });
-    await heading(page, 'Pick an offer').waitFor();
-    await shownText(page, 'No answer from the server').waitFor();
+    let fail;
+    const failed = new Promise((resolve) => (fail = resolve));
+    const before = (blank) => blank.route(detail, (route) => failed.then(() => route.abort()));
+    const page = await open({ rider, before });
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
     await expectAccessible(page);
+    await saveScreenshot(page, 'loading');
+
+    fail();
+    await button(page, 'Try again').waitFor();
     await saveScreenshot(page, 'not loaded');
     await page.unroute(detail);
     await cardOf(page, swift).waitFor();
   },
   UNHURRIED,
+);
+
+listTest(
+  'on a network that blocks sockets, offers still arrive',
+  [swift],
+  async ({ page, offer }) => {
+    await offer(amaze);
+    await expectOrder(page, [swift, amaze]);
+  },
+  { ...UNHURRIED, page: { before: (page) => page.routeWebSocket(/socket\.io/, (socket) => socket.close()) } },
 );

@@ -46,6 +46,9 @@ export function rememberBooking({ offers, lastPing, serverTime, ...booking }) {
   return absorb(booking);
 }
 
+/** Whether a booking's own call has answered. Lists and events leave out its offers and payments. */
+export const wasFetchedWhole = (booking) => booking.payments !== undefined;
+
 export const bookingQuery = (bookingId) => ({
   queryKey: keyOf(bookingId),
   async queryFn() {

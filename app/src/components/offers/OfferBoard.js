@@ -5,20 +5,38 @@ import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useSteadyOffers } from '../../hooks/useSteadyOffers';
+import { serverNow } from '../../services/serverClock';
+import { wasFetchedWhole } from '../../store/bookingCache';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { arrangeOffers } from '../../utils/arrangeOffers';
 import { AppText } from '../common/AppText';
+import { RefusalNotice } from '../common/RefusalNotice';
 import { AwaitingOffers } from './AwaitingOffers';
 import { ClassFilter } from './ClassFilter';
 import { FareGuide } from './FareGuide';
 import { OfferAnnouncer } from './OfferAnnouncer';
 import { OfferList } from './OfferList';
+import { OfferSkeletons } from './OfferSkeletons';
 import { SortControl } from './SortControl';
 
-/** An open search: the class chips and the sorts, over the offers or the wait for them. */
-export function OfferBoard({ booking, widen, onPick }) {
+const NEW_FOR_MS = 2000;
+
+function ListEnd({ booking: { driversAsked, tripType, fares } }) {
   const { t } = useTranslation();
-  const { carClasses, fares, driversAsked } = booking;
+  return (
+    <View style={styles.footer}>
+      <AppText variant="caption" color={colors.textMuted} center>
+        {t(driversAsked > 0 ? 'offers.askedMoreMayCome' : 'offers.moreMayCome', { count: driversAsked })}
+      </AppText>
+      {tripType !== 'rental' && <FareGuide fares={fares} />}
+    </View>
+  );
+}
+
+/** An open search: the class chips and the sorts, over the offers or the wait for them. */
+export function OfferBoard({ booking, query, widen, onPick }) {
+  const { carClasses, fares } = booking;
+  const [isResumed] = useState(() => serverNow() - Date.parse(booking.createdAt) > NEW_FOR_MS);
   const { offers, grip } = useSteadyOffers(booking.id);
   const sort = usePreferencesStore((state) => state.offerSort);
   const [carClass, setCarClass] = useState('all');
@@ -41,17 +59,21 @@ export function OfferBoard({ booking, widen, onPick }) {
       />
     </View>
   );
-  const footer =
-    rows.length === 0 ? (
+
+  function footer() {
+    if (rows.length > 0) return <ListEnd booking={booking} />;
+    // A search taken up again may have offers that have yet to be fetched.
+    if (isResumed && !wasFetchedWhole(booking)) {
+      return (
+        <View style={styles.loading}>
+          {query.error ? <RefusalNotice error={query.error} onRetry={query.refetch} /> : <OfferSkeletons />}
+        </View>
+      );
+    }
+    return (
       <AwaitingOffers booking={booking} carClass={carClass} tallies={tallies} onShowClass={setCarClass} widen={widen} />
-    ) : (
-      <View style={styles.footer}>
-        <AppText variant="caption" color={colors.textMuted} center>
-          {t(driversAsked > 0 ? 'offers.askedMoreMayCome' : 'offers.moreMayCome', { count: driversAsked })}
-        </AppText>
-        {booking.tripType !== 'rental' && <FareGuide fares={fares} />}
-      </View>
     );
+  }
 
   return (
     <>
@@ -62,7 +84,7 @@ export function OfferBoard({ booking, widen, onPick }) {
         grip={grip}
         order={`${listSort} ${carClass}`}
         header={controlsScroll && controls}
-        footer={footer}
+        footer={footer()}
         onPick={onPick}
       />
       <OfferAnnouncer {...tallies.all} />
@@ -79,5 +101,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
+  loading: { paddingHorizontal: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.xs },
 });

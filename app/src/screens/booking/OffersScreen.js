@@ -2,8 +2,8 @@ import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/common/QueryState';
 import { Screen } from '../../components/common/Screen';
-import { Skeleton } from '../../components/common/Skeleton';
 import { OfferBoard } from '../../components/offers/OfferBoard';
+import { OfferSkeletons } from '../../components/offers/OfferSkeletons';
 import { SearchCountdown } from '../../components/offers/SearchCountdown';
 import { SearchOver } from '../../components/offers/SearchOver';
 import { StopSearchDialog } from '../../components/offers/StopSearchDialog';
@@ -11,8 +11,6 @@ import { useSearch } from '../../hooks/useSearch';
 import { useSearchGuard } from '../../hooks/useSearchGuard';
 import { useWidenSearch } from '../../hooks/useWidenSearch';
 import { finishBooking } from './finishBooking';
-
-const SKELETON = [52, 44, 104, 104, 104].map((height, index) => <Skeleton key={index} height={height} />);
 
 function Offers({ bookingId, navigation }) {
   const { t } = useTranslation();
@@ -34,8 +32,8 @@ function Offers({ bookingId, navigation }) {
     if (phase !== 'open') {
       return (
         <Screen title={t('offers.title')}>
-          <QueryState query={query} skeleton={SKELETON}>
-            {() => SKELETON}
+          <QueryState query={query} skeleton={<OfferSkeletons />}>
+            {() => <OfferSkeletons />}
           </QueryState>
         </Screen>
       );
@@ -49,7 +47,7 @@ function Offers({ bookingId, navigation }) {
         scroll={false}
         padded={false}
       >
-        <OfferBoard booking={booking} widen={widen} onPick={pick} />
+        <OfferBoard booking={booking} query={query} widen={widen} onPick={pick} />
       </Screen>
     );
   }
