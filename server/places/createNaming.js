@@ -25,8 +25,9 @@ export function createNaming({ places, cities, importedPlaces }) {
 
   function addressOf(place) {
     if (place.radiusM > 0) {
+      const city = cityAt(cities, place);
       const region = place.region ?? regionAt(place);
-      return addressFrom([region], place.label) || (cityAt(cities, place)?.name ?? 'India');
+      return addressFrom([region], place.label) || (city && city.name !== place.label ? `${city.name} area` : 'India');
     }
     if (place.kind === 'airport') return place.region ?? regionAt(place);
     return addressFrom([localityAt(place)?.label, regionAt(place) ?? place.region], place.label) || 'India';

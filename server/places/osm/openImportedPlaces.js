@@ -6,7 +6,9 @@ import { FILLER_WEIGHT, isNumber } from '../search/words.js';
 import { cellWord, FORMAT, PIN_GRID, SEARCH_GRIDS, skeletonWord } from './placesSchema.js';
 
 const CANDIDATES_PER_RING = 20;
-const MOST_WORDS = 5;
+const MOST_WORDS = 6;
+/** The match quality, in percent, from which a word is taken to name a locality and not a shop. */
+const SURELY_AN_AREA = 85;
 const SPOT_REACH_M = 30;
 const STREET_REACH_M = 80;
 
@@ -22,12 +24,15 @@ const misspelt = (term) =>
 /** FTS5 expressions for a query, from the strictest to the most forgiving. Sound keys need no escaping. */
 function expressionsFor({ terms }, areas) {
   const typed = terms.filter((term) => term.weight > FILLER_WEIGHT).slice(0, MOST_WORDS);
-  const ofName = typed.filter((term) => !areas.some(({ qualities }) => qualities[terms.indexOf(term)] > 0));
+  const namesArea = (term) => areas.some(({ qualities }) => qualities[terms.indexOf(term)] >= SURELY_AN_AREA);
+  // In "mysore cafe matunga" only the last area is an address; in "matunga starbucks" the first is.
+  const beforeAddress = typed.slice(0, typed.findLastIndex((term) => !namesArea(term)) + 1);
+  const ofName = typed.filter((term) => !namesArea(term));
   const telling = ofName.filter((term) => term.weight === 1 || isNumber(term.sound));
   const runTogether = prefix(terms.map((term) => term.sound).join(''));
   const expressions = [
     anyOf([runTogether, ...(typed.length > 0 ? [allOf(typed.map(asTyped))] : [])]),
-    ...[ofName.map(asTyped), telling.map(asTyped), telling.map(misspelt)]
+    ...[beforeAddress.map(asTyped), ofName.map(asTyped), telling.map(asTyped), telling.map(misspelt)]
       .filter((parts) => parts.length > 0)
       .map(allOf),
   ];

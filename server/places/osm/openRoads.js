@@ -24,7 +24,7 @@ function thinned(line) {
 export async function openRoads({ valhalla, folder, log }) {
   const config = JSON.parse(await readFile(roadsConfigIn(folder), 'utf8'));
   config.mjolnir.tile_dir = resolve(roadsFolderIn(folder));
-  config.logging = config.mjolnir.logging = { type: '' };
+  config.logging = { type: '' };
   const actor = new valhalla.Actor(config);
 
   async function roadBetween(from, to) {

@@ -14,10 +14,18 @@ class KnownNames {
   #byKey = new Map();
 
   // Without its vowels, a name is the same in the post's spelling and in ours.
-  static #keyOf = (name) => keyOf(name.replace(/ (Railway|Metro) Station$/, '')).replace(/(?<=...)[aiu]/g, '');
+  static #keyOf = (name) =>
+    keyOf(name.replace(/ (Railway|Metro) Station$/, ''))
+      .replace(/(.)\1/g, '$1')
+      .replace(/(?<=...)[aiu]/g, '');
 
-  add(place, names) {
-    for (const key of names.map(KnownNames.#keyOf)) this.#byKey.set(key, [...(this.#byKey.get(key) ?? []), place]);
+  constructor(places) {
+    for (const place of places) this.add(place);
+  }
+
+  add(place) {
+    for (const key of [place.label, ...place.aliases].map(KnownNames.#keyOf))
+      this.#byKey.set(key, [...(this.#byKey.get(key) ?? []), place]);
   }
 
   find = (name, point, metres = SAME_OFFICE_M) =>
@@ -35,14 +43,15 @@ const localityName = (officeName) =>
     .replace(/\b[A-Z]{5,}\b|^[a-z]+/g, titleCase)
     .trim();
 // Sorting offices and the like, which name no place that a rider would ask for.
-const POSTAL_ONLY = /\b(NDC|BPC|BNPL|RMS|MDG|MDO|GPO|G\.P\.O|Delivery|Parcel|Sorting|Nodal|Foreign Post)\b|^Airport$/i;
+const POSTAL_ONLY =
+  /\b(NDC|BPC|BNPL|RMS|MDG|MDO|GPO|G\.P\.O|Delivery|Parcel|Sorting|Nodal|Foreign Post)\b|^Airport( S\.?O\b.*| \(.*)?$/i;
 
 /** "Janakpuri B 1" must be in Janakpuri. */
-function contradictsItsName(office, known) {
+function contradictsItsName(office, localities) {
   const words = office.name.split(' ');
   return [1, 2, 3].some((count) => {
     const start = words.slice(0, count).join(' ');
-    return known.find(start, office)?.kind === 'locality' && !known.find(start, office, PART_OF_LOCALITY_M);
+    return localities.find(start, office) && !localities.find(start, office, PART_OF_LOCALITY_M);
   });
 }
 
@@ -51,21 +60,20 @@ function contradictsItsName(office, known) {
  * name nearby, its point stands and the packaged one is dropped.
  */
 export function reducePackages({ gazetteer, worldTowns, states, postOffices, worldAirports }) {
-  const known = new KnownNames();
-  for (const place of gazetteer) known.add(place, [place.label, ...place.aliases]);
+  const known = new KnownNames(gazetteer);
+  const localities = new KnownNames(gazetteer.filter((place) => place.kind === 'locality'));
   const notYetKnown = (places, kind, metres) =>
     places.flatMap((place) => {
       if (known.find(place.name, place, metres)) return [];
-      known.add(place, [place.name]);
-      return [
-        placeRecord({
-          label: place.name,
-          kind,
-          lat: rounded(place.lat),
-          lng: rounded(place.lng),
-          region: place.region,
-        }),
-      ];
+      const record = placeRecord({
+        label: place.name,
+        kind,
+        lat: rounded(place.lat),
+        lng: rounded(place.lng),
+        region: place.region,
+      });
+      known.add(record);
+      return [record];
     });
 
   const offices = postOffices
@@ -80,7 +88,7 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
       lng: office.longitude,
     }));
   const trustedOffices = trustedPostOffices(offices, known.find).filter(
-    (office) => office.name.length > 3 && !contradictsItsName(office, known),
+    (office) => office.name.length > 3 && !contradictsItsName(office, localities),
   );
 
   const stateNames = new Map(states.map(({ code, name }) => [code, withoutAccents(name)]));

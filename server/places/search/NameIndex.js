@@ -64,11 +64,13 @@ export class NameIndex {
   hasWord = (sound) => this.#keys.startingWith(sound).some((word) => this.#endsWord(word, sound.length));
 
   /** Starts a search with the names that have the query's words, or start with them. */
-  matchExactly({ terms }) {
+  matchExactly({ terms, spelling }) {
     this.matched = [];
     for (const scratch of [this.#isMatched, this.#termQuality, this.#wordCover, this.#nameCover, this.#bestOfTerm]) {
       scratch.fill(0);
     }
+    // One or two letters are far more often the start of a name than all of a word.
+    const whole = spelling.length < 3 ? BEING_TYPED : EXACT;
     const shortestCut = terms.length > 3 ? 4 : 3;
     terms.forEach((term, first) => {
       for (const reading of term.readings) this.#matchText(reading, first, first, OTHER_READING, 0);
@@ -78,8 +80,8 @@ export class NameIndex {
         const partial = last === terms.length - 1 ? BEING_TYPED : text.length >= shortestCut ? CUT_SHORT : 0;
         // One letter after other words narrows their matches, but does not bring in every name that starts with it.
         const narrowsOnly = first > 0 && text.length === 1 && this.matched.length > 0;
-        const isWhole = isNumber(terms[last].sound);
-        if (!this.#matchText(text, first, last, EXACT, isWhole ? partial / 2 : partial, narrowsOnly)) break;
+        const endsInNumber = isNumber(terms[last].sound);
+        if (!this.#matchText(text, first, last, whole, endsInNumber ? partial / 2 : partial, narrowsOnly)) break;
       }
     });
   }

@@ -59,7 +59,7 @@ const hasOtherNumber = (index, placeId, numberTerms) =>
   numberTerms.every((termId) => index.qualityOf(placeId, termId) === 0) &&
   /\d/.test(index.places[placeId].label);
 
-const isDestination = ({ kind, rank }, preferTowns) => (kind === 'town' ? rank > 0 || preferTowns : kind === 'airport');
+const isDestination = ({ kind, rank }, preferTowns) => kind === 'town' && (rank > 0 || preferTowns);
 
 /**
  * The best `limit` of the index's current matches, best first, as `{place, score, isSure}`. A sure match has every
@@ -73,6 +73,8 @@ export function rankMatches(index, query, { areas, near, preferTowns, limit }) {
   const numberTerms = terms.flatMap((term, termId) => (isNumber(term.word) ? [termId] : []));
   // Two or three letters sound like too many names, so their spelling counts for more.
   const spellingPoints = POINTS.spelledAsTyped * (query.spelling.length < 4 ? 4 : 1);
+  // "airport" alone asks for airports, and not for Airport Road.
+  const kindPoints = POINTS.askedKind * (terms.length === 1 ? 2 : 1);
   const best = [];
   let floor = 0;
 
@@ -90,20 +92,22 @@ export function rankMatches(index, query, { areas, near, preferTowns, limit }) {
     const matched = (byName + byArea) / query.weight / EXACT;
     // "road" alone does not make a match for "xyz road", nor "near" for anything.
     if (byName < heaviest * 20 || (matched < 0.5 && byName < 72)) continue;
+    const cover = index.coverOf(placeId);
+    if (matched < 0.55 && cover < 0.5) continue;
 
     let score =
       POINTS.queryMatched * matched +
-      POINTS.nameCovered * index.coverOf(placeId) +
+      POINTS.nameCovered * cover +
       (POINTS.eachWordNamed * byName) / EXACT +
       POINTS_BY_RANK[place.rank] +
       (index.qualityOf(placeId, leading) > 0 ? POINTS.namedFirst : 0) +
-      (place.kind === query.kind ? POINTS.askedKind : 0) +
+      (place.kind === query.kind ? kindPoints : 0) +
       (preferTowns && place.kind === 'town' ? POINTS.preferredTown : 0);
     if (score + spellingPoints + POINTS.inReach + POINTS.nextDoor <= floor) continue;
 
     const metres = metresTo(place);
     const isInReach = metres <= REACH_M;
-    if (!isInReach && place.rank === 0 && matched < 0.7) continue;
+    if (!isInReach && place.rank === 0 && matched < (preferTowns ? 0.7 : 0.8)) continue;
     score +=
       nearnessPoints(metres) +
       (index.isSpelled(placeId, query.spelling) ? spellingPoints : 0) +
@@ -111,7 +115,7 @@ export function rankMatches(index, query, { areas, near, preferTowns, limit }) {
       (hasOtherNumber(index, placeId, numberTerms) ? POINTS.otherNumber : 0);
     if (score <= floor) continue;
 
-    const isSure = matched > 0.78 && (place.rank === 3 || (place.rank > 0 && isInReach));
+    const isSure = matched > 0.72 && (place.rank === 3 || (place.rank > 0 && isInReach));
     const at = best.findIndex((other) => other.score < score);
     best.splice(at < 0 ? best.length : at, 0, { place, score, isSure });
     if (best.length > limit) best.pop();

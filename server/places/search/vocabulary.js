@@ -5,7 +5,7 @@ const list = (text) => text.trim().split(/\s+/);
 /** Words that riders put around a name. They may match, but count for almost nothing. */
 export const FILLER_WORDS = list(`
   the of and at in on to from for by near nearby nr opp opposite behind beside next outside front side ke ka ki paas pass
-  please pls go take me drop pickup no number flat floor plot house exit entrance platform arrival arrivals departure
+  please pls want going jana hai chalo go take me drop pickup no number flat floor plot house exit entrance platform arrival arrivals departure
   departures area india maharashtra karnataka telangana tamilnadu haryana ncr sri shri shree dr
 `);
 
@@ -13,7 +13,7 @@ export const FILLER_WORDS = list(`
 export const COMMON_WORDS = list(`
   railway station metro bus stand stop depot terminus terminal junction airport international domestic road street
   marg salai lane avenue nagar colony layout vihar enclave extension sector phase block stage cross main circle chowk
-  naka signal flyover gate east west north south new old city town village mall market bazaar hospital hotel college
+  naka more mor signal flyover gate east west north south new old city town village mall market bazaar hospital hotel college
   university institute school campus temple church stadium park garden gardens beach lake complex centre tower towers
   building apartment apartments society office it tech business
 `);
@@ -31,7 +31,7 @@ export const OTHER_READINGS = `
   arpt airport; flight airport; hosp hospital; aspatal hospital; clg college; univ university; uni university
   mandir temple; kovil temple; koil temple; gudi temple; temple mandir; mosque masjid; bazaar market; market bazaar
   center centre; centre center; ext extension; extn extension; sec sector; sect sector; ph phase; blk block
-  cantt cantonment; cant cantonment; mkt market; natl national; govt government; embassy consulate; visa consulate
+  cantt cantonment; cant cantonment; mkt market; natl national; pt point; ave avenue; apt apartments; apts apartments; govt government; embassy consulate; visa consulate
   tech it business; it tech business; techpark park; ground stadium; garden gardens; e east; w west; x cross; cross x
   bombay mumbai; bambai mumbai; bangalore bengaluru; banglore bengaluru; bengaluru bangalore; blr bengaluru
   blore bengaluru; madras chennai; chennai madras; calcutta kolkata; kolkata calcutta; mumbai bombay; hyd hyderabad

@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { SetupError } from '../../SetupError.js';
+import { importMap } from '../importMap.js';
+import { currentMapFolder, placesFileIn } from '../osm/mapFolder.js';
+import { importSample, SAMPLE_MAP, WEST } from './sampleMap.js';
+import { cities, geographyFor, labelsOf } from './support.js';
+import { writeExtract } from './writeExtract.js';
+
+const sample = await importSample({ after });
+const geography = await geographyFor({ after }, sample);
+const search = (q, near = WEST) => geography.search({ q, near });
+const onlyCafe = (name) => ({ nodes: [{ id: 1, ...WEST, tags: { amenity: 'cafe', name } }] });
+
+test('the import reports its progress and what it found', () => {
+  assert.deepEqual([sample.summary.places, sample.summary.streets], [9, 4]);
+  assert.equal(sample.progress[0], 'Reading the extract: 100%');
+  assert.ok(sample.progress.some((text) => text.startsWith('Imported 9 places')));
+});
+
+test('streets, stations, shops and campuses are found as riders type them', () => {
+  for (const [q, label, kind] of [
+    ['kingfisher lane', 'Kingfisher Lane', 'street'],
+    ['kingfis', 'Kingfisher Lane', 'street'],
+    ['king fisher', 'Kingfisher Lane', 'street'],
+    ['tamrind ave', 'Tamarind Avenue', 'street'],
+    ['7th cross rd', '7th Cross Road', 'street'],
+    ['blueheron', 'Blue Heron Cafe', 'landmark'],
+    ['near blue heron cafe, bangalore', 'Blue Heron Cafe', 'landmark'],
+    ['tiffin room', 'Blue Heron Cafe', 'landmark'],
+    ['hosakere stn', 'Hosakere Railway Station', 'station'],
+    ['HSKZ', 'Hosakere Railway Station', 'station'],
+    ['peacock college', 'Peacock College', 'landmark'],
+  ]) {
+    const [first] = search(q);
+    assert.deepEqual([first?.label, first?.kind], [label, kind], q);
+  }
+});
+
+test('of two branches, the nearer is first', () => {
+  assert.equal(search('blue heron')[0].lat, 12.905);
+  assert.equal(search('blue heron', { lat: 13.09, lng: 77.69 })[0].lat, 13.1);
+});
+
+test('a street drawn in pieces, and a place that the gazetteer has too, are listed once', () => {
+  for (const label of ['Tamarind Avenue', 'Lalbagh Botanical Garden']) {
+    assert.equal(labelsOf(search(label)).filter((found) => found === label).length, 1);
+  }
+});
+
+test('places outside the served cities are left out', () => {
+  assert.ok(!labelsOf(search('faraway dhaba')).includes('Faraway Dhaba'));
+});
+
+test('search syntax in a query is only text', () => {
+  assert.equal(search('"heron" (blue*) ^: -')[0].label, 'Blue Heron Cafe');
+  for (const q of ['AND', 'a OR b NOT c', 'NEAR(x y)', '1 2 3', 'of the']) assert.ok(Array.isArray(search(q)));
+});
+
+test('a pin takes the name of the shop at it, or else of its street', () => {
+  assert.equal(geography.reverse({ lat: 12.9051, lng: 77.5201 }).label, 'Near Blue Heron Cafe');
+  assert.equal(geography.reverse({ lat: 12.9025, lng: 77.5201 }).label, 'Kingfisher Lane');
+});
+
+test('OpenStreetMap is credited once a map is in use', async (t) => {
+  assert.match(geography.credits.join(), /OpenStreetMap contributors/);
+  assert.doesNotMatch((await geographyFor(t)).credits.join(), /OpenStreetMap/);
+});
+
+test('a bad file is named with its fault, and the old map stays', async (t) => {
+  const { folder, mapDir } = await importSample(t, onlyCafe('Old Cafe'));
+  const before = await readdir(mapDir);
+  const good = await readFile(sample.file);
+  const fileOf = async (name, bytes) => {
+    await writeFile(join(folder, name), bytes);
+    return join(folder, name);
+  };
+  const elsewhere = join(folder, 'elsewhere.osm.pbf');
+  await writeExtract(elsewhere, { nodes: SAMPLE_MAP.nodes.filter(({ lat }) => lat === 15) });
+
+  for (const [file, message] of [
+    [join(folder, 'missing.osm.pbf'), /no such file/],
+    [folder, /it is a folder/],
+    [await fileOf('empty', ''), /is not an OpenStreetMap/],
+    [await fileOf('map.osm', '<?xml version="1.0"?><osm></osm>'), /is not an OpenStreetMap/],
+    [await fileOf('cut', good.subarray(0, -20)), /is cut off/],
+    [await fileOf('damaged', Buffer.from(good).fill(7, 200, 300)), /is damaged/],
+    [elsewhere, /no named place in any served city \(Mumbai, /],
+  ]) {
+    await assert.rejects(importMap({ file, cities, mapDir }), (error) => {
+      assert.ok(error instanceof SetupError && error.message.includes(file), error.stack);
+      assert.match(error.message, message);
+      return true;
+    });
+    assert.deepEqual(await readdir(mapDir), before);
+  }
+  assert.equal((await geographyFor(t, { mapDir })).search({ q: 'old cafe', near: WEST })[0].label, 'Old Cafe');
+});
+
+test('a new import replaces the map at the next start, and old ones do not pile up', async (t) => {
+  const { file, mapDir } = await importSample(t, onlyCafe('Zebra One'));
+  const running = await geographyFor(t, { mapDir });
+  for (const name of ['Zebra Two', 'Zebra Three']) {
+    await writeExtract(file, onlyCafe(name));
+    await importMap({ file, cities, mapDir });
+  }
+  const firstOf = ({ search }) => search({ q: 'zebra', near: WEST })[0].label;
+  assert.equal(firstOf(running), 'Zebra One');
+  assert.equal(firstOf(await geographyFor(t, { mapDir })), 'Zebra Three');
+  assert.equal((await readdir(mapDir)).filter((name) => name.startsWith('import-')).length, 2);
+});
+
+test('a damaged map stops the start with the remedy', async (t) => {
+  const { mapDir } = await importSample(t, onlyCafe('Old Cafe'));
+  await writeFile(placesFileIn(await currentMapFolder(mapDir)), 'not a database, though long enough to have a header');
+  await assert.rejects(geographyFor(t, { mapDir }), /Run citycab import-map again/);
+});
