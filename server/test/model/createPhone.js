@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+import { waitFor } from '../../../test-support/waitFor.js';
+
+const newest = (copies) => copies.reduce((best, copy) => (copy.version > best.version ? copy : best));
+const sortedIds = (offers) => [...new Set(offers.map(({ id }) => id))].sort();
+const recordOf = ({ offers, payments, lastPing, serverTime, ...booking }) => booking;
+
+/** A rider's app: it joins each booking, fetches it once, and from then on knows only what its socket tells it. */
+export function createPhone(world, session) {
+  const fetched = new Map();
+  let link = null;
+  let turn = Promise.resolve();
+  const inTurn = (step) => (turn = turn.then(step));
+
+  async function followNewBookings() {
+    if (!link) return;
+    for (const { id, userId } of Object.values(world.state.bookings)) {
+      if (userId !== session.user.id || fetched.has(id)) continue;
+      assert.deepEqual(await link.socket.join(id), { ok: true });
+      fetched.set(id, { round: world.round, booking: await link.rider.get(`/bookings/${id}`) });
+    }
+  }
+
+  function hangUp() {
+    link?.socket.close();
+    link = null;
+    fetched.clear();
+  }
+
+  function viewOf(truth) {
+    const { round, booking: snapshot } = fetched.get(truth.id);
+    const { received } = link.socket;
+    const booking = newest([snapshot, ...received('booking:status').filter(({ id }) => id === truth.id)]);
+    const ended = sortedIds(received('offer:expired'));
+    // Of an offer made while it was joining, a phone may hear the start from one server and miss the end on another.
+    const counts = ({ id }) => world.roundOfOffer.get(id) > round || sortedIds(truth.offers).includes(id);
+    const heard = received('offer').filter((offer) => offer.rideRequestId === truth.id && counts(offer));
+    const offers = [...snapshot.offers, ...heard].filter(({ id }) => !ended.includes(id));
+    return { ...recordOf(booking), offers: booking.status === 'searching' ? sortedIds(offers) : [] };
+  }
+
+  return {
+    goOffline: () => inTurn(hangUp),
+
+    reconnect: (server) =>
+      inTurn(async () => {
+        hangUp();
+        const rider = server.riderFor(session);
+        link = { rider, socket: await rider.connect() };
+        await followNewBookings();
+      }),
+
+    /** Waits until the phone, if it is online, shows its rider's `bookings` as the server has them. */
+    async assertShows(bookings) {
+      await inTurn(followNewBookings);
+      for (const truth of link ? bookings.filter(({ userId }) => userId === session.user.id) : []) {
+        const wanted = { ...recordOf(truth), offers: sortedIds(truth.offers) };
+        await waitFor(() => isDeepStrictEqual(viewOf(truth), wanted), 'a phone to catch up').catch(() =>
+          assert.deepEqual(viewOf(truth), wanted),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,75 @@
+// The promises, checked on what the server and the gateway show, with no help from the model.
+import assert from 'node:assert/strict';
+import { canMove, hasDriver } from '../../../core/bookingStates.js';
+import { waitFor } from '../../../test-support/waitFor.js';
+
+const assertDistinct = (values, promise) => assert.equal(new Set(values).size, values.length, promise);
+
+function checkAcceptedFare({ offers, fares }, booking) {
+  const offer = offers.find(({ id }) => id === booking.offerId);
+  assert.deepEqual(
+    [booking.id, booking.driverId, booking.carClass, booking.quotedFare],
+    [offer.rideRequestId, offer.driverId, offer.carClass, offer.fare],
+    'a booking has the one driver and the fare of its offer',
+  );
+  assert.ok(booking.assignedAt < offer.expiresAt, 'an accepted offer was live');
+  const { low, high } = fares[offer.carClass];
+  assert.ok(low <= offer.fare && offer.fare <= high, 'an accepted fare is within its class’s band');
+}
+
+function checkCharges({ gateway, riders }, bookings) {
+  const payments = bookings.flatMap((booking) => booking.payments.map((payment) => ({ ...payment, booking })));
+  const charges = gateway.charges.filter(({ phone }) => riders.some((rider) => rider.phone === phone));
+  const collected = [
+    ...payments.filter(({ method }) => method === 'cash'),
+    ...charges
+      .filter(({ status }) => status === 'success')
+      .map(({ reference, amount }) => ({ amount, booking: payments.find(({ id }) => id === reference)?.booking })),
+  ];
+  for (const { amount, booking } of collected) {
+    assert.equal(amount, booking?.amountDue, 'a trip is charged its amount due');
+  }
+  assertDistinct(
+    collected.map(({ booking }) => booking.id),
+    'a trip is charged at most once',
+  );
+  for (const { id, paymentStatus } of bookings.filter(({ paymentStatus }) => paymentStatus !== 'pending')) {
+    const isCollected = collected.some(({ booking }) => booking.id === id);
+    assert.equal(paymentStatus === 'paid', isCollected, 'a trip is paid exactly when its money is taken');
+  }
+}
+
+export function checkInvariants(world, bookings) {
+  const driven = bookings.filter(({ status }) => hasDriver(status));
+  assertDistinct(
+    driven.map(({ driverId }) => driverId),
+    'a driver has one trip',
+  );
+  const searching = bookings.filter(({ status }) => status === 'searching');
+  assertDistinct(
+    [...searching, ...driven].filter(({ mode, userId }) => mode === 'now' && userId).map(({ userId }) => userId),
+    'a rider has one live instant ride',
+  );
+  for (const { searchExpiresAt, scheduledAt } of bookings.filter(({ status }) => canMove(status, 'no_driver'))) {
+    assert.ok((searchExpiresAt ?? scheduledAt) > world.clock.iso(), 'a request ends at its deadline');
+  }
+  for (const booking of bookings) if (booking.offerId) checkAcceptedFare(world, booking);
+  checkCharges(world, bookings);
+}
+
+/** Dispatch hears every version of a booking, perhaps twice, and from one to the next the status moves along the table. */
+export async function checkHistory(desk, { id, version: latest, source, mode }) {
+  const heard = () => desk.received('booking:status').filter((event) => event.id === id);
+  const history = () => [...new Map(heard().map((event) => [JSON.stringify(event), event])).values()];
+  const unheard = source === 'app' && mode === 'now' ? [{ version: 1, status: 'searching' }] : [];
+  await waitFor(() => unheard.length + history().length >= latest, `dispatch to hear all of ${id}`);
+
+  const versions = [...unheard, ...history()].sort((a, b) => a.version - b.version);
+  versions.forEach(({ version, status, driverId }, index) => {
+    assert.equal(version, index + 1, 'a booking has one history');
+    if (index === 0) return;
+    const before = versions[index - 1];
+    assert.ok(before.status === status || canMove(before.status, status), `${before.status} cannot become ${status}`);
+    if (before.driverId && driverId) assert.equal(driverId, before.driverId, 'a booking has one driver');
+  });
+}
