@@ -3,10 +3,11 @@ import { SetupError } from '../../SetupError.js';
 import { nearestOf } from '../nearness.js';
 import { placeRecord } from '../placeRecord.js';
 import { FILLER_WEIGHT, isNumber } from '../search/words.js';
-import { cellWord, FORMAT, PIN_GRID, SEARCH_GRIDS, skeletonWord } from './placesSchema.js';
+import { cellWord, FORMAT, PIN_GRID, runOnWord, SEARCH_GRIDS, skeletonWord } from './placesSchema.js';
 
 const CANDIDATES_PER_RING = 20;
 const MOST_WORDS = 6;
+const SHORTEST_RUN_ON_PREFIX = 8;
 /** The match quality, in percent, from which a word is taken to name a locality and not a shop. */
 const SURELY_AN_AREA = 85;
 const SPOT_REACH_M = 30;
@@ -15,7 +16,12 @@ const STREET_REACH_M = 80;
 const anyOf = (parts) => `(${parts.join(' OR ')})`;
 const allOf = (parts) => `(${parts.join(' AND ')})`;
 const prefix = (sound) => (sound.length > 1 && !isNumber(sound) ? `"${sound}"*` : `"${sound}"`);
-const asTyped = ({ sound, readings }) => anyOf([prefix(sound), ...readings.map((reading) => `"${reading}"`)]);
+const spacedAnyhow = (sound) => [
+  prefix(sound),
+  `"${runOnWord(sound)}"${sound.length >= SHORTEST_RUN_ON_PREFIX ? '*' : ''}`,
+];
+const asTyped = ({ sound, readings }) =>
+  anyOf([...spacedAnyhow(sound), ...readings.flatMap((reading) => [`"${reading}"`, `"${runOnWord(reading)}"`])]);
 const misspelt = (term) =>
   term.sound.length < 4 || isNumber(term.sound)
     ? asTyped(term)
@@ -29,9 +35,9 @@ function expressionsFor({ terms }, areas) {
   const beforeAddress = typed.slice(0, typed.findLastIndex((term) => !namesArea(term)) + 1);
   const ofName = typed.filter((term) => !namesArea(term));
   const telling = ofName.filter((term) => term.weight === 1 || isNumber(term.sound));
-  const runTogether = prefix(terms.map((term) => term.sound).join(''));
+  const runTogether = spacedAnyhow(terms.map((term) => term.sound).join(''));
   const expressions = [
-    anyOf([runTogether, ...(typed.length > 0 ? [allOf(typed.map(asTyped))] : [])]),
+    anyOf([...runTogether, ...(typed.length > 0 ? [allOf(typed.map(asTyped))] : [])]),
     ...[beforeAddress.map(asTyped), ofName.map(asTyped), telling.map(asTyped), telling.map(misspelt)]
       .filter((parts) => parts.length > 0)
       .map(allOf),

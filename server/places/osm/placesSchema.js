@@ -6,7 +6,7 @@ export const FORMAT = 1;
 export const TABLES = `
   create table places (id integer primary key, label text, aliases text, kind text, rank integer, lat real, lng real);
   create table points (cell integer, place integer, lat real, lng real, primary key (cell, place, lat, lng)) without rowid;
-  create virtual table words using fts5(text, content = '', detail = none, columnsize = 0, prefix = '2 3 4');
+  create virtual table words using fts5(text, content = '', detail = none, columnsize = 0, prefix = '2 3 4 5');
 `;
 
 function grid(degrees) {
@@ -24,5 +24,8 @@ export const PIN_GRID = grid(0.001);
 export const SEARCH_GRIDS = [grid(0.02), grid(0.25)];
 export const cellWord = (level, cell) => `z${level}z${cell}`;
 
-/** A sound key's consonants, which most misspellings keep. No sound key has a "q" or a "z". */
+/** Words run together, marked so that the prefix of a common word does not scan all that start with it. */
+export const runOnWord = (sound) => `w${sound}`;
+
+/** A sound key's consonants, which most misspellings keep. No sound key has a "q", a "w" or a "z". */
 export const skeletonWord = (sound) => `q${sound[0]}${sound.slice(1).replace(/[aiuh]/g, '')}`;

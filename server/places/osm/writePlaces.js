@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 import { metresBetween } from '../../../core/geo.js';
 import { legsOf } from '../distanceModel.js';
 import { keyOf, soundOf, weightOf, wordsOf } from '../search/words.js';
-import { cellWord, FORMAT, PIN_GRID, SEARCH_GRIDS, skeletonWord, TABLES } from './placesSchema.js';
+import { cellWord, FORMAT, PIN_GRID, runOnWord, SEARCH_GRIDS, skeletonWord, TABLES } from './placesSchema.js';
 
 const STREET_STEP_M = 25;
 // A street is drawn as many ways, and a station as a point and a building: each is one place within this distance.
@@ -31,7 +31,9 @@ function searchText(names, point) {
   const tokens = names.flatMap((name) => {
     const words = wordsOf(name);
     const sounds = words.map(soundOf);
-    const runsOn = sounds.slice(0, -1).map((_, at) => sounds.slice(at, at + 3).join(''));
+    const runsOn = sounds
+      .slice(0, -1)
+      .flatMap((_, at) => [2, 3].map((count) => runOnWord(sounds.slice(at, at + count).join(''))));
     return [...sounds, ...runsOn, ...sounds.filter((_, at) => weightOf(words[at]) === 1).map(skeletonWord)];
   });
   return [...new Set(tokens), ...SEARCH_GRIDS.map((grid, level) => cellWord(level, grid.cellAt(point)))].join(' ');

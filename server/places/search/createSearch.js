@@ -5,7 +5,9 @@ import { areasNamed, rankMatches, SCORE_SPREAD } from './rankMatches.js';
 import { keyOf } from './words.js';
 
 const MOST_RESULTS = 8;
-const SAME_PLACE_M = 1_500;
+const SAME_NAME_M = 1_500;
+const SAME_STATION_M = 250;
+const STATIONS = ['station', 'metro'];
 
 /** Typos cost the most to look for, so they are tried only when the words as typed find nothing sure. */
 function searchIndex(index, query, options) {
@@ -23,7 +25,11 @@ function searchIndex(index, query, options) {
   return ranked;
 }
 
-const isSamePlace = (a, b) => metresBetween(a, b) < SAME_PLACE_M && keyOf(a.label) === keyOf(b.label);
+function isSamePlace(a, b) {
+  const metres = metresBetween(a, b);
+  if (a.kind === b.kind && STATIONS.includes(a.kind) && metres < SAME_STATION_M) return true;
+  return metres < SAME_NAME_M && keyOf(a.label) === keyOf(b.label);
+}
 
 /** `search({q, near, preferTowns})` over the places of loadPlaces and, if there is one, the imported map's. */
 export function createSearch({ builtIn, tables, own }, importedPlaces) {
@@ -37,9 +43,8 @@ export function createSearch({ builtIn, tables, own }, importedPlaces) {
 
     const imported = importedPlaces ? [new NameIndex(importedPlaces.candidatesFor(query, { near, areas }))] : [];
     for (const other of [...ownIndexes, ...imported]) {
-      for (const hit of searchIndex(other, query, { near, preferTowns, areas }).hits) {
-        if (!hits.some(({ place }) => isSamePlace(place, hit.place))) hits.push(hit);
-      }
+      const more = searchIndex(other, query, { near, preferTowns, areas }).hits;
+      hits.push(...more.filter((hit) => !hits.some(({ place }) => isSamePlace(place, hit.place))));
       hits.sort((a, b) => b.score - a.score);
     }
     return hits

@@ -111,7 +111,7 @@ export function rankMatches(index, query, { areas, near, preferTowns, limit }) {
     score +=
       nearnessPoints(metres) +
       (index.isSpelled(placeId, query.spelling) ? spellingPoints : 0) +
-      (isInReach || isDestination(place, preferTowns) ? 0 : POINTS.unlikelyTrip) +
+      (isInReach || byArea > 0 || isDestination(place, preferTowns) ? 0 : POINTS.unlikelyTrip) +
       (hasOtherNumber(index, placeId, numberTerms) ? POINTS.otherNumber : 0);
     if (score <= floor) continue;
 

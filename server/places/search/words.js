@@ -32,10 +32,13 @@ export function soundOf(word) {
   if (isNumber(word)) return word;
   let sound = '';
   let previous = '';
+  let wasDoubled = false;
   for (const letter of word) {
     if (letter === 'h' && previous !== '' && ASPIRATED.includes(previous)) continue;
-    if (letter !== previous || letter === 'i') sound += SAME_SOUND[letter] ?? letter;
+    const isDoubled = letter === previous && letter !== 'i' && !wasDoubled;
+    if (!isDoubled) sound += SAME_SOUND[letter] ?? letter;
     previous = letter;
+    wasDoubled = isDoubled;
   }
   return sound;
 }

@@ -77,7 +77,18 @@ test('search works with no position', () => {
 });
 
 test('text that names nothing finds nothing', () => {
-  for (const q of ['', '   ', '???', '🚕', 'xqzzwv', 'xqzzwv road', '\u0000', 'qx'.repeat(2_500)]) {
+  for (const q of [
+    '',
+    '   ',
+    '???',
+    '🚕',
+    'xqzzwv',
+    'qqqqzzzzxxxx',
+    'z'.repeat(120),
+    'xqzzwv road',
+    '\u0000',
+    'qx'.repeat(2_500),
+  ]) {
     assert.deepEqual(searchIn('mumbai', q), [], JSON.stringify(q.slice(0, 20)));
   }
 });
