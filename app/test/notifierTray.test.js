@@ -45,6 +45,15 @@ test('driver assigned, arriving and completed are each raised once, and a tap op
   await screen.findByRole('button', { name: /^Pay .* in cash/ });
 });
 
+test('a tap that launches the app opens that ride once there is a screen', async () => {
+  const rider = await server.signIn({ name: 'Asha' });
+  const { booking } = await rides.rideAt(server, 'completed', { rider });
+  const notification = { data: { bookingId: booking.id } };
+  await notifee.onBackgroundEvent.mock.lastCall[0]({ type: EventType.PRESS, detail: { notification } });
+  await openApp({ rider });
+  await screen.findByRole('button', { name: /^Pay .* in cash/ });
+});
+
 test('with notifications refused, the app shows a banner', async () => {
   notifee.requestPermission.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
   const { booking } = await openOnRide('on_trip');

@@ -1,16 +1,19 @@
 import { formatPlate } from '@citycab/core/plate.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
+import { useTextScale } from '../../hooks/useTextScale';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
+import { CarArt } from './CarArt';
 import { DriverPhoto } from './DriverPhoto';
 import { RatingBadge } from './RatingBadge';
 
 /** Who is driving and in what, with the plate large enough to check against a passing cab. */
-export function DriverCard({ driver: { name, photoUrl, rating, carModel, carClass, plate }, right }) {
+export function DriverCard({ driver: { name, photoUrl, rating, carModel, carClass, plate } }) {
   const { t } = useTranslation();
+  const hasRoomForCar = useWindowDimensions().width / useTextScale() >= 360;
 
   return (
     <View style={styles.card}>
@@ -20,9 +23,9 @@ export function DriverCard({ driver: { name, photoUrl, rating, carModel, carClas
           <AppText variant="heading">{name}</AppText>
           <RatingBadge rating={rating} />
         </View>
-        {right}
+        {hasRoomForCar && <CarArt carClass={carClass} width={84} />}
       </Row>
-      <Row wrap style={styles.car}>
+      <Row style={styles.car}>
         <View style={styles.model}>
           <AppText variant="strong">{carModel}</AppText>
           <AppText variant="caption" color={colors.textMuted}>
@@ -41,6 +44,8 @@ const styles = StyleSheet.create({
   card: { gap: space.md },
   person: { flex: 1, gap: space.xs },
   car: {
+    // Where they do not fit side by side, the plate comes first.
+    flexWrap: 'wrap-reverse',
     padding: space.md,
     borderRadius: radius.lg,
     borderWidth: 1,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +9,10 @@ import { colors } from '../../constants/colors';
 import { radius, shadow, space } from '../../constants/layout';
 import { bannerStore, dismissBanner, openNotification } from '../../services/notifier/Notifier';
 import { isRideInView } from '../../utils/isRideInView';
+import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Row';
+import { Touchable } from '../common/Touchable';
 
 const SHOWN_MS = 10_000;
 
@@ -33,15 +33,15 @@ export function NotificationBanner() {
   if (!banner || isInView) return null;
   return (
     <Row gap={0} role="alert" aria-live="polite" style={[styles.banner, { top: top + space.sm }]}>
-      <ListRow
-        icon={Bell}
-        title={banner.title}
-        subtitle={banner.body}
-        right={false}
-        onPress={() => openNotification(banner.data)}
-        style={styles.words}
-      />
-      <IconButton icon={X} label={t('common.close')} onPress={dismissBanner} />
+      <Touchable onPress={() => openNotification(banner.data)} style={styles.words}>
+        <AppText variant="strong" color={colors.onPrimary} numberOfLines={1}>
+          {banner.title}
+        </AppText>
+        <AppText variant="caption" color={colors.onPrimary} numberOfLines={2}>
+          {banner.body}
+        </AppText>
+      </Touchable>
+      <IconButton icon={X} color={colors.onPrimary} label={t('common.close')} onPress={dismissBanner} />
     </Row>
   );
 }
@@ -51,10 +51,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.sm,
     right: space.sm,
-    paddingLeft: space.md,
+    paddingLeft: space.lg,
     borderRadius: radius.lg,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.primaryDark,
     ...shadow.raised,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.md },
 });

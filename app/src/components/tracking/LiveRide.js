@@ -16,7 +16,6 @@ import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
 import { RideMap } from '../map/RideMap';
-import { CarArt } from '../ride/CarArt';
 import { DriverCard } from '../ride/DriverCard';
 import { RouteSummary } from '../ride/RouteSummary';
 import { SosButton } from '../safety/SosButton';
@@ -53,7 +52,7 @@ export function LiveRide({ booking, isReconnecting, onCancel }) {
         <ScrollView contentContainerStyle={styles.details} tabIndex={0}>
           <RideStatus booking={booking} />
           {placesHidden && <Notice icon={EyeOff} text={t('tracking.hidden')} />}
-          <DriverCard driver={driver} right={!largeText && <CarArt carClass={driver.carClass} width={72} />} />
+          <DriverCard driver={driver} />
           {isBeforePickup && pickupNote ? <Notice icon={MapPin} text={pickupNote} /> : null}
           <RideActions booking={booking} onCancel={onCancel} />
           {!placesHidden && <RouteSummary trip={booking} />}

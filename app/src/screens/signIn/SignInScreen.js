@@ -2,9 +2,8 @@ import { parsePhone } from '@citycab/core/phone.js';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { FormikProvider } from 'formik';
-import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BrandGradient } from '../../components/account/BrandGradient';
 import { PhoneField } from '../../components/account/PhoneField';
@@ -17,6 +16,8 @@ import { radius, shadow, space } from '../../constants/layout';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { requestCode } from '../../services/requestCode';
 import { signInRules } from '../../utils/formRules';
+
+const MARK = require('../../../assets/splash.png');
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function SignInScreen({ navigation }) {
             <LanguageSwitch style={styles.language} />
             <View style={styles.middle}>
               <View style={styles.logo}>
-                <CarTaxiFront size={44} color={colors.primary} />
+                <Image source={MARK} tintColor={colors.primary} aria-hidden style={styles.mark} />
               </View>
               <AppText variant="display" color={colors.onPrimary} role="heading" center>
                 {t('common.appName')}
@@ -76,11 +77,12 @@ const styles = StyleSheet.create({
   logo: {
     alignSelf: 'center',
     marginBottom: space.md,
-    padding: space.xl,
+    padding: space.lg,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
     ...shadow.raised,
   },
+  mark: { width: 56, height: 56 },
   card: {
     gap: space.lg,
     marginTop: space.xxl,

@@ -24,6 +24,8 @@ export function TrackingScreen({ navigation, route }) {
   const cancel = useCancelBooking({ onSuccess: () => closeThen(() => navigation.popToTop()) });
 
   const isFocused = useIsFocused();
+  // All that is left to learn of a tag undone while the phone was not listening.
+  const isTakenAway = query.error?.code === 'NOT_FOUND';
   const isOver = booking?.status === 'completed';
   useEffect(() => {
     if (isOver && isFocused) navigation.replace('Payment', { bookingId });
@@ -43,7 +45,7 @@ export function TrackingScreen({ navigation, route }) {
   }
   return (
     <>
-      {hasDriver(booking.status) ? (
+      {hasDriver(booking.status) && !isTakenAway ? (
         <LiveRide booking={booking} isReconnecting={isReconnecting} onCancel={askToCancel} />
       ) : (
         <RideWithoutDriver booking={booking} />

@@ -38,6 +38,7 @@ export const Notifier = {
   },
 
   async clear() {
+    waitingTap = null;
     dismissBanner();
     await systemTray?.clear();
   },
