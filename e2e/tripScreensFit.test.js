@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
-import { createInstance } from 'i18next';
 import { formatMoney } from '../core/money.js';
 import { rideAt, schedule, walkUpTrip } from '../test-support/rides.js';
 import { OUTSTATION_TRIP } from '../test-support/samples.js';
 import { browserTest } from './support/browserTest.js';
 import { expectAccessible } from './support/expectAccessible.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
+import { translator } from './support/translator.js';
 import { button, byWallet, openFromMenu, radio, riderWith, sees, tripCards } from './support/tripPages.js';
 
 const SMALL = { width: 320, height: 568 };
@@ -14,23 +13,12 @@ const PHONES = {
   'a small phone in Hindi': { viewport: SMALL, language: 'hi' },
   'a small phone at 200% text': { viewport: SMALL, textScale: 2 },
 };
-const AREAS = ['common', 'account', 'planning', 'payments', 'trips'];
-
-/** The app's own words. They are imported as text, since Node takes the app's package for CommonJS. */
-async function wordsIn(lng) {
-  const translation = {};
-  for (const area of AREAS) {
-    const source = await readFile(new URL(`../app/src/i18n/${lng}/${area}.js`, import.meta.url), 'utf8');
-    Object.assign(translation, (await import(`data:text/javascript,${encodeURIComponent(source)}`)).default);
-  }
-  return createInstance().init({ lng, resources: { [lng]: { translation } } });
-}
 
 for (const [phone, pageOptions] of Object.entries(PHONES)) {
   browserTest(
     `trips, payment, rating, wallets, offers and tagging are accessible on ${phone}`,
     async ({ server, open }) => {
-      const t = await wordsIn(pageOptions.language ?? 'en');
+      const t = await translator(pageOptions.language ?? 'en');
       const rider = await riderWith(server, ['Empty Wallet']);
       const choices = { ...byWallet(rider.wallets['Empty Wallet']), promoCode: 'SAVE10' };
       const { booking } = await rideAt(server, 'completed', { rider, choices, trip: OUTSTATION_TRIP, carClass: 'suv' });

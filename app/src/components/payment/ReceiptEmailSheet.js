@@ -1,21 +1,20 @@
 import { parseEmail } from '@citycab/core/email.js';
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { object } from 'yup';
+import { readBy } from '../../utils/formRules';
 import { EmailField } from '../account/EmailField';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 
-const SCHEMA = object({
-  email: string().test('email', 'refusal.INVALID_EMAIL', (text = '') => parseEmail(text) !== null),
-});
+const RULES = object({ email: readBy(parseEmail, 'refusal.INVALID_EMAIL') });
 
 /** Asks for an e-mail address. What was typed is still there if it is opened again. */
 export function ReceiptEmailSheet({ visible, onClose, onSubmit }) {
   const { t } = useTranslation();
   const form = useFormik({
     initialValues: { email: '' },
-    validationSchema: SCHEMA,
+    validationSchema: RULES,
     onSubmit({ email }) {
       onClose();
       return onSubmit(parseEmail(email));

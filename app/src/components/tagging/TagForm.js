@@ -3,11 +3,12 @@ import { FormikProvider, useFormik } from 'formik';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { colors } from '../../constants/colors';
 import { useDemoCab } from '../../hooks/useDemoCab';
 import { useOnline } from '../../hooks/useOnline';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
+import { readBy } from '../../utils/formRules';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -16,9 +17,7 @@ import { RefusalNotice } from '../common/RefusalNotice';
 import { Section } from '../common/Section';
 import { ScanSheet } from '../scanner/ScanSheet';
 
-const SCHEMA = object({
-  plate: string().test('plate', 'refusal.INVALID_PLATE', (text = '') => parsePlate(text) !== null),
-});
+const RULES = object({ plate: readBy(parsePlate, 'refusal.INVALID_PLATE') });
 
 /** The two ways to name a cab. `tag` is the action that takes `{qr}` or `{plate}`. */
 export function TagForm({ tag }) {
@@ -36,7 +35,7 @@ export function TagForm({ tag }) {
 
   const form = useFormik({
     initialValues: { plate: '' },
-    validationSchema: SCHEMA,
+    validationSchema: RULES,
     onSubmit: ({ plate }) => submit('plate', parsePlate(plate)),
   });
   const refusalOf = (by) => way === by && <RefusalNotice error={tag.error} onRetry={tag.retry} />;

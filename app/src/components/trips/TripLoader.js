@@ -3,13 +3,16 @@ import { useTrip } from '../../hooks/useTrip';
 import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
 
-/** Gives `children(booking)` the trip that the screen was opened for; until then, it is the screen. */
-export function TripLoader({ title, children }) {
+/**
+ * Gives `children(booking)` the trip that the screen was opened for; until then, it is the screen.
+ * With `completed`, a copy from before the trip ended does not count.
+ */
+export function TripLoader({ title, completed, children }) {
   const query = useTrip(useRoute().params.bookingId);
-  if (query.data) return children(query.data);
+  if (query.data && (!completed || query.data.status === 'completed')) return children(query.data);
   return (
     <Screen title={title}>
-      <QueryState query={query} />
+      <QueryState query={{ ...query, data: undefined }} />
     </Screen>
   );
 }

@@ -57,7 +57,7 @@ function TripPayment({ booking, navigation }) {
 export function PaymentScreen({ navigation }) {
   const { t } = useTranslation();
   return (
-    <TripLoader title={t('payment.title')}>
+    <TripLoader completed title={t('payment.title')}>
       {(booking) => <TripPayment booking={booking} navigation={navigation} />}
     </TripLoader>
   );

@@ -21,7 +21,7 @@ import { useSavingForm } from '../../hooks/useSavingForm';
 import { refreshBooking } from '../../store/bookingCache';
 import { tagsFor } from '../../utils/ratingTags';
 
-const SCHEMA = object({
+const RULES = object({
   stars: number().min(1),
   comment: string().test('length', 'rateTrip.tooLong', (text = '') => textLength(text) <= LIMITS.comment),
 });
@@ -30,7 +30,7 @@ function RatingForm({ booking: { id, driver }, navigation }) {
   const { t } = useTranslation();
   const { form, save } = useSavingForm({
     initialValues: { stars: 0, tags: [], comment: '' },
-    rules: SCHEMA,
+    rules: RULES,
     submit: (send, { stars, tags, comment }) =>
       send.post(`/bookings/${id}/rating`, { stars, comment, tags: tags.filter((tag) => tagsFor(stars).includes(tag)) }),
     onSaved: () => refreshBooking(id),
@@ -91,7 +91,7 @@ function RatingForm({ booking: { id, driver }, navigation }) {
 export function RateTripScreen({ navigation }) {
   const { t } = useTranslation();
   return (
-    <TripLoader title={t('rateTrip.title')}>
+    <TripLoader completed title={t('rateTrip.title')}>
       {(booking) => <RatingForm booking={booking} navigation={navigation} />}
     </TripLoader>
   );
