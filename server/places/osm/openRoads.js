@@ -6,6 +6,7 @@ import { legsOf, modelledRoadM, routeOf } from '../distanceModel.js';
 import { roadsConfigIn, roadsFolderIn } from './mapFolder.js';
 
 const MOST_LINE_POINTS = 120;
+const TILE_CACHE_BYTES = 256 * 1024 * 1024;
 // A point further than this from every road is off the map. Valhalla's own limit is 35 km.
 const OFF_MAP_M = 400;
 // Valhalla's status for a request that it understood but cannot route: no road near a point, or none between them.
@@ -24,6 +25,7 @@ function thinned(line) {
 export async function openRoads({ valhalla, folder, log }) {
   const config = JSON.parse(await readFile(roadsConfigIn(folder), 'utf8'));
   config.mjolnir.tile_dir = resolve(roadsFolderIn(folder));
+  config.mjolnir.max_cache_size = TILE_CACHE_BYTES;
   config.logging = { type: '' };
   const actor = new valhalla.Actor(config);
 

@@ -29,12 +29,13 @@ describe('naming a pin', () => {
   });
 });
 
-test('each city’s map labels lie in it, and start with its airport', () => {
+test('each city’s map labels start with its airport, lie in it, and end with the towns around it', () => {
   for (const city of cities) {
     const labels = geography.labels(city.id);
     assert.ok(labels.length >= 250, `${city.id} has ${labels.length}`);
     assert.equal(labels[0].kind, 'airport');
-    assert.ok(labels.every((place) => cityAt(cities, place) === city));
+    assert.equal(labels.at(-1).kind, 'town');
+    assert.ok(labels.every((place) => (cityAt(cities, place) === city) === (place.kind !== 'town')));
   }
   assert.deepEqual(geography.labels('nowhere'), []);
 });

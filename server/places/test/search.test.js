@@ -1,28 +1,23 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { cityAt } from '../../../core/geo.js';
 import { PLACE_KINDS } from '../../../core/kinds.js';
 import { readGazetteer } from '../packaged/readGazetteer.js';
+import { riderQueries } from './riderQueries.js';
 import { cities, cityNamed, geographyFor, labelsOf } from './support.js';
 
 const geography = await geographyFor({ after });
 const searchIn = (cityId, q, options) => geography.search({ q, near: cityNamed(cityId).center, ...options });
 const labelsIn = (...request) => labelsOf(searchIn(...request));
 
-const riderQueries = await readFile(new URL('riderQueries.txt', import.meta.url), 'utf8');
-for (const section of riderQueries.split(/^\[/m).slice(1)) {
-  const [heading, ...lines] = section.trim().split('\n');
-  const cityId = heading.slice(0, -1);
+for (const { cityId, queries } of riderQueries) {
   test(`what riders type in ${cityId} has the right place in the first three`, () => {
-    const missed = lines.filter((line) => {
-      const [q, label] = line.split(' > ');
-      return !labelsIn(cityId, q)
-        .slice(0, 3)
-        .some((found) => found.startsWith(label));
-    });
-    assert.deepEqual(missed, []);
+    const isFound = ({ q, label }) => labelsIn(cityId, q).some((found, at) => at < 3 && found.startsWith(label));
+    assert.deepEqual(
+      queries.filter((query) => !isFound(query)),
+      [],
+    );
   });
 }
 
