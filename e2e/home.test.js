@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { formatMoney } from '../core/money.js';
+import { signInToDemo, startTestDemo } from '../demo/test/startTestDemo.js';
 import { HOUR } from '../test-support/movableClock.js';
 import { bid, rideAt, schedule } from '../test-support/rides.js';
 import { PLACES } from '../test-support/samples.js';
 import { waitFor } from '../test-support/waitFor.js';
 import { confirmButton, UNHURRIED } from './support/auction.js';
 import { browserTest } from './support/browserTest.js';
+import { WEB_ROOT } from './support/chromium.js';
 import { expectAccessible } from './support/expectAccessible.js';
 import {
   alert,
@@ -60,8 +62,8 @@ browserTest('the pickup follows the rider on Home, but not once the trip is pric
   const { rider, page } = await openHome(tools);
   const moveTo = ({ lat, lng }) => page.context().setGeolocation({ latitude: lat, longitude: lng });
 
-  await moveTo(PLACES.colaba);
-  await page.getByRole('button', { name: /^Pickup: .*Colaba/ }).waitFor();
+  await moveTo(PLACES.dadarStation);
+  await page.getByRole('button', { name: /^Pickup: .*Dadar/ }).waitFor();
   await button(page, 'Where to?').click();
   await choosePlace(page, 'Drop', 'Bandra');
   await classCard(page, 'sedan').waitFor();
@@ -70,7 +72,7 @@ browserTest('the pickup follows the rider on Home, but not once the trip is pric
   await page.locator(`[data-testid=rider-dot][data-lat="${PLACES.andheri.lat}"]`).last().waitFor({ state: 'attached' });
   await button(page, 'See offers').click();
   const { pickup } = await openBookingOf(rider);
-  assert.deepEqual([pickup.lat, pickup.lng], [PLACES.colaba.lat, PLACES.colaba.lng]);
+  assert.deepEqual([pickup.lat, pickup.lng], [PLACES.dadarStation.lat, PLACES.dadarStation.lng]);
 });
 
 browserTest('with location denied the rider types the pickup', async (tools) => {
@@ -111,23 +113,23 @@ browserTest('a pickup outside every city shows "Not serviced here" and blocks bo
   await classCard(page, 'sedan').waitFor();
 });
 
-browserTest('in the demo one tap picks a city', async (tools) => {
-  const before = (page) =>
-    page.route('**/config', async (route) =>
-      route.fulfill({ json: { ...(await tools.server.visitor.get('/config')), demo: true } }),
-    );
-  const { page } = await openHome(tools, { position: null, before });
-  await button(page, 'Kolkata').waitFor();
-  await saveScreenshot(page, 'state demo cities');
-  await button(page, 'Kolkata').click();
+browserTest(
+  'in the demo one tap picks a city',
+  async (tools) => {
+    const page = await tools.open({ rider: await signInToDemo(tools.server.url), position: null });
+    await button(page, 'Kolkata').waitFor();
+    await saveScreenshot(page, 'state demo cities');
+    await button(page, 'Kolkata').click();
 
-  await heading(page, 'Kolkata').waitFor();
-  await settledMapNames(page);
-  await saveScreenshot(page, 'state demo Kolkata');
-  await radio(page, 'Rental').click();
-  await button(page, 'Choose a package').click();
-  await classCard(page, 'hatchback').waitFor();
-});
+    await heading(page, 'Kolkata').waitFor();
+    await settledMapNames(page);
+    await saveScreenshot(page, 'state demo Kolkata');
+    await radio(page, 'Rental').click();
+    await button(page, 'Choose a package').click();
+    await classCard(page, 'hatchback').waitFor();
+  },
+  { server: () => startTestDemo({ WEB_ROOT }) },
+);
 
 browserTest('offline, booking is disabled with a notice until the network is back', async (tools) => {
   const { page } = await openHome(tools);

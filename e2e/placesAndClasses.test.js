@@ -193,3 +193,20 @@ browserTest('a rental takes five stops and no more, and any can be removed', asy
     ['Juhu', 'Bandra', 'Colaba', 'Powai'],
   );
 });
+
+browserTest('a pickup set on the map replaces what was typed, and the drop is asked for next', async (tools) => {
+  const { page } = await openHome(tools, { position: null });
+  await heading(page, 'Location is off').waitFor();
+  await button(page, 'Book now').click();
+  await field(page, 'Pickup').fill('my lane');
+  await button(page, 'Pick on map').click();
+  await field(page, 'Name for this pin (optional)').fill('Home');
+  await button(page, 'Set pickup here').click();
+
+  await heading(page, 'Choose your drop').waitFor();
+  assert.equal(await field(page, 'Pickup').inputValue(), 'Home');
+  await choosePlace(page, 'Drop', 'Colaba');
+  await classCard(page, 'sedan').waitFor();
+  await button(page, 'Back').click();
+  await heading(page, 'Mumbai').waitFor();
+});

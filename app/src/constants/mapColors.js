@@ -1,7 +1,10 @@
+import { colors } from './colors';
+
 export const mapColors = {
-  ground: '#E3EBF0',
-  graticule: '#D8E2E9',
-  serviceArea: '#E4EEE3',
+  // Neither land nor sea: close up, we know only where the city is.
+  ground: '#DFE9E8',
+  sea: '#CFE1F2',
+  land: '#EEF0E6',
   boundary: '#8FA9C4',
   districts: ['#F1EFE9', '#EDEBE5', '#F4F2ED'],
   districtEdge: '#FFFFFF',
@@ -16,3 +19,5 @@ export const mapColors = {
     landmark: '#7A5C2E',
   },
 };
+
+export const placeColors = { pickup: colors.primary, drop: colors.danger, stop: colors.text };

@@ -19,7 +19,7 @@ const CAB = (
 function GlidingCab({ ping }) {
   const pose = useGlide(ping);
   return (
-    <MapMarker point={pose} heading={pose.heading} layer={3} testID="cab">
+    <MapMarker point={pose} heading={pose.heading} layer={4} testID="cab">
       {CAB}
     </MapMarker>
   );

@@ -17,12 +17,26 @@ import { MapCredits } from './MapCredits';
 import { PIN_BOX, PinNamesContext } from './PlacePin';
 import { RiderDot } from './RiderDot';
 
+// Further out than this, a service area is a speck.
+const OUTLINE_ZOOM = 7;
 const CLOSEST_FIT = 13;
 // On a shorter map, the pins' names would leave no room for the route.
 const ROOM_FOR_NAMES = 150;
 const CREDITS_HEIGHT = 14;
 
-function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets, onMoveStart, onSettle, children }) {
+function SizedMap({
+  size,
+  points,
+  pins = [],
+  line = [],
+  centred,
+  cityId,
+  bookingId,
+  insets,
+  onMoveStart,
+  onSettle,
+  children,
+}) {
   const { t } = useTranslation();
   const { top = 0, bottom = 0 } = insets ?? {};
   const settings = useConfig().data?.map;
@@ -62,10 +76,9 @@ function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets,
           onSettle?.(settled);
         }}
       >
-        <BaseMap tileUrl={settings?.tileUrl} view={view} cities={cities} cityId={cityId} taken={taken} />
-        {cities.map((city) => (
-          <MapOutline key={city.id} points={city.serviceArea} color={mapColors.boundary} />
-        ))}
+        <BaseMap tileUrl={settings?.tileUrl} view={view} cities={cities} cityId={cityId} obstacles={{ taken, line }} />
+        {view.zoom > OUTLINE_ZOOM &&
+          cities.map((city) => <MapOutline key={city.id} points={city.serviceArea} color={mapColors.boundary} />)}
         <PinNamesContext value={hasRoom}>{children}</PinNamesContext>
         <RiderDot />
         {bookingId ? <CabMarker key={bookingId} bookingId={bookingId} onMove={camera.follow} /> : null}
@@ -87,7 +100,7 @@ function SizedMap({ size, points, pins = [], centred, cityId, bookingId, insets,
   );
 }
 
-/** A map that fills its parent and frames `points` clear of the `insets`, or if `centred` in its very middle. Names keep away from `pins`. */
+/** A map that fills its parent and frames `points` clear of the `insets`, or if `centred` in its very middle. Names keep away from `pins` and the `line`. */
 export function MapFrame({ style, ...props }) {
   const [size, setSize] = useState(null);
 

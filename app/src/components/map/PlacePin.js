@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, shadow, space } from '../../constants/layout';
+import { placeColors } from '../../constants/mapColors';
 import { MapMarker } from './MapCanvas';
 import { MapText } from './MapText';
 
@@ -10,15 +11,13 @@ export const PIN_BOX = { width: 136, height: 84 };
 /** Whether the map has room to name its pins. */
 export const PinNamesContext = createContext(true);
 
-const FILLS = { pickup: colors.primary, drop: colors.danger, stop: colors.text };
-
 /** A round pin. A stop shows its `number`; the pickup and the drop show their name, above or below. */
 export function PlacePin({ kind, place, number, nameBelow }) {
   const isNamed = useContext(PinNamesContext) && !number;
   return (
-    <MapMarker point={place} layer={2} testID={`${kind}-pin`}>
+    <MapMarker point={place} layer={number ? 2 : 3} testID={`${kind}-pin`}>
       <View style={styles.box}>
-        <View style={[styles.pin, { backgroundColor: FILLS[kind] }]}>
+        <View style={[styles.pin, { backgroundColor: placeColors[kind] }]}>
           {number ? <MapText color={colors.onPrimary}>{number}</MapText> : <View style={styles.core} />}
         </View>
         {isNamed && (

@@ -28,10 +28,11 @@ export function RideMap({ pickup, drop, stops, routeLine, ...frame }) {
   }, [pins, line, cities, frame.cityId]);
 
   // Each name goes on the side away from the other pin, which keeps it off the route.
-  const headsNorth = pins.length > 1 && pins[pins.length - 1].lat > pins[0].lat;
+  const others = drop ? [drop] : pins.slice(1);
+  const headsNorth = others.filter(({ lat }) => lat > pins[0].lat).length > others.length / 2;
 
   return (
-    <MapFrame points={points} pins={pins} {...frame}>
+    <MapFrame points={points} pins={pins} line={line} {...frame}>
       {line.length > 1 && <MapLine points={line} color={colors.surface} width={9} />}
       {line.length > 1 && <MapLine points={line} color={colors.primaryDark} width={4.5} layer={1} />}
       {pickup && <PlacePin kind="pickup" place={pickup} nameBelow={headsNorth} />}

@@ -1,49 +1,64 @@
 import L from 'leaflet';
 import { useMemo } from 'react';
 import { mapColors } from '../../constants/mapColors';
+import { useLandOutlines } from '../../hooks/useLandOutlines';
 import { useMapLabels } from '../../hooks/useMapLabels';
 import { districtsAround } from '../../utils/districtsAround';
 import { labelsThatFit } from '../../utils/mapLabels';
+import { CityNames } from './CityNames';
 import { useLayer } from './leafletContext.web';
 import { PlaceName } from './PlaceName';
 
-// Further out than this, a city is one name.
-const DISTRICT_ZOOM = 8.5;
+// Closer than this, the coast is too rough to draw; further out, districts are too small.
+const DISTRICT_ZOOM = 9.2;
+const WORLD = [
+  [-85, -180],
+  [-85, 360],
+  [85, 360],
+  [85, -180],
+];
 
-const Graticule = L.GridLayer.extend({
-  createTile() {
-    const square = document.createElement('div');
-    square.style.boxShadow = `inset 1px 1px ${mapColors.graticule}`;
-    return square;
-  },
-});
+const isTown = ({ kind }) => kind === 'town';
+const area = (outline, fillColor, edge = { stroke: false }) => ({ outline, fillColor, ...edge });
 
-// A canvas in the tiles' pane: hundreds of shapes cost little there, and lie under the route.
-function drawGround(cities, places) {
-  const renderer = L.canvas({ pane: 'tilePane', padding: 0.5 });
-  const area = (outline, fillColor, edge) =>
-    L.polygon(outline, { renderer, interactive: false, fillColor, fillOpacity: 1, ...edge });
+const districts = (places) =>
+  districtsAround(places).map(({ place, outline }, index) =>
+    area(outline, mapColors.districtByKind[place.kind] ?? mapColors.districts[index % mapColors.districts.length], {
+      color: mapColors.districtEdge,
+      weight: 1.5,
+    }),
+  );
 
-  return L.layerGroup([
-    ...cities.map((city) => area(city.serviceArea, mapColors.serviceArea, { stroke: false })),
-    ...districtsAround(places).map(({ place, outline }, index) =>
-      area(outline, mapColors.districtByKind[place.kind] ?? mapColors.districts[index % mapColors.districts.length], {
-        color: mapColors.districtEdge,
-        weight: 2,
-      }),
-    ),
-  ]);
-}
+const country = (land) =>
+  land.length === 0 ? [] : [area(WORLD, mapColors.sea), ...land.map((outline) => area(outline, mapColors.land))];
 
-/** The map when there are no tiles: service areas, the districts round known places, and the names that fit. */
-export function SketchMap({ view, cities, cityId, taken }) {
-  const known = useMapLabels(cityId);
+/** The map when there are no tiles: the coast from afar, the districts round known places close up, and their names. */
+export function SketchMap({ view, cities, cityId, obstacles }) {
   const isClose = view.zoom >= DISTRICT_ZOOM;
-  useLayer(useMemo(() => new Graticule({ tileSize: 64, zIndex: 0 }), []));
-  useLayer(useMemo(() => drawGround(cities, isClose ? known : []), [cities, known, isClose]));
+  const known = useMapLabels(cityId);
+  const land = useLandOutlines(!isClose);
 
-  const names = isClose ? known : cities.map(({ name, center }) => ({ ...center, label: name, kind: 'town' }));
-  return labelsThatFit(names, view, taken).map((place) => (
-    <PlaceName key={`${place.label} ${place.lat} ${place.lng}`} place={place} />
-  ));
+  // A canvas in the tiles' pane: hundreds of shapes cost little there, and lie under the route.
+  const renderer = useMemo(() => L.canvas({ pane: 'tilePane', padding: 0.5 }), []);
+  useLayer(renderer);
+  useLayer(
+    useMemo(() => {
+      const areas = isClose ? districts(known.filter((place) => !isTown(place))) : country(land);
+      return L.layerGroup(
+        areas.map(({ outline, ...style }) =>
+          L.polygon(outline, { renderer, interactive: false, fillOpacity: 1, ...style }),
+        ),
+      );
+    }, [renderer, isClose, known, land]),
+  );
+
+  const names = labelsThatFit(isClose ? known : known.filter(isTown), view, obstacles);
+  return (
+    <>
+      {!cityId && !isClose && <CityNames cities={cities} />}
+      {names.map((place) => (
+        <PlaceName key={`${place.label} ${place.lat} ${place.lng}`} place={place} />
+      ))}
+    </>
+  );
 }

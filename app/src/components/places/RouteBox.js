@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
+import { placeColors } from '../../constants/mapColors';
 import { IconButton } from '../common/IconButton';
 
-const DOTS = { pickup: colors.primary, drop: colors.danger, stop: colors.text };
-
-export const RouteDot = ({ field }) => <View style={[styles.dot, { backgroundColor: DOTS[field] }]} />;
+export const RouteDot = ({ field }) => <View style={[styles.dot, { backgroundColor: placeColors[field] }]} />;
 
 /** One box for a trip's `fields`, each drawn by `renderField` beside its dot. With two, they can be swapped. */
 export function RouteBox({ fields, renderField, onSwap, style }) {

@@ -9,6 +9,7 @@ import { Sheet } from '../common/Sheet';
 import { Skeleton } from '../common/Skeleton';
 import { ClassCard } from './ClassCard';
 import { FareDetails } from './FareDetails';
+import { ModeRow } from './ModeRow';
 import { QuoteRefusal } from './QuoteRefusal';
 
 /** The class cards of a `plan` (useTripPlan), or their wait, or why there are none. */
@@ -21,11 +22,14 @@ export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } })
   if (!draft.pickup) return null;
   if (!quote.data) {
     return (
-      <View role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
-        {CAR_CLASSES.map((carClass) => (
-          <Skeleton key={carClass} height={68} />
-        ))}
-      </View>
+      <>
+        <ModeRow draft={draft} />
+        <View role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
+          {CAR_CLASSES.map((carClass) => (
+            <Skeleton key={carClass} height={68} />
+          ))}
+        </View>
+      </>
     );
   }
 
@@ -33,6 +37,7 @@ export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } })
   const detailed = quote.data.fares.find(({ carClass }) => carClass === details.carClass);
   return (
     <>
+      <ModeRow draft={draft} />
       <View role={single ? 'radiogroup' : 'group'} aria-label={t(`plan.classes.${draft.mode}`)} style={styles.cards}>
         {quote.data.fares.map((fare) => (
           <ClassCard

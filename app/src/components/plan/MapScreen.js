@@ -23,14 +23,14 @@ function BackButton() {
 
 /**
  * A full-bleed map under a floating button and title, and a sheet that takes the room it needs and then scrolls.
- * With `mapFirst` the map is what the rider works with, and keeps more of the screen.
+ * `mapShare` is the part of the screen's height that the sheet must leave to the map.
  */
-export function MapScreen({ title, button = <BackButton />, renderMap, mapFirst, footer, children }) {
+export function MapScreen({ title, button = <BackButton />, renderMap, mapShare, footer, children }) {
   const { top } = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(top + space.md + 48);
   const { height } = useWindowDimensions();
   const usualMap = useLargeText() ? size.target + space.lg : height * LEAST_MAP_SHARE;
-  const leastMap = mapFirst ? height / 3 : usualMap;
+  const leastMap = mapShare === undefined ? usualMap : height * mapShare;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

@@ -1,6 +1,5 @@
 import { DraftRoute } from '../../components/places/DraftRoute';
 import { ClassPicker } from '../../components/plan/ClassPicker';
-import { ModeRow } from '../../components/plan/ModeRow';
 import { PlanScreen } from '../../components/plan/PlanScreen';
 import { useTripPlan } from '../../hooks/useTripPlan';
 
@@ -9,7 +8,6 @@ export function ChooseClassScreen() {
   return (
     <PlanScreen plan={plan}>
       <DraftRoute />
-      <ModeRow draft={plan.draft} />
       <ClassPicker plan={plan} />
     </PlanScreen>
   );

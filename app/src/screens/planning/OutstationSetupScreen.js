@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Segmented } from '../../components/common/Segmented';
 import { DraftRoute } from '../../components/places/DraftRoute';
 import { ClassPicker } from '../../components/plan/ClassPicker';
-import { ModeRow } from '../../components/plan/ModeRow';
 import { PlanScreen } from '../../components/plan/PlanScreen';
 import { ReturnField } from '../../components/schedule/ReturnField';
 import { usePickupWindow } from '../../hooks/usePickupWindow';
@@ -34,7 +33,6 @@ export function OutstationSetupScreen() {
         onChange={setKind}
       />
       {isReturn && <ReturnField startsAt={startsAt} city={city} />}
-      <ModeRow draft={draft} />
       <ClassPicker plan={plan} />
     </PlanScreen>
   );

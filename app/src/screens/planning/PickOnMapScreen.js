@@ -11,12 +11,10 @@ import { TextField } from '../../components/common/TextField';
 import { CentrePin } from '../../components/map/CentrePin';
 import { MapFrame } from '../../components/map/MapFrame';
 import { MapScreen } from '../../components/plan/MapScreen';
-import { colors } from '../../constants/colors';
+import { placeColors } from '../../constants/mapColors';
 import { iconOfPlace } from '../../constants/placeIcons';
 import { usePin } from '../../hooks/usePin';
 import { usePlaceChoice } from '../../hooks/usePlaceChoice';
-
-const PIN_COLORS = { pickup: colors.primary, drop: colors.danger, stop: colors.text };
 
 /** Takes PlaceSearch's params. */
 export function PickOnMapScreen({ navigation, route: { params } }) {
@@ -25,6 +23,7 @@ export function PickOnMapScreen({ navigation, route: { params } }) {
   const pin = usePin(field);
   const choice = usePlaceChoice(params);
   const [name, setName] = useState('');
+  const [isNaming, setIsNaming] = useState(false);
   const isUnserved = field === 'pickup' && !pin.city;
 
   function confirm() {
@@ -38,7 +37,8 @@ export function PickOnMapScreen({ navigation, route: { params } }) {
   return (
     <MapScreen
       title={t('places.moveMap')}
-      mapFirst
+      // The keyboard needs the room.
+      mapShare={isNaming ? 0 : 1 / 3}
       renderMap={(insets) => (
         <>
           <MapFrame
@@ -49,7 +49,7 @@ export function PickOnMapScreen({ navigation, route: { params } }) {
             onMoveStart={pin.lift}
             onSettle={pin.drop}
           />
-          <CentrePin color={PIN_COLORS[field]} lifted={pin.isLifted} />
+          <CentrePin color={placeColors[field]} lifted={pin.isLifted} />
         </>
       )}
       footer={
@@ -76,6 +76,8 @@ export function PickOnMapScreen({ navigation, route: { params } }) {
         placeholder={t('places.pinNameExample')}
         value={name}
         onChangeText={setName}
+        onFocus={() => setIsNaming(true)}
+        onBlur={() => setIsNaming(false)}
         maxLength={LIMITS.placeLabel}
       />
     </MapScreen>

@@ -34,7 +34,8 @@ export function PlaceSearchScreen({ navigation, route: { params } }) {
 
   // Text belongs to the field that it was typed in; the other shows its place.
   const [typing, setTyping] = useState(null);
-  const typed = typing?.field === field ? typing.text.trim() : '';
+  const text = typing?.field === field ? typing.text : null;
+  const typed = text?.trim() ?? '';
   const near = draft.pickup ?? position ?? draft.drop;
   const search = usePlaceSearch(typed, { near, preferTowns: draft.tripType === 'outstation' && field === 'drop' });
 
@@ -57,12 +58,12 @@ export function PlaceSearchScreen({ navigation, route: { params } }) {
     <PlaceInput
       field={name}
       active={name === field && isFocused}
-      value={typing?.field === name ? typing.text : (draft[name]?.label ?? '')}
+      value={(name === field ? text : null) ?? draft[name]?.label ?? ''}
       onFocus={() => name !== field && edit(name)}
-      onChangeText={(text) => setTyping({ field: name, text })}
+      onChangeText={(changed) => setTyping({ field: name, text: changed })}
     />
   );
-  const isComplete = !alone && draft.pickup && draft.drop && !typing;
+  const isComplete = !alone && draft.pickup && draft.drop && text === null;
 
   return (
     <Screen

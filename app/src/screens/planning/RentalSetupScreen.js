@@ -4,7 +4,6 @@ import { QueryState } from '../../components/common/QueryState';
 import { Skeleton } from '../../components/common/Skeleton';
 import { DraftRoute } from '../../components/places/DraftRoute';
 import { ClassPicker } from '../../components/plan/ClassPicker';
-import { ModeRow } from '../../components/plan/ModeRow';
 import { PackagePicker } from '../../components/plan/PackagePicker';
 import { PlanScreen } from '../../components/plan/PlanScreen';
 import { QuoteRefusal } from '../../components/plan/QuoteRefusal';
@@ -28,7 +27,6 @@ export function RentalSetupScreen() {
           selected={selected}
           onChoose={({ id }) => draft.change({ packageId: id })}
         />
-        <ModeRow draft={draft} />
         <ClassPicker plan={plan} />
       </>
     );
