@@ -128,6 +128,7 @@ describe('PostgreSQL', { ...NEEDS_POSTGRES, concurrency: 2 }, () => {
 
     await waitFor(() => phone.socket.disconnected || phone.received('offer').length > 0, 'the rider to be told');
     assert.equal(link.cuts, 1);
+    await untilEventsCross(t, weak, sound);
   });
 
   test('stops answering one server: its calls end in 503, and the other goes on', async (t) => {
