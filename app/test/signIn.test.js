@@ -1,14 +1,13 @@
 /** @jest-environment ./test/support/serverEnvironment.js */
 import { screen, waitFor } from '@testing-library/react-native';
 import { api } from '../src/services/api';
+import { learnServerTime } from '../src/services/serverClock';
 import { askForCode, openFromMenu, signInOnScreen } from './support/account';
 import { rides, samples, server } from './support/backend';
 import { device } from './support/device';
 import { fill, openApp, restartApp, savedOnPhone, tap } from './support/openApp';
 
 const { sms } = server.gateways;
-
-afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ['98765 43210', '+919876543210'],
@@ -56,8 +55,8 @@ test('a new code can be asked for after 30 seconds', async () => {
   await askForCode(phone);
   expect(screen.getByText(/You can ask for a new code in/)).toBeOnTheScreen();
 
-  const { now } = Date;
-  jest.spyOn(Date, 'now').mockImplementation(() => now() + 30_000);
+  const now = Date.now();
+  learnServerTime(new Date(now + 31_000).toISOString(), now, now);
   await tap('Send a new code');
   await screen.findByText(/You can ask for a new code in/);
   expect(sms.messages.filter(({ to }) => to === phone)).toHaveLength(2);

@@ -1,4 +1,5 @@
 /** @jest-environment ./test/support/serverEnvironment.js */
+import { formatMoney } from '@citycab/core/money.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { usePingStore } from '../src/store/pingStore';
@@ -34,8 +35,9 @@ afterEach(() => jest.restoreAllMocks());
 test('the status line follows the ride, which ends at Payment', async () => {
   const { booking } = await openOnRide('driver_assigned');
   await heading('Your driver is on the way');
-  expect(screen.getByText('At Mumbai Airport Terminal 2 in about 5 min')).toBeOnTheScreen();
+  expect(screen.getByText('At your pickup in about 5 min')).toBeOnTheScreen();
   expect(screen.getByText(booking.pickupNote)).toBeOnTheScreen();
+  expect(screen.getByText(formatMoney(booking.amountDue))).toBeOnTheScreen();
 
   await rides.report(server, booking, 'arriving');
   await heading('Your driver is arriving');
@@ -157,7 +159,7 @@ describe('a trip tagged by its plate', () => {
     const answer = await openOnTaggedTrip();
     expect(screen.queryByText(/Bandra/)).toBeNull();
     await answer(true);
-    await screen.findByText('Going to Bandra West');
+    await screen.findByText('Drop: Bandra West');
     expect(screen.queryByText(/Ask the driver to confirm/)).toBeNull();
   });
 

@@ -55,8 +55,8 @@ export function LiveRide({ booking, isReconnecting, onCancel }) {
           <DriverCard driver={driver} />
           {isBeforePickup && pickupNote ? <Notice icon={MapPin} text={pickupNote} /> : null}
           <RideActions booking={booking} onCancel={onCancel} />
-          {!placesHidden && <RouteSummary trip={booking} />}
           <RideTerms booking={booking} />
+          {!placesHidden && <RouteSummary trip={booking} />}
         </ScrollView>
       </View>
       <BottomBar>

@@ -7,17 +7,12 @@ import { AppText } from '../common/AppText';
 const Detail = ({ children }) => <AppText color={colors.textMuted}>{children}</AppText>;
 
 /** Counts down the time that the driver promised, and names no time once that has passed. */
-function Approach({ booking: { assignedAt, etaMin, pickup } }) {
+function Approach({ booking: { assignedAt, etaMin } }) {
   const { t } = useTranslation();
   const minutes = Math.ceil(useSecondsLeft(Date.parse(assignedAt) + (etaMin ?? 0) * 60_000) / 60);
-  const place = pickup.label;
   // The server's clock is known only to within a round trip.
   const promised = Math.min(minutes, etaMin ?? 0);
-  return (
-    <Detail>
-      {promised ? t('tracking.arrivesIn', { place, minutes: promised }) : t('tracking.comingTo', { place })}
-    </Detail>
-  );
+  return <Detail>{promised ? t('tracking.arrivesIn', { minutes: promised }) : t('tracking.coming')}</Detail>;
 }
 
 const HEADLINES = {

@@ -2,11 +2,11 @@ export default {
   tracking: {
     title: 'Your ride',
     onTheWay: 'Your driver is on the way',
-    arrivesIn: 'At {{place}} in about {{minutes}} min',
-    comingTo: 'Coming to {{place}}',
+    arrivesIn: 'At your pickup in about {{minutes}} min',
+    coming: 'Coming to your pickup',
     arriving: 'Your driver is arriving',
     checkPlate: 'Check the number plate before you get in.',
-    goingTo: 'Going to {{place}}',
+    goingTo: 'Drop: {{place}}',
     reconnecting: 'Reconnecting',
     hidden:
       'You tagged this cab by its number, which anyone can read. Ask the driver to confirm that you are the passenger, and the route will appear.',
@@ -61,7 +61,7 @@ export default {
     locationUnknown: 'My location is unknown.',
     cab: 'Cab {{plate}}, {{car}}, driver {{driver}}.',
     cabLocation: 'Cab last seen ({{time}}): {{link}}',
-    pickup: 'Pickup at {{place}}: {{link}}',
+    pickup: 'Pickup ({{place}}): {{link}}',
     share: 'I am taking a cab.',
     shareTo: 'I am taking a cab to {{place}}.',
   },

@@ -2,11 +2,11 @@ export default {
   tracking: {
     title: 'आपकी राइड',
     onTheWay: 'आपके ड्राइवर रास्ते में हैं',
-    arrivesIn: 'करीब {{minutes}} मिनट में {{place}} पर',
-    comingTo: '{{place}} आ रहे हैं',
+    arrivesIn: 'करीब {{minutes}} मिनट में आपके पिकअप पर',
+    coming: 'आपके पिकअप की ओर आ रहे हैं',
     arriving: 'आपके ड्राइवर पहुँच रहे हैं',
     checkPlate: 'बैठने से पहले नंबर प्लेट मिला लें।',
-    goingTo: '{{place}} की ओर',
+    goingTo: 'ड्रॉप: {{place}}',
     reconnecting: 'फिर से जुड़ रहे हैं',
     hidden:
       'आपने यह कैब उसके नंबर से टैग की है, जिसे कोई भी पढ़ सकता है। ड्राइवर से पुष्टि करने को कहें कि यात्री आप हैं, फिर रास्ता दिखेगा।',
@@ -60,7 +60,7 @@ export default {
     locationUnknown: 'मेरी लोकेशन पता नहीं है।',
     cab: 'कैब {{plate}}, {{car}}, ड्राइवर {{driver}}।',
     cabLocation: 'कैब आखिरी बार यहाँ थी ({{time}}): {{link}}',
-    pickup: 'पिकअप {{place}}: {{link}}',
+    pickup: 'पिकअप ({{place}}): {{link}}',
     share: 'मेरी कैब की जानकारी:',
     shareTo: '{{place}} तक की मेरी कैब की जानकारी:',
   },

@@ -77,12 +77,11 @@ const styles = StyleSheet.create({
   logo: {
     alignSelf: 'center',
     marginBottom: space.md,
-    padding: space.lg,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
     ...shadow.raised,
   },
-  mark: { width: 56, height: 56 },
+  mark: { width: 88, height: 88 },
   card: {
     gap: space.lg,
     marginTop: space.xxl,
