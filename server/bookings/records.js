@@ -86,9 +86,19 @@ export function draftBooking({ rider, city, trip, quote, fares, now }) {
   };
 }
 
+function announce(publisher, booking, { wasRequested, formerDriverId = null }) {
+  publisher.publish('booking', { once: `${booking.id} ${booking.version}`, booking, wasRequested, formerDriverId });
+}
+
+/** For a repeated call, whose first try may have been committed by a server that died before it could say so. */
+export function announceAgain(publisher, booking) {
+  announce(publisher, booking, { wasRequested: true });
+  return booking;
+}
+
 export function addBooking(tx, booking) {
   insertBooking(tx, rowOf(booking));
-  tx.publish('booking', { booking, wasRequested: false, formerDriverId: null });
+  announce(tx, booking, { wasRequested: false });
   return booking;
 }
 
@@ -105,7 +115,7 @@ export function changeBooking(tx, before, changes) {
   updateBooking(tx, rowOf(booking));
   if (booking.userId !== before.userId) updateOwner(tx, booking);
   const formerDriverId = phaseOf(before) === 'driving' ? before.driverId : null;
-  tx.publish('booking', { booking, wasRequested: isRequested(before), formerDriverId });
+  announce(tx, booking, { wasRequested: isRequested(before), formerDriverId });
   return booking;
 }
 

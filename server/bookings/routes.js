@@ -8,7 +8,7 @@ import { cancelBooking } from './cancelBooking.js';
 import { createBooking } from './createBooking.js';
 import { findBooking, RIDER_LISTS } from './queries.js';
 import { rateTrip } from './rateTrip.js';
-import { requireOwnBooking } from './records.js';
+import { announceAgain, requireOwnBooking } from './records.js';
 import { Booking, BookingInFull, fareMode, mode, ratingFields } from './schemas.js';
 import { detailsOf } from './showBooking.js';
 import { tagRide } from './tagRide.js';
@@ -22,7 +22,9 @@ const choices = {
   expectedAmountDue: t.described(t.paise, 'The amount shown to the rider; FARE_CHANGED if the server’s differs'),
 };
 
-const findOwnBooking = async ({ db }, id, rider) => riderView(requireOwnBooking(await findBooking(db, { id }), rider));
+const findOwnBooking = async ({ db }, id, rider) => requireOwnBooking(await findBooking(db, { id }), rider);
+const reloadBooking = async (services, id, rider) =>
+  riderView(announceAgain(services.bus, await findOwnBooking(services, id, rider)));
 
 export const bookingRoutes = [
   {
@@ -42,7 +44,7 @@ export const bookingRoutes = [
     ),
     answer: Booking,
     act: createBooking,
-    reload: findOwnBooking,
+    reload: reloadBooking,
   },
   {
     call: 'GET /bookings',
@@ -61,7 +63,7 @@ export const bookingRoutes = [
     answer: BookingInFull,
     async act(services, { rider, params }) {
       const booking = await findOwnBooking(services, params.id, rider);
-      return Object.assign(booking, await detailsOf(services, booking));
+      return Object.assign(riderView(booking), await detailsOf(services, booking));
     },
   },
   {
@@ -72,7 +74,7 @@ export const bookingRoutes = [
     body: t.input({ offerId: t.id }, choices),
     answer: Booking,
     act: acceptOffer,
-    reload: findOwnBooking,
+    reload: reloadBooking,
   },
   {
     call: 'POST /bookings/:id/cancel',
@@ -82,7 +84,7 @@ export const bookingRoutes = [
     body: t.nothing,
     answer: Booking,
     act: cancelBooking,
-    reload: findOwnBooking,
+    reload: reloadBooking,
   },
   {
     call: 'POST /bookings/:id/rating',
@@ -106,6 +108,6 @@ export const bookingRoutes = [
     body: t.input({}, { plate: t.text(40), qr: { ...t.text(1000), pattern: '^[^\\u0000]*$' } }),
     answer: Booking,
     act: tagRide,
-    reload: findOwnBooking,
+    reload: reloadBooking,
   },
 ];

@@ -108,7 +108,14 @@ export async function openPostgres(url, log) {
   const reads = createGatherer(setImmediate, (batch) => withConnection((send) => send(batch)));
 
   return {
-    run: (build, parameters) => reads.run(statementOf(build, parameters)),
+    run: (build, parameters) =>
+      reads.run(statementOf(build, parameters)).catch(async (error) => {
+        if (error instanceof Refusal) throw error;
+        // The fault may have been another read's, so this one is sent again alone.
+        const statement = statementOf(build, parameters);
+        await withConnection((send) => send([statement]));
+        return statement.rows;
+      }),
     async transact(work) {
       for (let tried = 1; ; tried++) {
         try {

@@ -1,4 +1,5 @@
 import { lockBooking } from '../bookings/queries.js';
+import { announceAgain } from '../bookings/records.js';
 import { dispatchView } from '../bookings/views.js';
 import { refuse } from '../Refusal.js';
 
@@ -6,6 +7,8 @@ import { refuse } from '../Refusal.js';
 export const changeForDispatch =
   (change) =>
   (services, { params, body, write }) =>
-    write(async (tx) =>
-      dispatchView(await change(services, tx, (await lockBooking(tx, params)) ?? refuse('NOT_FOUND'), body)),
-    );
+    write(async (tx) => {
+      const before = (await lockBooking(tx, params)) ?? refuse('NOT_FOUND');
+      const booking = await change(services, tx, before, body);
+      return dispatchView(booking === before ? announceAgain(tx, booking) : booking);
+    });

@@ -28,7 +28,9 @@ export function useSchemas(app) {
     return (given) => {
       validate ??= (httpPart === 'body' ? forBodies : forText).compile(schema);
       const value = given ?? {};
-      return validate(value) ? { value } : { error: refusalFor(validate.errors[0]) };
+      // Ajv skips the limits of a text that it has just coerced to Infinity, but not on a second pass.
+      const isValid = validate(value) && (httpPart === 'body' || validate(value));
+      return isValid ? { value } : { error: refusalFor(validate.errors[0]) };
     };
   });
 
