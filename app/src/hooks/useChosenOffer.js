@@ -3,6 +3,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { findOffer, offersIn, useOffersStore } from '../store/offersStore';
 import { useHasPassed } from './useHasPassed';
 
+function whyLost({ gone }, { timeIsUp, replaced }) {
+  if (gone === 'expired' || (timeIsUp && !gone)) return 'expired';
+  return replaced ? 'replaced' : gone;
+}
+
 /** The offer on Confirm. Once it cannot be taken, `lost` says why and `proposal` is the nearest one that can. */
 export function useChosenOffer(bookingId, offerId) {
   const { offer, replaced } = useOffersStore(
@@ -13,7 +18,7 @@ export function useChosenOffer(bookingId, offerId) {
     }),
   );
   const timeIsUp = useHasPassed(offer?.expiresAt);
-  const lost = offer?.gone ?? (timeIsUp ? 'expired' : replaced ? 'replaced' : null);
+  const lost = offer && whyLost(offer, { timeIsUp, replaced });
 
   const proposal = useOffersStore((state) => {
     if (!lost) return null;

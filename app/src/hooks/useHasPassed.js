@@ -1,9 +1,6 @@
-import { useSyncExternalStore } from 'react';
-import { onTick } from '../services/onTick';
-import { serverNow } from '../services/serverClock';
+import { useClockReading } from './useClockReading';
 
-/** Whether the server's clock has reached an instant; never, for none. Renders once, when it does. */
-export function useHasPassed(instant) {
-  const deadline = instant ? new Date(instant).getTime() : Infinity;
-  return useSyncExternalStore(onTick, () => serverNow() >= deadline);
-}
+const isDue = (msLeft) => msLeft <= 0;
+
+/** Whether the server's clock has reached an instant; never, for none. */
+export const useHasPassed = (instant) => useClockReading(isDue, instant ? new Date(instant).getTime() : Infinity);

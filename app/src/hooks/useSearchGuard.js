@@ -22,6 +22,7 @@ export function useSearchGuard(bookingId, isOpen) {
 
   return {
     asking: step === 'asking',
+    isEnding: cancel.busy || step === 'closing' || step === 'leaving',
     cancel,
     stopSearch: () => cancel.run(bookingId),
     leave,

@@ -1,9 +1,6 @@
-import { useSyncExternalStore } from 'react';
-import { onTick } from '../services/onTick';
-import { serverNow } from '../services/serverClock';
+import { useClockReading } from './useClockReading';
 
-/** Whole seconds until an instant on the server's clock, never below 0. Renders only when that number changes. */
-export function useSecondsLeft(instant) {
-  const deadline = new Date(instant).getTime();
-  return useSyncExternalStore(onTick, () => Math.max(0, Math.ceil((deadline - serverNow()) / 1000)));
-}
+const wholeSeconds = (msLeft) => Math.max(0, Math.ceil(msLeft / 1000));
+
+/** Whole seconds until an instant on the server's clock, never below 0. */
+export const useSecondsLeft = (instant) => useClockReading(wholeSeconds, new Date(instant).getTime());

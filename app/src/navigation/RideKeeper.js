@@ -17,7 +17,7 @@ function Watched({ bookingId }) {
 export function RideKeeper() {
   const navigation = useNavigation();
   const { live, query } = useOpenBookings();
-  const heardFromServer = query.isFetchedAfterMount && query.isSuccess;
+  const heardFromServer = query.isFetchedAfterMount && query.isSuccess && !query.isFetching;
   const resumed = useRef(false);
   useKeepPastTrips();
 

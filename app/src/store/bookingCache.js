@@ -8,6 +8,7 @@ const OPEN_KEY = ['bookings', 'open'];
 const MOST_OPEN = 40;
 
 const keyOf = (bookingId) => ['booking', bookingId];
+const knownOpen = () => queryClient.getQueryData(OPEN_KEY) ?? [];
 const listeners = new Set();
 
 /** Calls `listener(booking, previous)` for each newer version heard of. Returns how to stop. */
@@ -51,6 +52,9 @@ export const wasFetchedWhole = (booking) => booking.payments !== undefined;
 
 export const bookingQuery = (bookingId) => ({
   queryKey: keyOf(bookingId),
+  // The list is kept on the phone, so a live ride can be shown after a restart with no network.
+  initialData: () => knownOpen().find(({ id }) => id === bookingId),
+  initialDataUpdatedAt: 0,
   async queryFn() {
     const knownBeforeAsking = knownOffers(bookingId);
     const answer = await api.get(`/bookings/${bookingId}`);
@@ -69,12 +73,13 @@ export const openBookingsQuery = {
   ...KEPT_ON_PHONE,
   queryKey: OPEN_KEY,
   async queryFn() {
+    const knownBefore = new Set(knownOpen().map(({ id }) => id));
     const answer = await api.get('/bookings', { params: { scope: 'open', limit: MOST_OPEN } });
-    const listed = new Set(answer.map(({ id }) => id));
-    const unlisted = (queryClient.getQueryData(OPEN_KEY) ?? []).filter(({ id }) => !listed.has(id));
-    // Each of these has ended, or was made after the server wrote its answer.
-    for (const { id } of unlisted) refreshBooking(id);
-    return answer.map(rememberBooking).filter(({ status }) => !hasEnded(status));
+    const unlisted = knownOpen().filter(({ id }) => !answer.some((listed) => listed.id === id));
+    const madeMeanwhile = unlisted.filter(({ id }) => !knownBefore.has(id));
+    // The others have ended unheard of.
+    for (const { id } of unlisted) if (knownBefore.has(id)) refreshBooking(id);
+    return [...madeMeanwhile, ...answer.map(rememberBooking)].filter(({ status }) => !hasEnded(status));
   },
 };
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
@@ -11,7 +12,7 @@ import { Touchable } from '../common/Touchable';
 const SHARES = { all: 4, hatchback: 10, sedan: 7.2, suv: 7 };
 
 /** A chip for each class asked for, with its number of offers and its lowest fare. */
-export function ClassFilter({ carClasses, tallies, value, onChange }) {
+export const ClassFilter = memo(function ClassFilter({ carClasses, tallies, value, onChange }) {
   const { t } = useTranslation();
   const largeText = useLargeText();
   const names = carClasses.length > 1 ? ['all', ...carClasses] : carClasses;
@@ -43,7 +44,7 @@ export function ClassFilter({ carClasses, tallies, value, onChange }) {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: 6 },

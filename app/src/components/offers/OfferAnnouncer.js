@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../utils/format';
 import { Announcement } from '../common/Announcement';
@@ -7,7 +7,7 @@ import { Announcement } from '../common/Announcement';
 const QUIET_MS = 10_000;
 
 /** Tells a screen reader of the first offer at once, and after that sums up no more often than every 10 s. */
-export function OfferAnnouncer({ count, lowestFare }) {
+export const OfferAnnouncer = memo(function OfferAnnouncer({ count, lowestFare }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const summary = focused && count > 0 ? t('offers.countFrom', { count, fare: formatMoney(lowestFare) }) : '';
@@ -24,4 +24,4 @@ export function OfferAnnouncer({ count, lowestFare }) {
   }, [summary, spoken]);
 
   return <Announcement text={spoken} />;
-}
+});

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
@@ -21,7 +21,7 @@ import { SortControl } from './SortControl';
 
 const NEW_FOR_MS = 2000;
 
-function ListEnd({ booking: { driversAsked, tripType, fares } }) {
+const ListEnd = memo(function ListEnd({ booking: { driversAsked, tripType, fares } }) {
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>
@@ -31,7 +31,7 @@ function ListEnd({ booking: { driversAsked, tripType, fares } }) {
       {tripType !== 'rental' && <FareGuide fares={fares} />}
     </View>
   );
-}
+});
 
 /** An open search: the class chips and the sorts, over the offers or the wait for them. */
 export function OfferBoard({ booking, query, widen, onPick }) {
@@ -39,13 +39,14 @@ export function OfferBoard({ booking, query, widen, onPick }) {
   const [isResumed] = useState(() => serverNow() - Date.parse(booking.createdAt) > NEW_FOR_MS);
   const { offers, grip } = useSteadyOffers(booking.id);
   const sort = usePreferencesStore((state) => state.offerSort);
+  // The control answers the tap, and the list follows in a task of its own.
+  const listSort = useDeferredValue(sort);
   const [carClass, setCarClass] = useState('all');
   // Large text would leave no room under controls that stay in view, so they then scroll away with the list.
   const controlsScroll = useLargeText();
-  const listSort = useDeferredValue(sort);
-  const { rows, best, tallies } = useMemo(
-    () => arrangeOffers(offers, { sort: listSort, carClass, carClasses }),
-    [offers, listSort, carClass, carClasses],
+  const { orders, best, marks, tallies } = useMemo(
+    () => arrangeOffers(offers, { carClass, carClasses }),
+    [offers, carClass, carClasses],
   );
 
   const controls = (
@@ -61,7 +62,7 @@ export function OfferBoard({ booking, query, widen, onPick }) {
   );
 
   function footer() {
-    if (rows.length > 0) return <ListEnd booking={booking} />;
+    if (orders[sort].length > 0) return <ListEnd booking={booking} />;
     // A search taken up again may have offers that have yet to be fetched.
     if (isResumed && !wasFetchedWhole(booking)) {
       return (
@@ -79,10 +80,12 @@ export function OfferBoard({ booking, query, widen, onPick }) {
     <>
       {!controlsScroll && controls}
       <OfferList
-        rows={rows}
+        orders={orders}
+        sort={listSort}
+        carClass={carClass}
+        marks={marks}
         fares={fares}
         grip={grip}
-        order={`${listSort} ${carClass}`}
         header={controlsScroll && controls}
         footer={footer()}
         onPick={onPick}

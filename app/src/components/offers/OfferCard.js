@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
@@ -14,9 +13,11 @@ const MARK_COLORS = {
   bestRated: { fill: colors.warning, ink: colors.text },
 };
 
-/** One driver's offer. It takes each mark that it holds as a prop: `cheapest`, `fastest`, `bestRated`. */
-export const OfferCard = memo(function OfferCard({ offer, classFare, layout, onPick, onLayout, ...held }) {
-  const { t } = useTranslation();
+/**
+ * One driver's offer. It takes each mark that it holds as a prop: `cheapest`, `fastest`, `bestRated`.
+ * `t` is handed down, because mounting useTranslation in every card is slow.
+ */
+export const OfferCard = memo(function OfferCard({ offer, classFare, layout, t, onPick, onLayout, ...held }) {
   const marks = MARKS.filter((mark) => held[mark]);
 
   return (
@@ -34,7 +35,7 @@ export const OfferCard = memo(function OfferCard({ offer, classFare, layout, onP
           ))}
         </View>
       )}
-      <OfferFacts offer={offer} classFare={classFare} layout={layout} />
+      <OfferFacts offer={offer} classFare={classFare} layout={layout} t={t} />
     </Touchable>
   );
 });

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
@@ -8,8 +7,7 @@ import { AppText } from '../common/AppText';
 const HURRY_S = 8;
 
 /** An offer's time left, as a draining bar and in seconds. `wide` fills its row. */
-export function OfferCountdown({ offer, wide }) {
-  const { t } = useTranslation();
+export function OfferCountdown({ offer, wide, t }) {
   const life = Math.max(1, Math.ceil((offer.expiresAtMs - Date.parse(offer.createdAt)) / 1000));
   const seconds = Math.min(life, useSecondsLeft(offer.expiresAtMs));
   const hurry = seconds <= HURRY_S;

@@ -1,13 +1,12 @@
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { compareWithEstimate, describeClass } from '../../utils/describeOffer';
 import { formatMoney, formatRating } from '../../utils/format';
 import { AppText } from '../common/AppText';
-import { CarArt } from '../ride/CarArt';
+import { CarThumb } from './CarThumb';
 import { OfferCountdown } from './OfferCountdown';
 
 const GAP_COLORS = { below: colors.successText, above: colors.warningText };
@@ -16,8 +15,7 @@ const ART_WIDTHS = { wide: 68, narrow: 44 };
 const STAR = <Star size={14} color={colors.warning} fill={colors.warning} />;
 
 /** What an offer says. Each figure has the same place on every card, so that the eye can run down a column. */
-export const OfferFacts = memo(function OfferFacts({ offer, classFare, layout }) {
-  const { t } = useTranslation();
+export const OfferFacts = memo(function OfferFacts({ offer, classFare, layout, t }) {
   const gap = compareWithEstimate(offer.fare, classFare);
   const ink = offer.gone ? colors.textMuted : undefined;
   const rating = formatRating(offer.driverRating);
@@ -29,7 +27,7 @@ export const OfferFacts = memo(function OfferFacts({ offer, classFare, layout })
       <View style={styles.top}>
         {ART_WIDTHS[layout] && (
           <View style={offer.gone && styles.faded}>
-            <CarArt carClass={offer.carClass} width={ART_WIDTHS[layout]} />
+            <CarThumb carClass={offer.carClass} width={ART_WIDTHS[layout]} />
           </View>
         )}
         <View style={styles.words}>
@@ -70,7 +68,7 @@ export const OfferFacts = memo(function OfferFacts({ offer, classFare, layout })
             {t(`offers.gone.${offer.gone}`)}
           </AppText>
         ) : (
-          <OfferCountdown offer={offer} />
+          <OfferCountdown offer={offer} t={t} />
         )}
       </View>
     </>

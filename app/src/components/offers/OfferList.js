@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants/layout';
@@ -8,7 +9,8 @@ import { Settle } from './Settle';
 
 const USUAL_CARD_HEIGHT = 103;
 const GAP = 14;
-const ROWS_ABOVE = 2;
+const CONTROLS_HEIGHT = 168;
+const OVERSCAN = 2;
 
 // The picture of the car gives way to the words, and at last the words stack.
 function layoutFor(roomForText) {
@@ -17,16 +19,26 @@ function layoutFor(roomForText) {
   return roomForText >= 300 ? 'plain' : 'stacked';
 }
 
+const Row = memo(function Row({ top, minHeight, ...card }) {
+  return (
+    <Settle top={top} minHeight={minHeight}>
+      <OfferCard {...card} />
+    </Settle>
+  );
+});
+
 /**
  * Cards of one height, the tallest that any has needed, so that a row's place follows from its index. That lets
- * rows glide to new places, which a FlatList's cannot, and lets only those in view be drawn.
+ * rows glide to new places, which a FlatList's cannot, and lets only those in view be drawn. The first screenful
+ * of each other sort is kept ready out of sight, so that a change of sort builds no card.
  */
-export function OfferList({ rows, fares, grip, order, header, footer, onPick }) {
+export function OfferList({ orders, sort, carClass, marks, fares, grip, header, footer, onPick }) {
+  const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const layout = layoutFor(width / useTextScale());
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
-  const headerHeight = useRef(0);
+  const measures = useRef({ header: 0, scrolled: 0 }).current;
   const [cardHeight, setCardHeight] = useState(USUAL_CARD_HEIGHT);
   const [topRow, setTopRow] = useState(0);
   const pitch = cardHeight + GAP;
@@ -36,21 +48,24 @@ export function OfferList({ rows, fares, grip, order, header, footer, onPick }) 
     setCardHeight((known) => Math.max(known, needed));
   }, []);
 
-  const hasHeader = Boolean(header);
   useEffect(() => {
-    if (!hasHeader) scroller.current.scrollTo({ y: 0, animated: false });
-  }, [order, hasHeader]);
+    if (measures.scrolled > measures.header) scroller.current.scrollTo({ y: 0, animated: false });
+  }, [sort, carClass, measures]);
 
-  function onScroll({ nativeEvent }) {
+  function onScroll({ nativeEvent: { contentOffset } }) {
     grip.onScroll();
-    setTopRow(Math.max(0, Math.floor((nativeEvent.contentOffset.y - headerHeight.current) / pitch)));
+    measures.scrolled = contentOffset.y;
+    setTopRow(Math.max(0, Math.floor((contentOffset.y - measures.header) / pitch)));
   }
 
-  const first = Math.max(0, Math.min(topRow, rows.length - 1) - ROWS_ABOVE);
-  const inView = rows.slice(first, topRow + Math.ceil(height / pitch));
+  const rows = orders[sort];
+  const screenful = Math.ceil((height - (header ? 0 : CONTROLS_HEIGHT)) / pitch) + 1;
+  const first = Math.max(0, Math.min(topRow, rows.length - 1) - OVERSCAN);
+  const inView = rows.slice(first, topRow + screenful + (topRow > 0 ? OVERSCAN : 0));
+  const leading = Object.values(orders).flatMap((order) => order.slice(0, screenful));
 
   return (
-    <View testID="offer-list" dataSet={{ order }} style={styles.list} {...grip.handlers}>
+    <View testID="offer-list" dataSet={{ sort }} style={styles.list} {...grip.handlers}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
@@ -58,19 +73,21 @@ export function OfferList({ rows, fares, grip, order, header, footer, onPick }) 
         scrollEventThrottle={16}
         contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
       >
-        <View onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}>{header}</View>
+        <View onLayout={({ nativeEvent }) => (measures.header = nativeEvent.layout.height)}>{header}</View>
         <View style={[styles.rows, { height: rows.length * pitch }]}>
-          {inView.map(({ offer, marks }, index) => (
-            <Settle key={offer.driverId} top={(first + index) * pitch} minHeight={cardHeight}>
-              <OfferCard
-                offer={offer}
-                classFare={fares.find(({ carClass }) => carClass === offer.carClass)}
-                layout={layout}
-                onPick={onPick}
-                onLayout={fitCard}
-                {...marks}
-              />
-            </Settle>
+          {[...new Set([...inView, ...leading])].map((offer, index) => (
+            <Row
+              key={offer.driverId}
+              top={index < inView.length ? (first + index) * pitch : null}
+              minHeight={cardHeight}
+              offer={offer}
+              classFare={fares.find((fare) => fare.carClass === offer.carClass)}
+              layout={layout}
+              t={t}
+              onPick={onPick}
+              onLayout={fitCard}
+              {...marks[offer.id]}
+            />
           ))}
         </View>
         {footer}

@@ -1,23 +1,35 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { SETTLE_MS, settleStyle } from './settling';
+import { rowStyles, SETTLE_MS } from './settling';
 
-/** A row placed at `top`. It fades in, and glides when its place changes. */
+/** A row placed at `top`, or kept out of sight for a null one. It fades in, and glides when its place changes. */
 export function Settle({ top, minHeight, children }) {
-  const duration = useReducedMotion() ? 0 : SETTLE_MS;
-  const [translateY] = useState(() => new Animated.Value(top));
+  const [translateY] = useState(() => new Animated.Value(top ?? 0));
   const [opacity] = useState(() => new Animated.Value(0));
+  const lastTop = useRef(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const from = lastTop.current;
+    lastTop.current = top;
+    if (top === null) {
+      opacity.setValue(0);
+      return undefined;
+    }
+    if (from === null) translateY.setValue(top);
+    const duration = useReducedMotion.getState() ? 0 : SETTLE_MS;
     const to = (value, toValue) =>
       Animated.timing(value, { toValue, duration, easing: Easing.out(Easing.cubic), useNativeDriver: true });
     const motion = Animated.parallel([to(translateY, top), to(opacity, 1)]);
     motion.start();
     return () => motion.stop();
-  }, [top, duration, translateY, opacity]);
+  }, [top, translateY, opacity]);
 
   return (
-    <Animated.View style={[settleStyle, { minHeight, opacity, transform: [{ translateY }] }]}>{children}</Animated.View>
+    <Animated.View
+      style={[rowStyles.placed, top === null && rowStyles.spare, { minHeight, opacity, transform: [{ translateY }] }]}
+    >
+      {children}
+    </Animated.View>
   );
 }

@@ -1,27 +1,26 @@
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { SETTLE_MS, settleStyle } from './settling';
+import { rowStyles, SETTLE_MS } from './settling';
 
 const TIMING = { duration: SETTLE_MS, easing: 'ease-out' };
 
 // The browser's own animations run off the main thread, where Animated would render on every frame.
 export function Settle({ top, minHeight, children }) {
   const row = useRef(null);
-  const lastTop = useRef(null);
+  const lastTop = useRef(undefined);
 
   useLayoutEffect(() => {
     const from = lastTop.current;
     lastTop.current = top;
-    if (useReducedMotion.getState()) return;
-    row.current.animate(
-      from === null ? { opacity: [0.3, 1] } : { transform: [`translateY(${from - top}px)`, 'none'] },
-      TIMING,
-    );
+    // A spare row comes into view with a change of sort, which should be seen at once.
+    if (top === null || from === null || useReducedMotion.getState()) return;
+    const frames = from === undefined ? { opacity: [0.5, 1] } : { transform: [`translateY(${from - top}px)`, 'none'] };
+    row.current.animate(frames, TIMING);
   }, [top]);
 
   return (
-    <View ref={row} style={[settleStyle, { top, minHeight }]}>
+    <View ref={row} style={top === null ? rowStyles.spare : [rowStyles.placed, { top, minHeight }]}>
       {children}
     </View>
   );

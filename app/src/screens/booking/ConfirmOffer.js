@@ -48,7 +48,7 @@ function Terms({ booking, phase, offer, lost, proposal }) {
       return (
         <>
           <BookingRefusal action={accept} onRetry={confirm} />
-          <OfferCountdown wide offer={offer} />
+          <OfferCountdown wide offer={offer} t={t} />
         </>
       );
     }

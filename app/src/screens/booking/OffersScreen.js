@@ -28,7 +28,7 @@ function Offers({ bookingId, navigation }) {
   }, [phase, navigation, bookingId]);
 
   function content() {
-    if (phase === 'over' && !widen.busy) return <SearchOver booking={booking} />;
+    if (phase === 'over' && !widen.busy && !guard.isEnding) return <SearchOver booking={booking} />;
     if (phase !== 'open') {
       return (
         <Screen title={t('offers.title')}>

@@ -1,0 +1,1 @@
+export { CarArt as CarThumb } from '../ride/CarArt';
