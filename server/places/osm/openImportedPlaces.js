@@ -2,7 +2,8 @@ import Database from 'better-sqlite3';
 import { SetupError } from '../../SetupError.js';
 import { nearestOf } from '../nearness.js';
 import { placeRecord } from '../placeRecord.js';
-import { FILLER_WEIGHT, isNumber } from '../search/words.js';
+import { COMMON_WORDS } from '../search/vocabulary.js';
+import { FILLER_WEIGHT, isNumber, soundOf } from '../search/words.js';
 import { cellWord, FORMAT, PIN_GRID, runOnWord, SEARCH_GRIDS, skeletonWord } from './placesSchema.js';
 
 const CANDIDATES_PER_RING = 20;
@@ -12,10 +13,13 @@ const SHORTEST_RUN_ON_PREFIX = 8;
 const SURELY_AN_AREA = 85;
 const SPOT_REACH_M = 30;
 const STREET_REACH_M = 80;
+const COMMON_SOUNDS = new Set(COMMON_WORDS.map(soundOf));
 
 const anyOf = (parts) => `(${parts.join(' OR ')})`;
 const allOf = (parts) => `(${parts.join(' AND ')})`;
-const prefix = (sound) => (sound.length > 1 && !isNumber(sound) ? `"${sound}"*` : `"${sound}"`);
+// A whole common word is not searched as a prefix, which would merge the lists of a large share of all places.
+const isWhole = (sound) => sound.length === 1 || isNumber(sound) || (sound.length > 4 && COMMON_SOUNDS.has(sound));
+const prefix = (sound) => (isWhole(sound) ? `"${sound}"` : `"${sound}"*`);
 const spacedAnyhow = (sound) => [
   prefix(sound),
   `"${runOnWord(sound)}"${sound.length >= SHORTEST_RUN_ON_PREFIX ? '*' : ''}`,

@@ -54,7 +54,9 @@ function report(name, requests, act) {
     .map((_, at) => Math.round(Math.min(...rounds.map((round) => round[at]))))
     .sort((a, b) => a - b);
   const mean = Math.round(times.reduce((sum, time) => sum + time) / times.length);
-  console.log(`${name}: median ${times[times.length >> 1]} µs, mean ${mean} µs, slowest ${times.at(-1)} µs`);
+  console.log(
+    `${name}: median ${times[times.length >> 1]} µs, mean ${mean} µs, 99th percentile ${times[Math.floor(times.length * 0.99)]} µs, slowest ${times.at(-1)} µs`,
+  );
 }
 
 const { path: mapDir, remove } = await scratchFolder();
