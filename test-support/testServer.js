@@ -49,6 +49,8 @@ export async function startTestServer({ database, env, clock = movableClock(), w
     sweep: () => app.sweep(),
     /** Moves the clock, and does all the work that falls due. */
     async advance(ms) {
+      // A gateway call still under way would otherwise seem to have hung for that long.
+      await app.sweep();
       clock.advance(ms);
       await app.sweep();
     },

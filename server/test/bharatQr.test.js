@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { checksum } from 'promptparse';
 import { rideAt } from '../../test-support/rides.js';
 import { has, refuses } from './support/checks.js';
 import { chargesTo, pay, reload } from './support/riders.js';
@@ -9,7 +10,14 @@ const MERCHANT = '26330010A0000005240115testcab@example5204412153033565';
 const STATIC = `000201010211${MERCHANT}802IN5908TEST CAB6006MUMBAI610640000162120508TRIP000163044A00`;
 const DYNAMIC = `000201010212${MERCHANT}406262.505802IN5908TEST CAB6006MUMBAI610640000162120508TRIP00016304F34B`;
 
+const signed = (fields) => `${fields}6304${checksum(`${fields}6304`)}`;
+
 const ACCEPTED = [
+  [
+    'a code with the discounted amount',
+    signed(DYNAMIC.slice(0, -8).replace('262.50', '237.50')),
+    { promoCode: 'HALF' },
+  ],
   ['a static code', STATIC],
   ['a code with the amount due', DYNAMIC],
   ['a lower-case CRC', DYNAMIC.replace(/F34B$/, 'f34b')],
@@ -37,6 +45,8 @@ const REFUSED = [
   ['a UPI code of another amount', 'upi://pay?pa=testcab@example&am=19.99'],
   ['a UPI code whose amount is no number', 'upi://pay?pa=testcab@example&am=lots'],
   ['a UPI code in another currency', 'upi://pay?pa=testcab@example&am=262.50&cu=USD'],
+  ['a length that points backwards, under a right CRC', signed('00020126-4')],
+  ['a code in another currency', signed(DYNAMIC.slice(0, -8).replace('5303356', '5303840'))],
   ['a UPI mandate', 'upi://mandate?pa=testcab@example'],
   ['a web address', 'https://example.com/pay?pa=testcab@example'],
   ['plain text', 'hello'],

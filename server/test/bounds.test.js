@@ -50,14 +50,13 @@ serverSuite('what must not grow without bound', (server, database) => {
     await refuses(first.get('/me'), 'UNAUTHORIZED');
   });
 
-  test('a rider cannot pile up upcoming rides for drivers to claim', async () => {
+  test('a rider has at most 50 upcoming rides, even when booking them at once', async () => {
     const rider = await server.signIn();
-    await assert.rejects(
-      async () => {
-        for (let count = 0; count <= 50; count++) await schedule(server, rider);
-      },
-      ({ status }) => status >= 400 && status < 500,
-    );
+    const upcoming = await Promise.all(times(45, () => schedule(server, rider)));
+    const outcomes = await outcomesOf(times(10, () => schedule(server, rider)));
+    assert.deepEqual(outcomes, [...times(5, () => 'TOO_MANY_UPCOMING'), ...times(5, () => 'ok')]);
+    await cancel(rider, upcoming[0]);
+    has(await schedule(server, rider), { status: 'confirmed' });
   });
 
   test('a rider’s sockets are limited, even when opened at once', async () => {

@@ -118,7 +118,7 @@ serverSuite('an Idempotency-Key', (server) => {
     const booking = await rider.post('/bookings', SEARCH, { key });
     await cancel(rider, booking);
     await server.advance(HOUR);
-    has(await rider.post('/bookings', SEARCH, { key }), { id: booking.id });
+    has(await rider.post('/bookings', SEARCH, { key }), { id: booking.id, status: 'cancelled' });
     assert.deepEqual(await rider.get('/bookings', { scope: 'open' }), []);
   });
 

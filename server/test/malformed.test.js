@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { rideAt } from '../../test-support/rides.js';
 import { PATIENCE_MS, waitFor } from '../../test-support/waitFor.js';
-import { has } from './support/checks.js';
+import { has, refuses } from './support/checks.js';
 import { assertAsDocumented, operationsOf, send } from './support/openApi.js';
 import { cancel } from './support/riders.js';
 import { serverSuite } from './support/serverSuite.js';
@@ -73,6 +73,19 @@ serverSuite('malformed input', (server, database) => {
       }
     }
     t.diagnostic(`${share * routes.length} odd requests to ${routes.length} routes`);
+  });
+
+  test('an infinite number in an address is refused', async () => {
+    const rider = await server.signIn();
+    for (const infinite of ['1e999', '-Infinity']) {
+      await refuses(rider.get('/bookings', { limit: infinite }), 'INVALID_INPUT', 'limit');
+      await refuses(rider.get('/places/reverse', { lat: infinite, lng: 72 }), 'INVALID_INPUT', 'lat');
+      await refuses(
+        rider.put(`/me/contacts/${infinite}`, { name: 'Ravi', phone: rider.phone }),
+        'INVALID_INPUT',
+        'slot',
+      );
+    }
   });
 
   test('a body that is too deep, poisoned or not JSON is refused on every route', async () => {

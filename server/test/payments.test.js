@@ -174,6 +174,17 @@ serverSuite('paying for a trip', (server) => {
     }
   });
 
+  test('a charge that succeeds just after the operator marked it failed pays the trip, so it is not paid twice', async () => {
+    const { rider, booking } = await walletRide('on_trip');
+    let letThrough;
+    server.gateways.payment.fault = () => new Promise((resolve) => (letThrough = resolve));
+    await driveTo(server, booking, 'completed');
+    await waitFor(() => letThrough);
+    await settle((await reload(rider, booking)).payments[0], 'failed');
+    letThrough();
+    assert.deepEqual(statusesOf(await whenPayment(rider, booking, 'paid')), ['success']);
+  });
+
   test('cash that was never handed over is due again', async () => {
     const { rider, booking } = await rideAt(server, 'completed');
     const socket = await rider.follow(booking);

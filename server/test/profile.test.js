@@ -84,11 +84,15 @@ serverSuite('a rider’s own records', (server) => {
     has(await rider.get('/me/business'), { ...BUSINESS, gstin: '27AAACZ9999Z1ZD' });
   });
 
-  test('an SOS is stored with its trip, place, contacts and the time at which it was raised', async () => {
+  test('an SOS is stored with its trip, place, contacts and the time at which it was raised, and dispatch is told', async () => {
     const { rider, booking } = await rideAt(server, 'on_trip');
     const at = server.clock.iso(-10 * MINUTE);
     const alert = { bookingId: booking.id, lat: 19.07, lng: 72.85, at, sentTo: ['+919876543210', '+919198765432'] };
-    has(await rider.post('/sos', alert), { ...alert, userId: rider.user.id });
+    const dispatch = await server.dispatch.connect();
+    const stored = await rider.post('/sos', alert);
+    has(stored, { ...alert, userId: rider.user.id });
+    assert.deepEqual(await rider.get('/sos'), [stored]);
+    has(await dispatch.event('sos'), stored);
   });
 
   test('an SOS with no trip, no position and no contacts is stored too', async () => {

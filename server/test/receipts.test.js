@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { test } from 'node:test';
+import { SMTPServer } from 'smtp-server';
 import { formatMoney } from '../../core/money.js';
 import { HOUR } from '../../test-support/movableClock.js';
 import { rentalTrip, rideAt } from '../../test-support/rides.js';
@@ -141,6 +143,23 @@ serverSuite('receipts', (server) => {
     await refuses(resend(ride), 'MAIL_UNAVAILABLE');
     server.gateways.mail.fault = null;
     await asTimePasses(server, () => mailsTo(ride.email).length === 2);
+  });
+
+  test('an address that the mail server refuses for good is reported, and not tried again', async (t) => {
+    let tries = 0;
+    const onRcptTo = (_address, _session, answer) => {
+      tries++;
+      answer(Object.assign(new Error('No such mailbox'), { responseCode: 550 }));
+    };
+    const smtp = new SMTPServer({ disabledCommands: ['AUTH', 'STARTTLS'], disableReverseLookup: true, onRcptTo });
+    await once(smtp.listen(0, '127.0.0.1'), 'listening');
+    await server.restart({ env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` } });
+    t.after(() => server.restart().finally(() => smtp.close()));
+
+    const ride = await rideAt(server, 'completed', { rider: await server.signIn({ email: newEmail() }) });
+    await refuses(resend(ride), 'INVALID_EMAIL');
+    await server.advance(HOUR);
+    assert.equal(tries, 1);
   });
 
   test('resending cannot flood an address', async () => {

@@ -11,7 +11,7 @@ import { BUSINESS } from '../../test-support/samples.js';
 import { startTestServer } from '../../test-support/testServer.js';
 import { readSettings } from '../settings.js';
 import { has } from './support/checks.js';
-import { asTimePasses, chargesTo, reload } from './support/riders.js';
+import { asTimePasses, chargesTo, reload, whenPayment } from './support/riders.js';
 
 const FOLDER = new URL('releases/', import.meta.url);
 const read = (name) => readFileSync(new URL(name, FOLDER), 'utf8');
@@ -31,6 +31,14 @@ function asRecorded(answer, recorded) {
 }
 
 onBothDatabases('the database of each release', (database) => {
+  test('one that a later release has migrated is refused, saying so', async (t) => {
+    const server = await startTestServer({ database });
+    t.after(server.close);
+    await server.stop();
+    await server.deployment.query("insert into kysely_migration values ('999-later', '2099-01-01') returning name");
+    await assert.rejects(server.start(), /newer release/);
+  });
+
   for (const dump of readdirSync(FOLDER).filter((name) => name.endsWith('.sql'))) {
     test(`${dump} opens whole, and what it left unfinished goes on`, async (t) => {
       const { now, session, unfinished, answers } = JSON.parse(read(dump.replace(/sql$/, 'json')));
@@ -52,7 +60,7 @@ onBothDatabases('the database of each release', (database) => {
 
       await asTimePasses(server, () => server.gateways.mail.mails.some(({ to }) => to.includes(BUSINESS.billingEmail)));
       await server.advance(HOUR);
-      has(await reload(rider, { id: charging }), { paymentStatus: 'paid' });
+      await whenPayment(rider, { id: charging }, 'paid');
       assert.equal(chargesTo(server, rider).length, 1);
       has(await reload(rider, { id: upcoming }), { status: 'no_driver' });
 

@@ -58,7 +58,7 @@ serverSuite('trips that start without the app', (server) => {
     const tagged = await byPlate(rider, driver);
     const socket = await rider.follow(booking);
     await ping(driver, 2);
-    has(await reload(rider, booking), { ...HIDDEN, lastPing: null });
+    has(await reload(rider, booking), { ...HIDDEN, fares: [], lastPing: null });
     showsNoPlace([tagged, await byPlate(rider, driver), await reload(rider, booking), await rider.get('/bookings')]);
 
     has(await answerTag(booking, true), { tagConfirmed: true });
@@ -66,6 +66,12 @@ serverSuite('trips that start without the app', (server) => {
     await ping(driver, 3);
     await socket.event('ping', { heading: 3 });
     assert.equal(socket.received('ping').length, 1);
+  });
+
+  test('scanning the sticker after typing the plate shows the places', async () => {
+    const [rider, { driver }] = [await server.signIn(), await walkUpTrip(server)];
+    await byPlate(rider, driver);
+    has(await bySticker(rider, driver), { placesHidden: false, pickup });
   });
 
   test('a tag that was never confirmed shows no place after the trip either, nor in its receipt', async () => {
@@ -95,6 +101,7 @@ serverSuite('trips that start without the app', (server) => {
     await refuses(reload(stranger.rider, booking), 'NOT_FOUND');
     assert.deepEqual(await stranger.rider.get('/bookings'), []);
 
+    await refuses(byPlate(stranger.rider, driver), 'NO_TRIP_TO_TAG');
     await bySticker(passenger.rider, driver);
     const passengerSocket = await passenger.rider.follow(booking);
     await ping(driver, 1);
@@ -104,6 +111,7 @@ serverSuite('trips that start without the app', (server) => {
     showsNoPlace(socket.events);
     assert.ok(!JSON.stringify(socket.events).includes(passenger.rider.user.id));
     assert.deepEqual(chargesTo(server, stranger.rider), []);
+    await refuses(answerTag(booking, false), 'INVALID_STATE');
   });
 
   test('with no wallet linked the trip is still bound, and is unpaid at its end', async () => {
