@@ -16,7 +16,11 @@ const CREATE_SCRATCH_TABLE = `
 /** Joins this server's bus to those of the others on the same database. Resolves to a function that leaves. */
 export async function relayOverPostgres(io, { bus, settings, log }) {
   // One connection to send on keeps messages in order.
-  const sending = createPool(settings.databaseUrl, log, { max: 1, options: '-c synchronous_commit=off' });
+  const sending = createPool(settings.databaseUrl, log, {
+    max: 1,
+    query_timeout: 10_000,
+    options: '-c synchronous_commit=off',
+  });
   const listening = createPool(settings.databaseUrl, log, { max: 1 });
   await sending.query(CREATE_SCRATCH_TABLE);
 
@@ -27,7 +31,7 @@ export async function relayOverPostgres(io, { bus, settings, log }) {
   };
 
   // Whenever events may have been missed, clients are made to reconnect, and so to catch up.
-  bus.on('gap', () => io.engine.close());
+  bus.on('gap', () => Object.values(io.engine.clients).forEach((client) => client.close(true)));
   const hasListened = new Promise((resolve) => bus.on('gap', resolve));
   let gapTimer = null;
   function errorHandler(err) {
