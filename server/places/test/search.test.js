@@ -4,22 +4,28 @@ import fc from 'fast-check';
 import { cityAt } from '../../../core/geo.js';
 import { PLACE_KINDS } from '../../../core/kinds.js';
 import { readGazetteer } from '../packaged/readGazetteer.js';
-import { riderQueries } from './riderQueries.js';
+import { riderQueries, unseenQueries } from './riderQueries.js';
 import { cities, cityNamed, geographyFor, labelsOf } from './support.js';
 
 const geography = await geographyFor({ after });
 const searchIn = (cityId, q, options) => geography.search({ q, near: cityNamed(cityId).center, ...options });
 const labelsIn = (...request) => labelsOf(searchIn(...request));
 
-for (const { cityId, queries } of riderQueries) {
-  test(`what riders type in ${cityId} has the right place in the first three`, () => {
-    const isFound = ({ q, label }) => labelsIn(cityId, q).some((found, at) => at < 3 && found.startsWith(label));
-    assert.deepEqual(
-      queries.filter((query) => !isFound(query)),
-      [],
-    );
+const missedOf = ({ cityId, queries }) =>
+  queries.filter(({ q, label }) => !labelsIn(cityId, q).some((found, at) => at < 3 && found.startsWith(label)));
+
+for (const city of riderQueries) {
+  test(`what riders type in ${city.cityId} has the right place in the first three`, () => {
+    assert.deepEqual(missedOf(city), []);
   });
 }
+
+test('of 100 queries that the search was not tuned on, at least 95 have the right place in the first three', (t) => {
+  const missed = unseenQueries.flatMap(missedOf);
+  t.diagnostic(`${missed.length} missed`);
+  assert.equal(unseenQueries.flatMap(({ queries }) => queries).length, 100);
+  assert.ok(missed.length <= 5, JSON.stringify(missed));
+});
 
 test('every gazetteer place is in the first three for each of its names, typed in its own city', async () => {
   const missed = (await readGazetteer()).flatMap((place) =>
