@@ -51,7 +51,7 @@ for (const [phone, pageOptions] of Object.entries(PHONES)) {
       await radio(page, t('trips.past')).click();
       await check('trips.unpaid');
       await tripCards(page).click();
-      await check('payment.totalDue');
+      await check('payment.total.unpaid');
       await press('tripDetail.pay', { amount });
       await check('payment.tryCashOrQr');
       await press('payment.changeMode', { title: t('paymentMethod.cash'), subtitle: t('payment.about.cash') });

@@ -6,7 +6,7 @@ import { Card } from '../common/Card';
 import { FareLines } from '../ride/FareLines';
 
 /** A completed trip's fare, line by line, down to what is paid. */
-export function TripBill({ booking, isPaid }) {
+export function TripBill({ booking, status = booking.paymentStatus }) {
   const { t } = useTranslation();
   const { tripType, fareLines, quotedFare, finalFare, discount, promoCode, amountDue } = booking;
   // Its lines then give the planned distance and time, which the meter's will not match.
@@ -16,7 +16,7 @@ export function TripBill({ booking, isPaid }) {
     { label: t('payment.discount', { code: promoCode }), value: formatMoney(-discount), color: colors.successText },
   ];
   const total = {
-    label: t(isPaid ? 'payment.totalPaid' : 'payment.totalDue'),
+    label: t(`payment.total.${status}`),
     value: formatMoney(amountDue),
     strong: true,
   };

@@ -1,7 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { colors } from '../../constants/colors';
 import { useAfterClose } from '../../hooks/useAfterClose';
-import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
 import { DemoCode } from './DemoCode';
 import { Viewfinder } from './Viewfinder';
@@ -26,8 +24,7 @@ export function ScanSheet({ visible, title, text, demo, onClose, onCode }) {
 
   return (
     <Sheet visible={visible} title={title} onClose={onClose} onClosed={onClosed}>
-      <AppText color={colors.textMuted}>{text}</AppText>
-      <Viewfinder isActive={visible} onRead={read} />
+      <Viewfinder hint={text} isActive={visible} onRead={read} />
       <DemoCode {...demo} onUse={read} />
     </Sheet>
   );

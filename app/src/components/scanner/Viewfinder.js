@@ -5,13 +5,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius } from '../../constants/layout';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
 /** The camera's picture, or why there is none. `onRead(text)` is called again and again while a code is in view. */
-export function Viewfinder({ isActive, onRead }) {
+export function Viewfinder({ hint, isActive, onRead }) {
   const { t } = useTranslation();
   const { state, fail, askAgain } = useCameraAccess();
 
@@ -25,20 +26,23 @@ export function Viewfinder({ isActive, onRead }) {
   }
 
   return (
-    <View accessible role="img" aria-label={t('scanner.camera')} style={styles.window}>
-      {state === 'ready' && isActive && (
-        <CameraView
-          facing="back"
-          barcodeScannerSettings={QR_ONLY}
-          onBarcodeScanned={({ data }) => onRead(data)}
-          onMountError={fail}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <View style={styles.target}>
-        {state === 'asking' && <ActivityIndicator color={colors.onPrimary} aria-hidden />}
+    <>
+      <AppText color={colors.textMuted}>{hint}</AppText>
+      <View accessible role="img" aria-label={t('scanner.camera')} style={styles.window}>
+        {state === 'ready' && isActive && (
+          <CameraView
+            facing="back"
+            barcodeScannerSettings={QR_ONLY}
+            onBarcodeScanned={({ data }) => onRead(data)}
+            onMountError={fail}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={styles.target}>
+          {state === 'asking' && <ActivityIndicator color={colors.onPrimary} aria-hidden />}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 

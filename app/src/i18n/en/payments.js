@@ -15,8 +15,7 @@ export default {
     beforeDiscount: 'Fare before discount',
     discount: 'Discount ({{code}})',
     agreed: 'This is the fare agreed at booking, priced on the planned route.',
-    totalDue: 'To pay',
-    totalPaid: 'Paid',
+    total: { unpaid: 'To pay', pending: 'Total', paid: 'Paid' },
     pay: {
       cash: 'Pay {{amount}} in cash',
       wallet: 'Pay {{amount}} by wallet',

@@ -15,8 +15,7 @@ export default {
     beforeDiscount: 'छूट से पहले किराया',
     discount: 'छूट ({{code}})',
     agreed: 'यह बुकिंग के समय तय हुआ किराया है, जो तय रास्ते के हिसाब से है।',
-    totalDue: 'देना है',
-    totalPaid: 'चुकाया',
+    total: { unpaid: 'देना है', pending: 'कुल', paid: 'चुकाया' },
     pay: {
       cash: '{{amount}} नकद दें',
       wallet: 'वॉलेट से {{amount}} दें',

@@ -22,6 +22,11 @@ function TripPayment({ booking, navigation }) {
   const payment = usePayment(booking);
   const isPaid = payment.status === 'paid';
 
+  const summaries = {
+    unpaid: t('payment.due', { amount: formatMoney(booking.amountDue) }),
+    pending: t('trips.pending'),
+    paid: meterText(booking.meter),
+  };
   const actions = {
     unpaid: <PayActions booking={booking} payment={payment} />,
     pending: <Notice tone="warning" text={t('payment.pending')} />,
@@ -37,14 +42,14 @@ function TripPayment({ booking, navigation }) {
     <ActionScreen key={isPaid} title={t('payment.title')} actions={actions[payment.status]}>
       <DoneHeading
         title={isPaid ? paidText(booking, payment.payment) : t('payment.completed')}
-        text={isPaid ? meterText(booking.meter) : t('payment.due', { amount: formatMoney(booking.amountDue) })}
+        text={summaries[payment.status]}
         color={isPaid ? colors.successText : colors.primary}
       />
       {isPaid && <Receipt booking={booking} />}
       <Card>
         <RouteSummary trip={booking} />
       </Card>
-      <TripBill booking={booking} isPaid={isPaid} />
+      <TripBill booking={booking} status={payment.status} />
       {payment.status === 'unpaid' && (
         <Card style={{ paddingVertical: space.xs }}>
           <PaymentMethodPicker value={payment.choice} onChange={payment.choose} disabled={payment.pay.busy} />

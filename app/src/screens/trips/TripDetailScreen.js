@@ -55,7 +55,7 @@ function TripDetail({ booking, navigation }) {
         <RouteSummary trip={booking} />
         {driver && <TripDriver driver={driver} />}
       </Card>
-      {status === 'completed' && <TripBill booking={booking} isPaid={paymentStatus === 'paid'} />}
+      {status === 'completed' && <TripBill booking={booking} />}
       {status === 'completed' && <Receipt booking={booking} canResend />}
       <TripFacts booking={booking} />
       <CancelTrip booking={booking} when={when} />
