@@ -1,6 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
 import { onTick } from '../services/onTick';
-import { serverNow } from '../services/serverClock';
 import { expireOffers, knownOffers, useOffersStore } from '../store/offersStore';
 
 // How long a greyed-out offer stays, for the rider to see what became of it.
@@ -10,7 +9,7 @@ const REST_MS = 1000;
 const AFTER_TOUCH_MS = 700;
 
 const presentOffers = (bookingId) =>
-  Object.values(knownOffers(bookingId)).filter(({ gone, goneAt }) => !gone || serverNow() - goneAt < LINGER_MS);
+  Object.values(knownOffers(bookingId)).filter(({ gone, goneAt }) => !gone || performance.now() - goneAt < LINGER_MS);
 
 function greyedInPlace(shown, bookingId) {
   const known = knownOffers(bookingId);

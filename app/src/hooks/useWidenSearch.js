@@ -1,5 +1,5 @@
-import { tripOfBooking } from '../utils/tripOfBooking';
 import { rememberBooking } from '../store/bookingCache';
+import { tripOf } from '../store/draftStore';
 import { useAction } from './useAction';
 import { useStartSearch } from './useStartSearch';
 
@@ -7,7 +7,7 @@ import { useStartSearch } from './useStartSearch';
 export function useWidenSearch() {
   const startSearch = useStartSearch({ replace: true });
   const widen = useAction(async (send, booking) => {
-    const { carClasses, ...trip } = tripOfBooking(booking);
+    const trip = tripOf(booking);
     const { fares } = await send.post('/quotes', trip);
     rememberBooking(await send.post(`/bookings/${booking.id}/cancel`));
     await startSearch.run({ ...trip, carClasses: fares.map(({ carClass }) => carClass) });

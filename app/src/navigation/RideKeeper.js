@@ -8,6 +8,9 @@ import { api } from '../services/api';
 import { setUser } from '../store/sessionStore';
 import { screenForBooking } from '../utils/screenForBooking';
 
+// A ride changes only as its time comes near, and each one watched costs a call at every reconnect.
+const UPCOMING_WATCHED = 5;
+
 function Watched({ bookingId }) {
   useBooking(bookingId);
   return null;
@@ -16,7 +19,7 @@ function Watched({ bookingId }) {
 /** Keeps the rider's profile and open bookings current on every screen, and returns to a live ride after a restart. */
 export function RideKeeper() {
   const navigation = useNavigation();
-  const { live, query } = useOpenBookings();
+  const { live, upcoming, query } = useOpenBookings();
   const heardFromServer = query.isFetchedAfterMount && query.isSuccess && !query.isFetching;
   const resumed = useRef(false);
   useKeepPastTrips();
@@ -32,5 +35,8 @@ export function RideKeeper() {
     if (profile) setUser(profile);
   }, [profile]);
 
-  return query.data?.map(({ id }) => <Watched key={id} bookingId={id} />);
+  const distant = upcoming.slice(UPCOMING_WATCHED);
+  return query.data
+    ?.filter((booking) => !distant.includes(booking))
+    .map(({ id }) => <Watched key={id} bookingId={id} />);
 }

@@ -1,11 +1,13 @@
 import { hasEnded } from '@citycab/core/bookingStates.js';
+import { LIMITS } from '@citycab/core/limits.js';
 import { KEPT_ON_PHONE, queryClient } from '../lib/queryClient';
 import { api } from '../services/api';
 import { knownOffers, reconcileOffers } from './offersStore';
 import { rememberPing } from './pingStore';
 
 const OPEN_KEY = ['bookings', 'open'];
-const MOST_OPEN = 40;
+// Room for rides that are live beside the most that can be booked ahead.
+const MOST_OPEN = LIMITS.upcomingRides + 10;
 
 const keyOf = (bookingId) => ['booking', bookingId];
 const knownOpen = () => queryClient.getQueryData(OPEN_KEY) ?? [];

@@ -5,7 +5,7 @@ const NO_OFFERS = {};
 
 /**
  * Each search's latest offer from each driver: `{[bookingId]: {[driverId]: offer}}`.
- * An offer that can no longer be taken stays, with `gone` ("expired" or "withdrawn") and `goneAt`.
+ * An offer that can no longer be taken stays, with `gone` ("expired" or "withdrawn") and `goneAt`, a performance.now().
  */
 export const useOffersStore = createRiderStore(() => ({}));
 
@@ -35,7 +35,7 @@ const arrived = (offer) => ({
   goneAt: null,
   earlier: knownOffers(offer.rideRequestId)[offer.driverId] ?? null,
 });
-const ended = (offer, reason) => ({ ...offer, gone: reason, goneAt: serverNow() });
+const ended = (offer, reason) => ({ ...offer, gone: reason, goneAt: performance.now() });
 
 // Ids sort by time, so an event that comes late never brings back an older offer.
 function isNews({ id, rideRequestId, driverId }) {

@@ -10,7 +10,7 @@ import { RideMap } from '../map/RideMap';
 const MAP_HEIGHT = 176;
 const MAP_INSETS = { top: 0, bottom: radius.xl };
 // The share of the screen that messages over the button may take before they scroll.
-const MESSAGE_SHARE = 0.36;
+const MESSAGE_SHARE = 0.5;
 
 /** The map with the trip's length, a card of `children` over it, and at the bottom the `messages` and the `button`. */
 export function ConfirmFrame({ trip, route, messages, button, children }) {

@@ -3,9 +3,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/useOnline';
 import { useStartSearch } from '../../hooks/useStartSearch';
-import { useDraftStore } from '../../store/draftStore';
+import { tripOf, useDraftStore } from '../../store/draftStore';
 import { setupScreenFor } from '../../utils/setupScreenFor';
-import { tripOfBooking } from '../../utils/tripOfBooking';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -38,7 +37,7 @@ export function SearchOver({ booking, heading, title, text }) {
             title={t('common.searchAgain')}
             busy={searchAgain.busy}
             disabled={!online}
-            onPress={() => searchAgain.run(tripOfBooking(booking))}
+            onPress={() => searchAgain.run({ ...tripOf(booking), carClasses: booking.carClasses })}
           />
           <Button variant="secondary" title={t('common.bookLater')} disabled={!online} onPress={bookLater} />
         </>

@@ -16,6 +16,7 @@ import { OfferCountdown } from '../../components/offers/OfferCountdown';
 import { useAcceptOffer } from '../../hooks/useAcceptOffer';
 import { useChoices } from '../../hooks/useChoices';
 import { useChosenOffer } from '../../hooks/useChosenOffer';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useOnline } from '../../hooks/useOnline';
 import { useSearch } from '../../hooks/useSearch';
 import { compareWithEstimate } from '../../utils/describeOffer';
@@ -25,6 +26,7 @@ function Terms({ booking, phase, offer, lost, proposal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
+  const largeText = useLargeText();
   const choices = useChoices(booking.cityId);
   const accept = useAcceptOffer({ onPromoRefused: choices.promoCheck.recheck });
 
@@ -52,15 +54,16 @@ function Terms({ booking, phase, offer, lost, proposal }) {
         </>
       );
     }
-    const isProposing = proposal && phase === 'open';
-    const wayBack = {
-      title: t(phase === 'open' ? 'confirm.allOffers' : 'common.continue'),
-      onPress: navigation.goBack,
-    };
+    const why = t(`confirm.lost.${loss}`);
+    if (!proposal || phase !== 'open') {
+      const title = t(phase === 'open' ? 'confirm.allOffers' : 'common.continue');
+      return <Notice tone="warning" text={why} action={{ title, onPress: () => navigation.goBack() }} />;
+    }
     return (
       <>
-        <Notice tone="warning" text={t(`confirm.lost.${loss}`)} action={isProposing ? undefined : wayBack} />
-        {isProposing && <Proposal offer={proposal} lostOffer={offer} promo={promo} onTake={take} />}
+        {/* Large text has room for only one of the two, and the button still says that the offer expired. */}
+        {!largeText && <Notice tone="warning" text={why} />}
+        <Proposal offer={proposal} lostOffer={offer} promo={promo} onTake={take} />
       </>
     );
   }
