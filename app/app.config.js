@@ -1,5 +1,6 @@
 /* global __dirname */
 const path = require('node:path');
+const { withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
 
 const BLUE = '#2F70C7';
 const APP_ID = 'com.citycab.rider';
@@ -12,6 +13,16 @@ const NOTIFEE_MAVEN = path.relative(
   path.join(__dirname, 'android/app'),
   path.join(require.resolve('@notifee/react-native/package.json'), '../android/libs'),
 );
+
+const demand = (names) => (config) => {
+  const missing = names.filter((name) => !process.env[name]);
+  if (missing.length > 0) throw new Error(`Set ${missing.join(' and ')} to build the app. See docs/phones.md.`);
+  return config;
+};
+
+// Built without these, the app would crash as it opens. Only `expo prebuild` runs this: Expo Go has its own Maps key.
+const withRequiredSettings = (config) =>
+  withInfoPlist(withAndroidManifest(config, demand(['API_URL', 'GOOGLE_MAPS_API_KEY'])), demand(['API_URL']));
 
 module.exports = {
   name: 'City Cab',
@@ -44,6 +55,7 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BLUE },
   plugins: [
+    withRequiredSettings,
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: BLUE }],
     [
       'expo-location',
