@@ -116,7 +116,9 @@ browserTest('a pickup outside every city shows "Not serviced here" and blocks bo
 browserTest(
   'in the demo one tap picks a city',
   async (tools) => {
-    const page = await tools.open({ rider: await signInToDemo(tools.server.url), position: null });
+    const rider = await signInToDemo(tools.server.url);
+    const user = await rider.put('/me', { name: 'Asha Rao' });
+    const page = await tools.open({ rider: { ...rider, user }, position: null });
     await button(page, 'Kolkata').waitFor();
     await saveScreenshot(page, 'state demo cities');
     await button(page, 'Kolkata').click();
