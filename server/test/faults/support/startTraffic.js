@@ -88,14 +88,14 @@ export function startTraffic(t, servers) {
     return lanes;
   });
 
-  /** Waits until one of the counts has grown by `more`. */
-  function untilMore(name, more) {
+  /** Waits until one of the counts has grown by `more`, however slowly. */
+  async function untilMore(name, more) {
     const wanted = counts[name] + more;
-    const isReached = () => {
+    while (counts[name] < wanted) {
+      const before = counts[name];
+      await waitFor(() => failure || counts[name] > before, `more ${name} writes`, OUTAGE_LIMIT_MS);
       assert.ifError(failure);
-      return counts[name] >= wanted;
-    };
-    return waitFor(isReached, `${more} more ${name}`, OUTAGE_LIMIT_MS);
+    }
   }
 
   return {
