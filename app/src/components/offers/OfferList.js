@@ -12,6 +12,10 @@ const GAP = 14;
 const CONTROLS_HEIGHT = 168;
 const OVERSCAN = 2;
 
+// A gap to the estimate of ₹100 or more takes more room to write.
+const LONG_GAP_WIDTH = 18;
+const hasLongGaps = (fares) => fares.some(({ estimate, high }) => high - estimate >= 10_000);
+
 // The picture of the car gives way to the words, and at last the words stack.
 function layoutFor(roomForText) {
   if (roomForText >= 384) return 'wide';
@@ -35,7 +39,7 @@ const Row = memo(function Row({ top, minHeight, ...card }) {
 export function OfferList({ orders, sort, carClass, marks, fares, grip, header, footer, onPick }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const layout = layoutFor(width / useTextScale());
+  const layout = layoutFor(width / useTextScale() - (hasLongGaps(fares) ? LONG_GAP_WIDTH : 0));
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
   const measures = useRef({ header: 0, scrolled: 0 }).current;

@@ -59,11 +59,13 @@ function Terms({ booking, phase, offer, lost, proposal }) {
       const title = t(phase === 'open' ? 'confirm.allOffers' : 'common.continue');
       return <Notice tone="warning" text={why} action={{ title, onPress: () => navigation.goBack() }} />;
     }
+    // Large text leaves room for only one of the two, so the proposal then comes first.
+    const notice = <Notice tone="warning" text={why} />;
     return (
       <>
-        {/* Large text has room for only one of the two, and the button still says that the offer expired. */}
-        {!largeText && <Notice tone="warning" text={why} />}
+        {!largeText && notice}
         <Proposal offer={proposal} lostOffer={offer} promo={promo} onTake={take} />
+        {largeText && notice}
       </>
     );
   }

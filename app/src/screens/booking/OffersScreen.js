@@ -38,11 +38,15 @@ function Offers({ bookingId, navigation }) {
         </Screen>
       );
     }
-    const { pickup, drop, tripType, searchExpiresAt } = booking;
+    const { drop, tripType, fares, searchExpiresAt } = booking;
     return (
       <Screen
         title={t('offers.title')}
-        subtitle={drop ? t('offers.to', { place: drop.label }) : `${t(`tripType.${tripType}`)} · ${pickup.label}`}
+        subtitle={
+          tripType === 'rental'
+            ? `${t('tripType.rental')} · ${t('confirm.includes', fares[0].tariff)}`
+            : t('offers.to', { place: drop.label })
+        }
         right={<SearchCountdown until={searchExpiresAt} />}
         scroll={false}
         padded={false}
