@@ -1,7 +1,7 @@
 import { SEATS } from '@citycab/core/carClasses.js';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, selectedStyle, space } from '../../constants/layout';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -12,6 +12,9 @@ import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 import { CarArt } from '../ride/CarArt';
 import { Tick } from './Tick';
+
+const FOUR_DIGITS = 100_000;
+const ROOM_FOR_LONG_FARES = 350;
 
 const inRupees = (round, paise) => round(paise / 100) * 100;
 
@@ -28,9 +31,12 @@ function priceOf({ estimate, low, high, tariff }, t) {
 }
 
 /** A class with its estimate and range: one of several to tick, or if `single` the one to choose. */
-export function ClassCard({ fare, selected, single, onPress, onDetails }) {
+export function ClassCard({ fare, dearest, selected, single, onPress, onDetails }) {
   const { t } = useTranslation();
-  const isStacked = useLargeText();
+  // Decided by the dearest fare on the screen, so that all the cards keep one layout.
+  const isLong = dearest >= FOUR_DIGITS;
+  const isCramped = useWindowDimensions().width < ROOM_FOR_LONG_FARES && isLong;
+  const isStacked = useLargeText() || isCramped;
   const isNarrow = useNarrowScreen() && !isStacked;
   const name = t(`carClass.${fare.carClass}`);
   const seats = t('common.seats', { count: SEATS[fare.carClass] });
@@ -52,7 +58,10 @@ export function ClassCard({ fare, selected, single, onPress, onDetails }) {
         <View style={!isStacked && styles.beside}>
           <View style={styles.line}>
             <AppText variant="strong">{name}</AppText>
-            <AppText variant={isNarrow ? 'heading' : 'amount'} color={selected ? colors.primaryDark : colors.text}>
+            <AppText
+              variant={isNarrow || isLong ? 'heading' : 'amount'}
+              color={selected ? colors.primaryDark : colors.text}
+            >
               {amount}
             </AppText>
           </View>

@@ -34,6 +34,7 @@ export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } })
   }
 
   const single = draft.mode === 'later';
+  const dearest = Math.max(...quote.data.fares.map(({ estimate }) => estimate));
   const detailed = quote.data.fares.find(({ carClass }) => carClass === details.carClass);
   return (
     <>
@@ -43,6 +44,7 @@ export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } })
           <ClassCard
             key={fare.carClass}
             fare={fare}
+            dearest={dearest}
             single={single}
             selected={carClasses.includes(fare.carClass)}
             onPress={() => toggleClass(fare.carClass)}
