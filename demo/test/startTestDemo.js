@@ -1,5 +1,6 @@
 import { startDemo } from '../../cli/demo.js';
 import { apiClient } from '../../test-support/apiClient.js';
+import { freePort } from '../../test-support/freePort.js';
 import { newPhone } from '../../test-support/samples.js';
 import { scratchFolder } from '../../test-support/scratchFolder.js';
 import { waitFor } from '../../test-support/waitFor.js';
@@ -24,7 +25,8 @@ export async function signInToDemo(url) {
 /** The demo in this process, with a fleet so quick that a trip takes a few seconds. */
 export async function startTestDemo(settings = {}) {
   const folder = await scratchFolder();
-  const env = { PORT: '0', DATA_DIR: folder.path, RATE_LIMIT_PER_MIN: '1000000', ...settings };
+  const PORT = String(await freePort());
+  const env = { PORT, DATA_DIR: folder.path, RATE_LIMIT_PER_MIN: '1000000', ...settings };
   let running = await startDemo(env, { tickMs: 40 });
   const { url } = running;
 
@@ -34,7 +36,7 @@ export async function startTestDemo(settings = {}) {
     signIn: () => signInToDemo(url),
     async restart() {
       await running.close();
-      running = await startDemo({ ...env, PORT: new URL(url).port }, { tickMs: 40 });
+      running = await startDemo(env, { tickMs: 40 });
     },
     async close() {
       await running.close();
