@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { startMailServer, startPaymentGateway, startSmsGateway } from '../demo/gateways/index.js';
 import { readSettings } from '../server/settings.js';
+import { freePort } from './freePort.js';
 import { queryPostgres } from './postgres.js';
 import { scratchFolder } from './scratchFolder.js';
 
@@ -25,9 +26,9 @@ export async function createDeployment({ database, env: overrides } = {}) {
   const folder = await scratchFolder();
   const databaseUrl = await database?.createDatabase?.();
   const gateways = {
-    sms: await startSmsGateway(),
-    payment: await startPaymentGateway(),
-    mail: await startMailServer(),
+    sms: await startSmsGateway({ port: await freePort() }),
+    payment: await startPaymentGateway({ port: await freePort() }),
+    mail: await startMailServer({ port: await freePort() }),
   };
   const env = {
     HOST: '127.0.0.1',
