@@ -6,6 +6,7 @@ const BLUE = '#2F70C7';
 const APP_ID = 'com.citycab.rider';
 
 const apiUrl = process.env.API_URL || undefined;
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 const allowsPlainHttp = apiUrl !== undefined && new URL(apiUrl).protocol === 'http:';
 
 // notifee ships its Android core as a Maven folder, which Gradle looks for from android/app.
@@ -14,15 +15,14 @@ const NOTIFEE_MAVEN = path.relative(
   path.join(require.resolve('@notifee/react-native/package.json'), '../android/libs'),
 );
 
-const demand = (names) => (config) => {
-  const missing = names.filter((name) => !process.env[name]);
+function demandSettings(config) {
+  const missing = ['API_URL', 'GOOGLE_MAPS_API_KEY'].filter((name) => !process.env[name]);
   if (missing.length > 0) throw new Error(`Set ${missing.join(' and ')} to build the app. See docs/phones.md.`);
   return config;
-};
+}
 
 // Built without these, the app would crash as it opens. Only `expo prebuild` runs this: Expo Go has its own Maps key.
-const withRequiredSettings = (config) =>
-  withInfoPlist(withAndroidManifest(config, demand(['API_URL', 'GOOGLE_MAPS_API_KEY'])), demand(['API_URL']));
+const withRequiredSettings = (config) => withInfoPlist(withAndroidManifest(config, demandSettings), demandSettings);
 
 module.exports = {
   name: 'City Cab',
@@ -76,7 +76,7 @@ module.exports = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
     ['expo-build-properties', { android: { usesCleartextTraffic: allowsPlainHttp, extraMavenRepos: [NOTIFEE_MAVEN] } }],
   ],
   extra: { apiUrl },

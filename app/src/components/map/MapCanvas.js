@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import { useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polygon, Polyline } from 'react-native-maps';
@@ -5,6 +6,8 @@ import { regionOf, viewOfRegion } from '../../utils/mapView';
 
 const CENTRE = { x: 0.5, y: 0.5 };
 const MOVE_MS = 450;
+// Expo Go for iPhone carries only Apple's map.
+const IS_GOOGLE = Platform.OS === 'android' || !isRunningInExpoGo();
 
 const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
@@ -24,6 +27,7 @@ export function MapCanvas({ ref, initialView, size, insets, onDrag, onMoveStart,
     <MapView
       ref={map}
       testID="map"
+      provider={IS_GOOGLE ? 'google' : undefined}
       style={StyleSheet.absoluteFill}
       initialRegion={regionOf(initialView)}
       legalLabelInsets={{ top: 0, left: 0, right: 0, bottom: insets.bottom }}
@@ -48,7 +52,6 @@ export function MapCanvas({ ref, initialView, size, insets, onDrag, onMoveStart,
 /** Centres its children on a point, turned by `heading` degrees. */
 export function MapMarker({ point, heading = 0, layer = 0, testID, children }) {
   // Google's map turns a marker itself; Apple's shows a live view, which we turn.
-  const turnsItself = Platform.OS === 'android';
   return (
     <Marker
       testID={testID}
@@ -58,7 +61,7 @@ export function MapMarker({ point, heading = 0, layer = 0, testID, children }) {
       zIndex={layer}
       tappable={false}
     >
-      <View collapsable={false} style={!turnsItself && { transform: [{ rotate: `${heading}deg` }] }}>
+      <View collapsable={false} style={!IS_GOOGLE && { transform: [{ rotate: `${heading}deg` }] }}>
         {children}
       </View>
     </Marker>
