@@ -41,7 +41,7 @@ function BottomPanel({ title, onClose, children }) {
 }
 
 /** The app's only use of react-native-modal. Navigate in `onClosed`: iOS drops a screen change made under a modal. */
-export function Sheet({ visible, onClose, onClosed, title, side = 'bottom', children }) {
+export function Sheet({ visible, onClose, onClosed, title, side = 'bottom', ignoresBackdrop, children }) {
   const { width, height } = useWindowDimensions();
   const duration = useReducedMotion() ? 1 : SLIDE_MS;
   const [animationIn, animationOut] = SLIDES[side];
@@ -59,7 +59,11 @@ export function Sheet({ visible, onClose, onClosed, title, side = 'bottom', chil
       backdropTransitionOutTiming={duration}
       backdropOpacity={0.45}
       customBackdrop={
-        <View style={styles.backdrop} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          style={styles.backdrop}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={ignoresBackdrop ? undefined : onClose}
+        />
       }
       deviceWidth={width}
       deviceHeight={height}
