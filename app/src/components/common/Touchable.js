@@ -28,6 +28,6 @@ export function Touchable({ onPress, label, role = 'button', style, ...props }) 
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.target, minWidth: size.target },
+  target: { minHeight: size.target, minWidth: size.target, userSelect: 'none' },
   pressed: { opacity: 0.85, transform: [{ scale: 0.98 }] },
 });

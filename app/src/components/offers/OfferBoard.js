@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, startTransition, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
@@ -21,6 +21,13 @@ import { SortControl } from './SortControl';
 
 const NEW_FOR_MS = 2000;
 
+// The sort control answers the tap, and the list follows in a task of its own.
+function useListSort() {
+  const [sort, setSort] = useState(usePreferencesStore.getState().offerSort);
+  useEffect(() => usePreferencesStore.subscribe(({ offerSort }) => startTransition(() => setSort(offerSort))), []);
+  return sort;
+}
+
 const ListEnd = memo(function ListEnd({ booking: { driversAsked, tripType, fares } }) {
   const { t } = useTranslation();
   return (
@@ -38,9 +45,7 @@ export function OfferBoard({ booking, query, widen, onPick }) {
   const { carClasses, fares } = booking;
   const [isResumed] = useState(() => serverNow() - Date.parse(booking.createdAt) > NEW_FOR_MS);
   const { offers, grip } = useSteadyOffers(booking.id);
-  const sort = usePreferencesStore((state) => state.offerSort);
-  // The control answers the tap, and the list follows in a task of its own.
-  const listSort = useDeferredValue(sort);
+  const sort = useListSort();
   const [carClass, setCarClass] = useState('all');
   // Large text would leave no room under controls that stay in view, so they then scroll away with the list.
   const controlsScroll = useLargeText();
@@ -52,12 +57,7 @@ export function OfferBoard({ booking, query, widen, onPick }) {
   const controls = (
     <View style={styles.controls}>
       <ClassFilter carClasses={carClasses} tallies={tallies} value={carClass} onChange={setCarClass} />
-      <SortControl
-        sort={sort}
-        fare={best.cheapest?.fare}
-        etaMin={best.fastest?.etaMin}
-        rating={best.bestRated?.driverRating}
-      />
+      <SortControl fare={best.cheapest?.fare} etaMin={best.fastest?.etaMin} rating={best.bestRated?.driverRating} />
     </View>
   );
 
@@ -81,7 +81,7 @@ export function OfferBoard({ booking, query, widen, onPick }) {
       {!controlsScroll && controls}
       <OfferList
         orders={orders}
-        sort={listSort}
+        sort={sort}
         carClass={carClass}
         marks={marks}
         fares={fares}

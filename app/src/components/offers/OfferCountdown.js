@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
-import { radius, space } from '../../constants/layout';
+import { space } from '../../constants/layout';
 import { useSecondsLeft } from '../../hooks/useSecondsLeft';
 import { AppText } from '../common/AppText';
 
@@ -31,7 +31,7 @@ export function OfferCountdown({ offer, wide, t }) {
 
 const styles = StyleSheet.create({
   countdown: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  track: { width: 28, height: 4, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.border },
+  track: { width: 28, height: 4, backgroundColor: colors.border },
   wide: { flexGrow: 1 },
   bar: { height: 4, transformOrigin: 'left', backgroundColor: colors.primary },
   hurry: { backgroundColor: colors.danger },

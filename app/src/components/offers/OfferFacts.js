@@ -20,16 +20,13 @@ export const OfferFacts = memo(function OfferFacts({ offer, classFare, layout, t
   const ink = offer.gone ? colors.textMuted : undefined;
   const rating = formatRating(offer.driverRating);
   const stacked = layout === 'stacked';
+  const art = <CarThumb carClass={offer.carClass} width={ART_WIDTHS[layout]} />;
   const line = stacked ? styles.stackedLine : styles.line;
 
   return (
     <>
       <View style={styles.top}>
-        {ART_WIDTHS[layout] && (
-          <View style={offer.gone && styles.faded}>
-            <CarThumb carClass={offer.carClass} width={ART_WIDTHS[layout]} />
-          </View>
-        )}
+        {ART_WIDTHS[layout] && (offer.gone ? <View style={styles.faded}>{art}</View> : art)}
         <View style={styles.words}>
           <View style={line}>
             <AppText variant="strong" color={ink} numberOfLines={stacked ? undefined : 1}>

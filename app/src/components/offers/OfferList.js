@@ -59,12 +59,12 @@ export function OfferList({ orders, sort, carClass, marks, fares, grip, header, 
   function onScroll({ nativeEvent: { contentOffset } }) {
     grip.onScroll();
     measures.scrolled = contentOffset.y;
-    setTopRow(Math.max(0, Math.floor((contentOffset.y - measures.header) / pitch)));
+    setTopRow(Math.max(0, Math.ceil((contentOffset.y - measures.header) / pitch)));
   }
 
   const rows = orders[sort];
-  const screenful = Math.ceil((height - (header ? 0 : CONTROLS_HEIGHT)) / pitch) + 1;
-  const first = Math.max(0, Math.min(topRow, rows.length - 1) - OVERSCAN);
+  const screenful = Math.ceil((height - (header ? 0 : CONTROLS_HEIGHT)) / pitch);
+  const first = Math.max(0, Math.min(topRow, rows.length - 1) - 1 - OVERSCAN);
   const inView = rows.slice(first, topRow + screenful + (topRow > 0 ? OVERSCAN : 0));
   const leading = Object.values(orders).flatMap((order) => order.slice(0, screenful));
 

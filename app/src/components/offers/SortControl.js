@@ -3,13 +3,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
-import { setOfferSort } from '../../store/preferencesStore';
+import { setOfferSort, usePreferencesStore } from '../../store/preferencesStore';
 import { formatDuration, formatMoney, formatRating } from '../../utils/format';
 import { Segmented } from '../common/Segmented';
 
 /** The four sorts. Each shows the figure that it would put first, so the rider sees the trade-off without a tap. */
-export const SortControl = memo(function SortControl({ sort, fare, etaMin, rating }) {
+export const SortControl = memo(function SortControl({ fare, etaMin, rating }) {
   const { t } = useTranslation();
+  const sort = usePreferencesStore((state) => state.offerSort);
   const largeText = useLargeText();
   const leading =
     fare === undefined
