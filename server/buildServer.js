@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { meetDeadlines } from './bookings/meetDeadlines.js';
 import { bookingRoutes } from './bookings/routes.js';
 import { openDatabase } from './db/openDatabase.js';
+import { createBidding } from './dispatch/createBidding.js';
 import { createPresence } from './dispatch/createPresence.js';
 import { dispatchRoutes } from './dispatch/routes.js';
 import { addRoute } from './http/addRoute.js';
@@ -40,6 +41,7 @@ export async function buildServer({ settings, operator, clock = Date, webRoot })
   services.geography = await openGeography({ cities: operator.cities, mapDir: settings.mapDir, log: app.log });
   services.db = await openDatabase(services);
   services.presence = createPresence(services);
+  services.placeBid = createBidding(services);
   services.jobs = createJobs(services, { charge: chargeJob, mail: mailJob });
   services.doors = await createDoors(app, services);
 

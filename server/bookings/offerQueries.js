@@ -1,22 +1,29 @@
 import { sql } from 'kysely';
 import { defineQuery, defineWrite, firstRecord, firstRow, records } from '../db/defineQuery.js';
-import { inPhase } from './queries.js';
 
 // The table holds live offers only: one that ends is deleted.
 
-export const storeOffer = defineWrite((db, p) => {
-  const fresh = { id: p.id, expires_at: p.expiresAt, data: p.data };
-  return db
+const ENDED_OFFER = ['id', 'user_id', 'booking_id', 'driver_id'];
+
+export const storeOffer = defineWrite((db, p) =>
+  db
     .insertInto('offers')
-    .values({ booking_id: p.bookingId, driver_id: p.driverId, user_id: p.userId, ...fresh })
+    .values({
+      id: p.id,
+      booking_id: p.booking_id,
+      driver_id: p.driver_id,
+      user_id: p.user_id,
+      expires_at: p.expiresAt,
+      data: p.data,
+    })
     .onConflict((conflict) =>
       conflict.columns(['booking_id', 'driver_id']).doUpdateSet({
         id: sql`excluded.id`,
         expires_at: sql`excluded.expires_at`,
         data: sql`excluded.data`,
       }),
-    );
-});
+    ),
+);
 
 const selectOffersOf = (db, p) => db.selectFrom('offers').select('data').where('booking_id', '=', p.bookingId);
 
@@ -27,25 +34,8 @@ export const listLiveOffers = defineQuery(
   records,
 );
 
-/** All that a bid depends on, in one query: the search, the driver's trip, and the offer it would replace. */
-export const findBidContext = defineQuery(
-  (db, p) =>
-    db.selectNoFrom([
-      db.selectFrom('bookings').select('data').where('id', '=', p.bookingId).as('booking'),
-      db
-        .selectFrom('bookings')
-        .select('id')
-        .where('driver_id', '=', p.driverId)
-        .where(inPhase('driving'))
-        .as('trip_id'),
-      db
-        .selectFrom('offers')
-        .select('id')
-        .where('booking_id', '=', p.bookingId)
-        .where('driver_id', '=', p.driverId)
-        .as('earlier_id'),
-    ]),
-  ([row]) => ({ booking: JSON.parse(row.booking), isBusy: row.trip_id !== null, earlierId: row.earlier_id }),
+export const listOffersOfDrivers = defineQuery((db, p, { isOneOf }) =>
+  db.selectFrom('offers').select(ENDED_OFFER).where(isOneOf('driver_id', p.ids)),
 );
 
 // Locked in key order, so that two accepts with offers in common cannot deadlock.
@@ -56,7 +46,7 @@ const deleteOffers = (narrow) =>
     return db
       .deleteFrom('offers')
       .where(sql`(booking_id, driver_id)`, 'in', narrow(doomed, p))
-      .returning(['id', 'user_id', ...key]);
+      .returning(ENDED_OFFER);
   });
 
 export const deleteOffersOfBookingOrDriver = deleteOffers((query, p) =>

@@ -33,6 +33,17 @@ export const findBooking = defineQuery(selectBooking, firstRecord);
 /** Every change to a booking starts here. Locks are taken in one order: booking, driver, offers. */
 export const lockBooking = defineQuery((db, p) => selectBooking(db, p).forUpdate(), firstRecord);
 
+export const listBookingsWithIds = defineQuery(
+  (db, p, { isOneOf }) => selectBookings(db).where(isOneOf('id', p.ids)),
+  records,
+);
+
+export const listBusyDriverIds = defineQuery(
+  (db, p, { isOneOf }) =>
+    db.selectFrom('bookings').select('driver_id').where(inPhase('driving')).where(isOneOf('driver_id', p.ids)),
+  (rows) => new Set(rows.map((row) => row.driver_id)),
+);
+
 export const findOwnerOfBooking = defineQuery(
   (db, p) => db.selectFrom('bookings').select('user_id').where('id', '=', p.id),
   (rows) => rows[0]?.user_id,

@@ -1,6 +1,8 @@
 import { Refusal } from '../Refusal.js';
 import { SetupError } from '../SetupError.js';
 
+const MAX_GATHERED = 200;
+
 async function openEngine({ databaseUrl, databaseFile }, log) {
   try {
     if (databaseUrl) return await (await import('./postgres.js')).openPostgres(databaseUrl, log);
@@ -33,5 +35,25 @@ export async function openDatabase({ settings, bus, log }) {
     return result;
   }
 
-  return { run: engine.run, write, close: engine.close };
+  /**
+   * Gives `item => result`, where the items that arrive before a transaction starts share it.
+   * `action(tx, items)` gives a result or a Refusal for each.
+   */
+  function gathered(action) {
+    let open = null;
+    return async (item) => {
+      if (!open || open.items.length === MAX_GATHERED) {
+        const batch = { items: [] };
+        const seal = () => open === batch && (open = null);
+        batch.results = write((tx) => (seal(), action(tx, batch.items))).finally(seal);
+        open = batch;
+      }
+      const index = open.items.push(item) - 1;
+      const result = (await open.results)[index];
+      if (result instanceof Refusal) throw result;
+      return result;
+    };
+  }
+
+  return { run: engine.run, write, gathered, close: engine.close };
 }

@@ -1,10 +1,15 @@
 import { inPhase } from '../bookings/queries.js';
-import { defineQuery, defineWrite, firstRecord } from '../db/defineQuery.js';
+import { defineQuery, defineWrite, firstRecord, records } from '../db/defineQuery.js';
 
 /** Held while a driver bids or is given a trip, so that a busy driver is left with no live offer. */
 export const lockDriver = defineQuery(
   (db, p) => db.selectFrom('drivers').select('data').where('id', '=', p.id).forUpdate(),
   firstRecord,
+);
+
+export const lockDrivers = defineQuery(
+  (db, p, { isOneOf }) => db.selectFrom('drivers').select('data').where(isOneOf('id', p.ids)).orderBy('id').forUpdate(),
+  records,
 );
 
 const driverColumns = (p) => ({ car_class: p.carClass, plate: p.plate, tag_qr: p.tagQr, data: p.data });

@@ -12,7 +12,6 @@ import { refuse } from '../Refusal.js';
 import { answerTag } from './answerTag.js';
 import { changeForDispatch } from './changeForDispatch.js';
 import { claimBooking } from './claimBooking.js';
-import { placeOffer } from './placeOffer.js';
 import { recordLocations } from './recordLocations.js';
 import { REPORTED_STATUSES, reportStatus } from './reportStatus.js';
 import { saveDriver } from './saveDriver.js';
@@ -96,7 +95,7 @@ export const dispatchRoutes = [
     summary: 'Bid on a search, replacing this driver’s earlier offer',
     body: t.input({ rideRequestId: t.id, driverId: t.id, fare: t.paise, etaMin: t.wholeBetween(0, 24 * 60) }),
     answer: DriverOffer,
-    act: placeOffer,
+    act: ({ placeBid }, { body }) => placeBid(body),
   },
   bookingChange('claim', 'Take a scheduled booking at its agreed fare', t.input({ driverId: t.id }), claimBooking),
   bookingChange(
