@@ -5,15 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { CarArt } from '../ride/CarArt';
 import { CANVAS } from '../ride/carShapes';
 
+// Held, so that the browser parses each picture now and not in the middle of a sort.
+const loaded = [];
+
 function pictureStyle(carClass) {
   const scratch = document.createElement('div');
   const root = createRoot(scratch);
   flushSync(() => root.render(<CarArt carClass={carClass} width={CANVAS.width} />));
   const markup = new XMLSerializer().serializeToString(scratch.querySelector('svg'));
   root.unmount();
+  const src = `data:image/svg+xml,${encodeURIComponent(markup)}`;
+  loaded.push(Object.assign(new Image(), { src }));
   return {
     aspectRatio: CANVAS.width / CANVAS.height,
-    backgroundImage: `url("data:image/svg+xml,${encodeURIComponent(markup)}")`,
+    backgroundImage: `url("${src}")`,
     backgroundSize: '100% 100%',
   };
 }

@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useMemo, useState } from 'react';
+import { memo, useMemo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
@@ -21,12 +21,9 @@ import { SortControl } from './SortControl';
 
 const NEW_FOR_MS = 2000;
 
-// The sort control answers the tap, and the list follows in a task of its own.
-function useListSort() {
-  const [sort, setSort] = useState(usePreferencesStore.getState().offerSort);
-  useEffect(() => usePreferencesStore.subscribe(({ offerSort }) => startTransition(() => setSort(offerSort))), []);
-  return sort;
-}
+// The sort control answers the tap, and the list follows in a task of its own, ahead of any background rendering.
+const onSortChange = (notify) => usePreferencesStore.subscribe(() => setTimeout(notify));
+const chosenSort = () => usePreferencesStore.getState().offerSort;
 
 const ListEnd = memo(function ListEnd({ booking: { driversAsked, tripType, fares } }) {
   const { t } = useTranslation();
@@ -45,7 +42,7 @@ export function OfferBoard({ booking, query, widen, onPick }) {
   const { carClasses, fares } = booking;
   const [isResumed] = useState(() => serverNow() - Date.parse(booking.createdAt) > NEW_FOR_MS);
   const { offers, grip } = useSteadyOffers(booking.id);
-  const sort = useListSort();
+  const sort = useSyncExternalStore(onSortChange, chosenSort);
   const [carClass, setCarClass] = useState('all');
   // Large text would leave no room under controls that stay in view, so they then scroll away with the list.
   const controlsScroll = useLargeText();
