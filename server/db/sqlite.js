@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { Refusal } from '../Refusal.js';
 import { compileQuery } from './defineQuery.js';
+import { groupCommits } from './groupCommits.js';
 import { migrate } from './migrate.js';
 import { UNIQUE_RULES } from './uniqueRules.js';
 
@@ -65,70 +66,5 @@ export async function openSqlite(file) {
     }
   }
 
-  const [beginReading, beginWriting, commit, rollback, mark, keep, undo] = [
-    'begin',
-    'begin immediate',
-    'commit',
-    'rollback',
-    'savepoint write',
-    'release write',
-    'rollback to write',
-  ].map((text) => connection.prepare(text));
-  const session = { run, queue: run };
-  let waiting = [];
-  let turnEnd = null;
-
-  async function runInSavepoint(write) {
-    mark.run();
-    try {
-      const result = await write.work(session);
-      write.settle = () => write.resolve(result);
-    } catch (error) {
-      // A full disk can end the whole transaction, and with it the writes before this one.
-      if (!connection.inTransaction) throw error;
-      undo.run();
-      write.settle = () => write.reject(error);
-    }
-    keep.run();
-  }
-
-  // Writes that arrive together share one commit, and so one sync. Work may await only its own queries:
-  // then the whole batch runs before any other callback, and no reader sees what is not yet on disk.
-  async function commitTogether(batch) {
-    try {
-      beginWriting.run();
-      for (const write of batch) await runInSavepoint(write);
-      commit.run();
-      for (const write of batch) write.settle();
-    } catch (error) {
-      for (const write of batch) write.reject(translate(error));
-      if (connection.inTransaction) rollback.run();
-    }
-  }
-
-  function endTurn() {
-    const batch = waiting;
-    waiting = [];
-    turnEnd = null;
-    if (connection.inTransaction) commit.run();
-    if (batch.length > 0) commitTogether(batch);
-  }
-
-  return {
-    // The reads of one turn of the event loop share a transaction, whose file locks cost more than a read does.
-    run(build, parameters) {
-      if (!connection.inTransaction) beginReading.run();
-      turnEnd ??= setImmediate(endTurn);
-      return run(build, parameters);
-    },
-    transact: (work) =>
-      new Promise((resolve, reject) => {
-        waiting.push({ work, resolve, reject, settle: null });
-        turnEnd ??= setImmediate(endTurn);
-      }),
-    close() {
-      clearImmediate(turnEnd);
-      connection.close();
-    },
-  };
+  return groupCommits(connection, { run, translate });
 }
