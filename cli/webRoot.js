@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { SetupError } from '../server/SetupError.js';
 
-export const WEB_BUILD = resolve(import.meta.dirname, '../build/web');
+const WEB_BUILD = resolve(import.meta.dirname, '../build/web');
 
 const holdsApp = (folder) => existsSync(join(folder, 'index.html'));
 

@@ -13,10 +13,10 @@ const NEXT_STATUSES = {
 export const BOOKING_STATUSES = Object.keys(NEXT_STATUSES);
 
 /** A driver is held by the booking. */
-export const WITH_DRIVER = ['driver_assigned', 'arriving', 'on_trip'];
+const WITH_DRIVER = ['driver_assigned', 'arriving', 'on_trip'];
 
 /** Happening now: neither waiting for a later day nor over. */
-export const LIVE = ['searching', ...WITH_DRIVER];
+const LIVE = ['searching', ...WITH_DRIVER];
 
 export const canMove = (from, to) => NEXT_STATUSES[from].includes(to);
 export const canCancel = (status) => canMove(status, 'cancelled');

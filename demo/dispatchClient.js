@@ -3,7 +3,7 @@ import { io } from 'socket.io-client';
 const CALL_TIMEOUT_MS = 30_000;
 
 /** The server's refusal of a dispatch call, with its HTTP `status` and its `code`. */
-export class DispatchRefusal extends Error {
+class DispatchRefusal extends Error {
   constructor(status, { code, message, field }) {
     super(`${code}: ${message}`);
     Object.assign(this, { status, code, field });

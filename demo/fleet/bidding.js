@@ -8,7 +8,7 @@ const LAST_FIRST_BID_TICK = 6;
 const METRES_PER_MINUTE = 270;
 
 /** A fare in whole rupees at that share of the band, or the estimate where the band has room for none. */
-export function fareWithin({ estimate, low, high }, share) {
+function fareWithin({ estimate, low, high }, share) {
   const [least, most] = [Math.ceil(low / 100), Math.floor(high / 100)];
   return least > most ? estimate : 100 * Math.round(least + (most - least) * share);
 }

@@ -7,7 +7,7 @@ const JOINED_AT_TICK = 16;
 const TICKS_TO_CONFIRM_TAG = 3;
 
 /** What the meter would show had the trip been driven at a real pace. A rental always runs a little over. */
-export function meterReadings({ tripType, fares, distanceM, durationS }) {
+function meterReadings({ tripType, fares, distanceM, durationS }) {
   if (tripType !== 'rental') {
     return {
       distanceM: Math.round(distanceM * between(0.98, 1.06)),

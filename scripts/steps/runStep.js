@@ -7,7 +7,7 @@ export const ROOT = resolve(import.meta.dirname, '../..');
 
 const HEARTBEAT_MS = 15_000;
 
-export class StepFailed extends Error {}
+class StepFailed extends Error {}
 
 /** Progress goes to stderr, since `npm pack` and others keep stdout for their result. */
 export const say = (text) => console.error(`› ${text}`);

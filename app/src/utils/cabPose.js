@@ -1,5 +1,5 @@
 /** Degrees from one heading to another the short way round: 350 to 10 is 20, and 10 to 350 is −20. */
-export const shortestTurn = (from, to) => ((((to - from) % 360) + 540) % 360) - 180;
+const shortestTurn = (from, to) => ((((to - from) % 360) + 540) % 360) - 180;
 
 /** The cab's position and heading a `share` (0 to 1) of the way between two. */
 export const poseBetween = (from, to, share) => ({

@@ -2,7 +2,6 @@
 
 const WORLD_SIZE = 256;
 const RADIANS = Math.PI / 180;
-const EQUATOR_M = 40_075_017;
 const MIN_ZOOM = 3;
 
 const worldSize = (zoom) => WORLD_SIZE * 2 ** zoom;
@@ -19,8 +18,6 @@ export function screenPointOf(point, view) {
   const [place, centre, size] = [toWorld(point), toWorld(view), worldSize(view.zoom)];
   return { x: (place.x - centre.x) * size + view.width / 2, y: (place.y - centre.y) * size + view.height / 2 };
 }
-
-export const metresPerPoint = (view) => (EQUATOR_M * Math.cos(view.lat * RADIANS)) / worldSize(view.zoom);
 
 /** The closest view, up to `maxZoom`, that shows all the points inside the padding. */
 export function viewFitting(points, { width, height, padding, maxZoom }) {

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import PhoneInput from 'react-native-phone-number-input';
 import { colors } from '../../constants/colors';
-import { radius, size, space } from '../../constants/layout';
+import { space } from '../../constants/layout';
 import { textStyles } from '../../constants/typography';
 import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from '../common/AppText';
+import { fieldStyles } from '../common/fieldStyles';
 import { Row } from '../common/Row';
 import { IndiaFlag } from './IndiaFlag';
 
@@ -23,9 +24,9 @@ export function PhoneField({ name, label, ...input }) {
   const isWrong = Boolean(touched && error);
 
   return (
-    <View style={styles.field}>
+    <View style={fieldStyles.field}>
       <AppText variant="label">{label}</AppText>
-      <Row style={[styles.box, focused && styles.focused, isWrong && styles.wrong]}>
+      <Row style={[fieldStyles.box, styles.box, focused && fieldStyles.focused, isWrong && fieldStyles.wrong]}>
         {!largeText && <IndiaFlag />}
         <PhoneInput
           defaultValue={value}
@@ -37,7 +38,7 @@ export function PhoneField({ name, label, ...input }) {
           flagButtonStyle={styles.hidden}
           textContainerStyle={styles.line}
           codeTextStyle={[styles.prefix, largeText && styles.hidden]}
-          textInputStyle={styles.input}
+          textInputStyle={fieldStyles.input}
           textInputProps={{
             'aria-label': label,
             'aria-invalid': isWrong,
@@ -60,26 +61,9 @@ export function PhoneField({ name, label, ...input }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
-  box: {
-    paddingHorizontal: space.md,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  wrong: { borderColor: colors.dangerText },
+  box: { paddingHorizontal: space.md },
   library: { flex: 1, width: 'auto', backgroundColor: 'transparent' },
   hidden: { display: 'none' },
   line: { paddingHorizontal: 0, paddingVertical: 0, backgroundColor: 'transparent' },
   prefix: { fontWeight: 'normal', ...textStyles.input, color: colors.textMuted },
-  input: {
-    ...textStyles.input,
-    minWidth: 0,
-    minHeight: size.input - 2,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
 });

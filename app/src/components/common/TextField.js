@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../../constants/colors';
-import { radius, size, space } from '../../constants/layout';
-import { textStyles } from '../../constants/typography';
+import { size, space } from '../../constants/layout';
 import { AppText } from './AppText';
+import { fieldStyles } from './fieldStyles';
 
 export function TextField({ label, error, hint, right, onFocus, onBlur, style, ...input }) {
   const [focused, setFocused] = useState(false);
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={[fieldStyles.field, style]}>
       <AppText variant="label">{label}</AppText>
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.wrong]}>
+      <View style={[fieldStyles.box, focused && fieldStyles.focused, Boolean(error) && fieldStyles.wrong]}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -25,7 +25,7 @@ export function TextField({ label, error, hint, right, onFocus, onBlur, style, .
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[fieldStyles.input, styles.input, input.multiline && styles.multiline]}
           {...input}
         />
         {right}
@@ -44,27 +44,6 @@ export function TextField({ label, error, hint, right, onFocus, onBlur, style, .
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  wrong: { borderColor: colors.dangerText },
-  input: {
-    ...textStyles.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.input - 2,
-    paddingHorizontal: space.lg,
-    color: colors.text,
-    // The box shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { flex: 1, paddingHorizontal: space.lg },
   multiline: { minHeight: 2 * size.input, paddingVertical: space.md, textAlignVertical: 'top' },
 });

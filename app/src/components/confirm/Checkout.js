@@ -7,7 +7,7 @@ import { DetailTable } from '../common/DetailTable';
 import { PaymentMethodPicker } from '../payment/PaymentMethodPicker';
 import { BusinessSwitch } from './BusinessSwitch';
 import { PromoField } from './PromoField';
-import { Section } from './Section';
+import { ConfirmPart } from './ConfirmPart';
 
 /** The rider's choices, and the `price` that follows from them. */
 export function Checkout({ choices, price, promise, locked }) {
@@ -16,7 +16,7 @@ export function Checkout({ choices, price, promise, locked }) {
 
   return (
     <>
-      <Section>
+      <ConfirmPart>
         <View>
           <PaymentMethodPicker value={payment} onChange={(next) => choose({ payment: next })} disabled={locked} />
           <BusinessSwitch value={isBusiness} onChange={(next) => choose({ isBusiness: next })} disabled={locked} />
@@ -27,8 +27,8 @@ export function Checkout({ choices, price, promise, locked }) {
           check={promoCheck}
           disabled={locked}
         />
-      </Section>
-      <Section>
+      </ConfirmPart>
+      <ConfirmPart>
         <DetailTable
           rows={[
             { label: t('confirm.fare'), value: price.fare },
@@ -39,7 +39,7 @@ export function Checkout({ choices, price, promise, locked }) {
         <AppText variant="caption" color={colors.textMuted}>
           {t(`confirm.promise.${promise}`)}
         </AppText>
-      </Section>
+      </ConfirmPart>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Checkout } from '../../components/confirm/Checkout';
 import { ChosenOffer } from '../../components/confirm/ChosenOffer';
 import { ConfirmFrame } from '../../components/confirm/ConfirmFrame';
 import { Proposal } from '../../components/confirm/Proposal';
-import { Section } from '../../components/confirm/Section';
+import { ConfirmPart } from '../../components/confirm/ConfirmPart';
 import { TripDetails } from '../../components/confirm/TripDetails';
 import { OfferCountdown } from '../../components/offers/OfferCountdown';
 import { useAcceptOffer } from '../../hooks/useAcceptOffer';
@@ -84,7 +84,7 @@ function Terms({ booking, phase, offer, lost, proposal }) {
         />
       }
     >
-      <Section first>
+      <ConfirmPart first>
         <ChosenOffer
           offer={offer}
           price={price}
@@ -92,10 +92,10 @@ function Terms({ booking, phase, offer, lost, proposal }) {
           note={compareWithEstimate(offer.fare, classFare).text}
           lost={Boolean(loss)}
         />
-      </Section>
-      <Section>
+      </ConfirmPart>
+      <ConfirmPart>
         <TripDetails trip={booking} route={booking} tariff={classFare.tariff} />
-      </Section>
+      </ConfirmPart>
       <Checkout
         choices={choices}
         price={price}

@@ -12,7 +12,7 @@ import { BookingRefusal } from '../../components/confirm/BookingRefusal';
 import { CarAndFare } from '../../components/confirm/CarAndFare';
 import { Checkout } from '../../components/confirm/Checkout';
 import { ConfirmFrame } from '../../components/confirm/ConfirmFrame';
-import { Section } from '../../components/confirm/Section';
+import { ConfirmPart } from '../../components/confirm/ConfirmPart';
 import { TripDetails } from '../../components/confirm/TripDetails';
 import { useChoices } from '../../hooks/useChoices';
 import { useCity } from '../../hooks/useCity';
@@ -81,7 +81,7 @@ function Terms({ draft, quote, fare }) {
         />
       }
     >
-      <Section first>
+      <ConfirmPart first>
         <CarAndFare
           carClass={fare.carClass}
           title={t(`tripType.${tripType}`)}
@@ -94,10 +94,10 @@ function Terms({ draft, quote, fare }) {
           title={formatCityDateTime(scheduledAt, city)}
           subtitle={t('confirm.driverLater')}
         />
-      </Section>
-      <Section>
+      </ConfirmPart>
+      <ConfirmPart>
         <TripDetails trip={trip} route={quote.data} tariff={fare.tariff} />
-      </Section>
+      </ConfirmPart>
       <Checkout
         choices={choices}
         price={price}

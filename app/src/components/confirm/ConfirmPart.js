@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 
-export function Section({ first, children }) {
+export function ConfirmPart({ first, children }) {
   return <View style={[styles.section, !first && styles.ruled]}>{children}</View>;
 }
 
