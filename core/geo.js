@@ -1,5 +1,6 @@
 const EARTH_RADIUS_M = 6_371_000;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** Great-circle metres between two {lat, lng} points. */
 export function metresBetween(a, b) {

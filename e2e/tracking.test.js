@@ -114,3 +114,10 @@ browserTest('after a driver’s cancel, Book later opens the schedule for the sa
   await page.getByText(booking.drop.label).filter({ visible: true }).first().waitFor();
   await page.getByRole('button', { name: /^(Continue|Choose a time)$/ }).waitFor();
 });
+
+browserTest('a driver whom dispatch gave no number cannot be called', async ({ server, open }) => {
+  const rider = await server.signIn({ name: 'Asha Rao' });
+  await rideAt(server, 'arriving', { rider, driver: await server.dispatch.addDriver({ phoneMasked: null }) });
+  const page = await open({ rider });
+  assert.equal(await button(page, 'Call driver').isDisabled(), true);
+});

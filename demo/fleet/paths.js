@@ -1,8 +1,5 @@
-import { metresBetween } from '../../core/geo.js';
+import { METRES_PER_DEGREE, metresBetween, RADIANS } from '../../core/geo.js';
 import { between } from './chance.js';
-
-const METRES_PER_DEGREE = 111_195;
-const RADIANS = Math.PI / 180;
 
 const eastwardScale = ({ lat }) => Math.cos(lat * RADIANS);
 

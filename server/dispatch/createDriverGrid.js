@@ -1,8 +1,7 @@
-import { metresBetween } from '../../core/geo.js';
+import { METRES_PER_DEGREE, metresBetween, RADIANS } from '../../core/geo.js';
 
 const CELLS_PER_DEGREE = 100;
 const COLUMNS = 2 ** 16;
-const METRES_PER_DEGREE = 111_195;
 
 const cellOf = ({ lat, lng }) =>
   Math.floor((lat + 90) * CELLS_PER_DEGREE) * COLUMNS + Math.floor((lng + 180) * CELLS_PER_DEGREE);
@@ -47,7 +46,7 @@ export function createDriverGrid() {
       if (found.length === count) reachM = found[count - 1].metres;
     }
 
-    const cellWidthM = (METRES_PER_DEGREE / CELLS_PER_DEGREE) * Math.max(0.1, Math.cos((point.lat * Math.PI) / 180));
+    const cellWidthM = (METRES_PER_DEGREE / CELLS_PER_DEGREE) * Math.max(0.1, Math.cos(point.lat * RADIANS));
     const centre = cellOf(point);
     for (let ring = 0; cells.size > 0 && (ring - 1) * cellWidthM <= reachM; ring++) visitRing(centre, ring, consider);
     return found.map(({ driver }) => driver);

@@ -1,4 +1,4 @@
-const METRES_PER_DEGREE = 111_195;
+import { METRES_PER_DEGREE, RADIANS } from '../../core/geo.js';
 
 /**
  * A function that gives a place's distance from `origin`. It treats the earth as flat, which is several times quicker
@@ -6,7 +6,7 @@ const METRES_PER_DEGREE = 111_195;
  */
 export function metresFrom(origin) {
   const { lat, lng } = origin;
-  const squeeze = Math.cos((lat * Math.PI) / 180);
+  const squeeze = Math.cos(lat * RADIANS);
   return (place) => {
     const north = place.lat - lat;
     const east = (place.lng - lng) * squeeze;

@@ -67,6 +67,7 @@ export function LiveRide({ booking, isReconnecting, onCancel }) {
             compact={largeText}
             icon={largeText ? undefined : Phone}
             title={t('tracking.callDriver')}
+            disabled={!driver.phoneMasked}
             onPress={() => dialer.call(driver.phoneMasked)}
             style={styles.call}
           />

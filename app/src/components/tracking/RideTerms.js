@@ -1,23 +1,19 @@
-import { payableOn } from '@citycab/core/fares.js';
 import { useTranslation } from 'react-i18next';
-import { formatFareRange, formatMoney } from '../../utils/format';
+import { tripFareText } from '../../utils/tripText';
 import { DetailTable } from '../common/DetailTable';
 
-export function RideTerms({ booking: { amountDue, estimateLow, estimateHigh, promo, paymentMethod } }) {
+export function RideTerms({ booking }) {
   const { t } = useTranslation();
 
-  function fareRow() {
-    if (amountDue !== null) return { label: t('tracking.fare'), value: formatMoney(amountDue) };
-    if (estimateLow === null) return { label: t('tracking.fare'), value: t('tracking.byMeter') };
-    const range = formatFareRange(payableOn(estimateLow, promo), payableOn(estimateHigh, promo));
-    return { label: t('tracking.estimate'), value: range };
-  }
+  const { amountDue, paymentMethod } = booking;
+  const fare = tripFareText(booking);
+  const label = t(fare !== null && amountDue === null ? 'tracking.estimate' : 'tracking.fare');
 
   return (
     <DetailTable
       rows={[
         paymentMethod && { label: t('tracking.payment'), value: t(`paymentMethod.${paymentMethod}`) },
-        { ...fareRow(), strong: true },
+        { label, value: fare ?? t('tracking.byMeter'), strong: true },
       ]}
     />
   );
