@@ -15,3 +15,6 @@ export const PLACE_KINDS = [
   'town',
   'pin',
 ];
+
+/** A trip's `paymentStatus`, by the status of its latest payment. */
+export const TRIP_STATUS_AFTER_PAYMENT = { pending: 'pending', success: 'paid', failed: 'unpaid' };

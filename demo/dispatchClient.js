@@ -10,11 +10,11 @@ class DispatchRefusal extends Error {
   }
 }
 
-/** The dispatch API. Each named call gives the answer's body or throws a DispatchRefusal; `call` gives {status, body}. */
+/** The dispatch calls that the fleet makes. Each gives the answer's body or throws a DispatchRefusal. */
 export function createDispatchClient({ url, key }) {
   const sockets = [];
 
-  async function call(method, path, body) {
+  async function send(method, path, body) {
     const response = await fetch(`${url}/dispatch${path}`, {
       method,
       headers: { authorization: `Bearer ${key}`, ...(body && { 'content-type': 'application/json' }) },
@@ -22,13 +22,9 @@ export function createDispatchClient({ url, key }) {
       signal: AbortSignal.timeout(CALL_TIMEOUT_MS),
     });
     const text = await response.text();
-    return { status: response.status, body: text ? JSON.parse(text) : null };
-  }
-
-  async function send(method, path, payload) {
-    const { status, body } = await call(method, path, payload);
-    if (status >= 400) throw new DispatchRefusal(status, body);
-    return body;
+    const answer = text ? JSON.parse(text) : null;
+    if (response.status >= 400) throw new DispatchRefusal(response.status, answer);
+    return answer;
   }
 
   /** Listens with `handlers`, by event name, and gives the socket once it is connected. It reconnects by itself. */
@@ -42,19 +38,16 @@ export function createDispatchClient({ url, key }) {
   }
 
   return {
-    call,
     connect,
     close: () => sockets.splice(0).forEach((socket) => socket.close()),
     saveDriver: (id, driver) => send('PUT', `/drivers/${encodeURIComponent(id)}`, driver),
     sendPings: (pings) => send('POST', '/locations', { pings }),
     openRequests: () => send('GET', '/requests'),
     activeBookings: () => send('GET', '/bookings?active=1'),
-    booking: (id) => send('GET', `/bookings/${id}`),
     offer: (bid) => send('POST', '/offers', bid),
     claim: (id, driverId) => send('POST', `/bookings/${id}/claim`, { driverId }),
     setStatus: (id, change) => send('POST', `/bookings/${id}/status`, change),
     startTrip: (trip) => send('POST', '/trips', trip),
     confirmTag: (id, confirmed) => send('POST', `/bookings/${id}/tag`, { confirmed }),
-    settlePayment: (id, status) => send('POST', `/payments/${id}`, { status }),
   };
 }

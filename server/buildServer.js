@@ -51,7 +51,7 @@ export async function buildServer({ settings, operator, clock = Date, webRoot })
   if (webRoot) await serveWebApp(app, webRoot);
   const leaveOtherServers = await serveSockets(app, services);
 
-  // Searches that ran out while no server was up must not block their riders' first call.
+  // Searches that ran out while no server was up have ended before anyone can look.
   await meetDeadlines(services);
   const stopSweeping = startSweeping(services);
   app.decorate('sweep', () => sweepOnce(services));

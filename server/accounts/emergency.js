@@ -1,7 +1,7 @@
 import { parsePhone } from '../../core/phone.js';
 import { requireOwnBooking } from '../bookings/records.js';
 import { findBooking } from '../bookings/queries.js';
-import { isoTime, newId } from '../stamps.js';
+import { isoTime, newId, reportedTime } from '../stamps.js';
 import { insertSosEvent } from './queries.js';
 import { changeUser, requirePhone } from './users.js';
 
@@ -42,7 +42,7 @@ export const recordSos = ({ clock }, { rider, body, write }) =>
       lng,
       // An alert is kept even if a number in it is odd.
       sentTo: sentTo.map((typed) => parsePhone(typed) ?? typed),
-      at: isoTime(at ? Math.min(Date.parse(at), now) : now),
+      at: isoTime(reportedTime(at, now)),
     };
     insertSosEvent(tx, { id: event.id, userId: rider.id, data: JSON.stringify(event) });
     tx.publish('sos', event);

@@ -15,17 +15,21 @@ export function withNearbyDrivers(presence, { pickup, carClasses, internal }) {
 
 /** Tells drivers who have come online, free or near of the requests that are still open. */
 export async function inviteNearbyDrivers({ db, presence }) {
-  const hasNewcomers = (booking) => withNearbyDrivers(presence, booking).driversAsked > booking.internal.invited.length;
+  function withNewcomers(booking) {
+    const changes = withNearbyDrivers(presence, booking);
+    return changes.driversAsked > booking.internal.invited.length ? changes : null;
+  }
+
   const invite = ({ id }) =>
     db.write(async (tx) => {
       const booking = await lockBooking(tx, { id });
-      if (isRequested(booking) && hasNewcomers(booking))
-        changeBooking(tx, booking, withNearbyDrivers(presence, booking));
+      const changes = isRequested(booking) && withNewcomers(booking);
+      if (changes) changeBooking(tx, booking, changes);
     });
 
   let page = [];
   do {
     page = await listRequests(db, { before: page.at(-1)?.id ?? NEWEST, limit: PAGE });
-    await Promise.all(page.filter(hasNewcomers).map(invite));
+    await Promise.all(page.filter(withNewcomers).map(invite));
   } while (page.length === PAGE);
 }

@@ -1,3 +1,4 @@
+import { reportedTime } from '../stamps.js';
 import { listDriversWithTrips } from './queries.js';
 
 function tripOf({ trip }) {
@@ -22,7 +23,7 @@ export async function recordLocations({ db, bus, clock }, { body: { pings } }) {
         lat,
         lng,
         heading: heading ?? 0,
-        at: at ? Math.min(Date.parse(at), now) : now,
+        at: reportedTime(at, now),
         trip: tripOf(row),
       });
   }

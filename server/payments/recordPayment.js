@@ -1,9 +1,8 @@
+import { TRIP_STATUS_AFTER_PAYMENT } from '../../core/kinds.js';
 import { changeBooking } from '../bookings/records.js';
 import { mailReceiptIfPossible } from '../receipts/mailReceipt.js';
 import { isoTime, newId } from '../stamps.js';
 import { storePayment } from './queries.js';
-
-const TRIP_STATUS = { pending: 'pending', success: 'paid', failed: 'unpaid' };
 
 /** Stores a payment's new state together with what it means for its locked booking. Resolves to the booking. */
 export async function recordPayment(services, tx, before, payment, changes) {
@@ -12,7 +11,7 @@ export async function recordPayment(services, tx, before, payment, changes) {
   const booking = changeBooking(tx, before, {
     ...changes,
     ...(isPaid && { paymentMethod: payment.method }),
-    paymentStatus: TRIP_STATUS[payment.status],
+    paymentStatus: TRIP_STATUS_AFTER_PAYMENT[payment.status],
     stillDue: isPaid ? 0 : payment.amount,
   });
   tx.publish('payment', { ...payment, stillDue: booking.stillDue });

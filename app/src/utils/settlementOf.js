@@ -1,4 +1,4 @@
-const STATUS_AFTER = { success: 'paid', pending: 'pending', failed: 'unpaid' };
+import { TRIP_STATUS_AFTER_PAYMENT } from '@citycab/core/kinds.js';
 
 /**
  * Whether a completed trip is paid, pending or unpaid, and the Payment that made it so, if that is known.
@@ -6,7 +6,10 @@ const STATUS_AFTER = { success: 'paid', pending: 'pending', failed: 'unpaid' };
  */
 export function settlementOf({ paymentStatus, payments = [] }, answered) {
   const isNews = answered && paymentStatus !== 'paid' && !payments.some(({ id }) => id === answered.id);
-  if (isNews) return { status: STATUS_AFTER[answered.status], payment: answered };
+  if (isNews) return { status: TRIP_STATUS_AFTER_PAYMENT[answered.status], payment: answered };
   const last = payments.at(-1);
-  return { status: paymentStatus, payment: STATUS_AFTER[last?.status] === paymentStatus ? last : undefined };
+  return {
+    status: paymentStatus,
+    payment: TRIP_STATUS_AFTER_PAYMENT[last?.status] === paymentStatus ? last : undefined,
+  };
 }
