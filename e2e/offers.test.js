@@ -184,6 +184,37 @@ for (const [wrong, minutes] of Object.entries({ fast: 10, slow: -10 })) {
     },
     { ...UNHURRIED, page: { before } },
   );
+
+  browserTest(
+    `with the phone’s clock 10 minutes ${wrong}, a search that is slow to load shows a skeleton, and then a retry`,
+    async ({ server, open }) => {
+      const { rider, booking, offer } = await startAuction(server);
+      await offer(swift);
+      // Only the list of open bookings is answered, so the search is known before anything else.
+      const heldCalls = new RegExp(`/(config|bookings/${booking.id})$`);
+      let fail;
+      const failed = new Promise((resolve) => (fail = resolve));
+      const page = await open({
+        rider,
+        async before(blank) {
+          await before(blank);
+          await blank.route(heldCalls, (route) => failed.then(() => route.abort()));
+        },
+      });
+      await heading(page, 'Pick an offer').waitFor();
+      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+      await expectAccessible(page);
+      await saveScreenshot(page, 'loading');
+
+      fail();
+      await button(page, 'Try again').waitFor();
+      await saveScreenshot(page, 'not loaded');
+      await page.unroute(heldCalls);
+      await button(page, 'Try again').click();
+      await cardOf(page, swift).waitFor();
+    },
+    { server: { env: { OFFER_TTL_S: '500', SEARCH_TTL_S: '500' } } },
+  );
 }
 
 const WAYS_BACK = {
@@ -281,30 +312,6 @@ listTest('the fare guide gives each class’s estimate and range', [swift], asyn
     await shownText(page, `${formatMoney(low)} – ${formatMoney(high)}`).waitFor();
   await expectAccessible(page);
 });
-
-browserTest(
-  'a search that is slow to load shows a skeleton, and a retry if it fails',
-  async ({ server, open }) => {
-    const { rider, booking, offer } = await startAuction(server);
-    await offer(swift);
-    await server.advance(10 * SECOND);
-    const detail = `**/bookings/${booking.id}`;
-    let fail;
-    const failed = new Promise((resolve) => (fail = resolve));
-    const before = (blank) => blank.route(detail, (route) => failed.then(() => route.abort()));
-    const page = await open({ rider, before });
-    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-    await expectAccessible(page);
-    await saveScreenshot(page, 'loading');
-
-    fail();
-    await button(page, 'Try again').waitFor();
-    await saveScreenshot(page, 'not loaded');
-    await page.unroute(detail);
-    await cardOf(page, swift).waitFor();
-  },
-  UNHURRIED,
-);
 
 listTest(
   'on a network that blocks sockets, offers still arrive',

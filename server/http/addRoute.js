@@ -1,3 +1,4 @@
+import { isoTime } from '../stamps.js';
 import { actOnce } from './actOnce.js';
 import { described, object, string } from './schemaTypes.js';
 
@@ -39,6 +40,14 @@ export function addRoute(app, services, tag, route) {
     });
   }
 
+  async function handler(request, reply) {
+    const record = await perform(request);
+    const finished = finish ? await finish(services, record) : record;
+    // Whichever answer reaches a phone first, its deadlines can be read on our clock.
+    if (door !== 'dispatch') reply.header('server-time', isoTime(services.clock.now()));
+    return finished;
+  }
+
   app.route({
     method,
     url,
@@ -50,6 +59,6 @@ export function addRoute(app, services, tag, route) {
       response: { 200: answer, '4xx': REFUSAL, '5xx': REFUSAL },
     },
     onRequest: door === 'none' ? [] : [admit],
-    handler: finish ? async (request) => finish(services, await perform(request)) : async (request) => perform(request),
+    handler,
   });
 }

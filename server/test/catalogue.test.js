@@ -17,6 +17,12 @@ serverSuite('what is on offer', (server) => {
     assert.deepEqual(config.paymentMethods.toSorted(), PAYMENT_METHODS.toSorted());
   });
 
+  test('every answer to a phone tells the server’s time, lists too', async () => {
+    const rider = await server.signIn();
+    for (const path of ['/cities', '/me', '/bookings'])
+      assert.equal((await rider.request('GET', path)).headers.get('server-time'), server.clock.iso());
+  });
+
   test('six cities are served, each around its centre, in India’s time and with its hotline', async () => {
     const cities = await server.visitor.get('/cities');
     assert.deepEqual(idsOf(cities).sort(), CITIES);

@@ -1,13 +1,13 @@
 import { hasEnded } from '@citycab/core/bookingStates.js';
 import { useNavigation } from '@react-navigation/native';
 import { queryClient } from '../lib/queryClient';
-import { openBookingsQuery, refreshBookingLists, rememberBooking } from '../store/bookingCache';
+import { openBookingsQuery, refreshBookingLists, rememberNewSearch } from '../store/bookingCache';
 import { screenForBooking } from '../utils/screenForBooking';
 import { useAction } from './useAction';
 
 async function startOrFind(send, search) {
   try {
-    return rememberBooking(await send.post('/bookings', { ...search, mode: 'now' }));
+    return rememberNewSearch(await send.post('/bookings', { ...search, mode: 'now' }));
   } catch (refusal) {
     if (refusal.code !== 'ACTIVE_BOOKING_EXISTS') throw refusal;
     // A search that this phone lost sight of is taken up again. A ride with a driver is the rider's to deal with.

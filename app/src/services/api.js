@@ -24,7 +24,7 @@ async function request({ headers, ...options }) {
   const sender = session;
   const sentAt = Date.now();
   try {
-    const { data } = await axios.request({
+    const answer = await axios.request({
       baseURL: serverOrigin(),
       timeout: TIMEOUT_MS,
       headers: sender ? { ...headers, Authorization: `Bearer ${sender.token}` } : headers,
@@ -32,8 +32,9 @@ async function request({ headers, ...options }) {
     });
     // An answer that outlives its rider's session must not reach the next rider's screens.
     if (sender && sender !== session) throw new Refusal({ code: 'UNAUTHORIZED', status: 401 });
-    if (data?.serverTime) learnServerTime(data.serverTime, sentAt, Date.now());
-    return data;
+    const serverTime = answer.headers.get('server-time');
+    if (serverTime) learnServerTime(serverTime, sentAt, Date.now());
+    return answer.data;
   } catch (error) {
     if (!axios.isAxiosError(error) || axios.isCancel(error)) throw error;
     const refusal = refusalFor(error);

@@ -52,6 +52,9 @@ export function rememberBooking({ offers, lastPing, serverTime, ...booking }) {
 /** Whether a booking's own call has answered. Lists and events leave out its offers and payments. */
 export const wasFetchedWhole = (booking) => booking.payments !== undefined;
 
+/** A search that has just begun is whole as it stands: it has no offers or payments to wait for. */
+export const rememberNewSearch = (booking) => rememberBooking({ ...booking, payments: [] });
+
 export const bookingQuery = (bookingId) => ({
   queryKey: keyOf(bookingId),
   // The list is kept on the phone, so a live ride can be shown after a restart with no network.

@@ -70,17 +70,17 @@ export function startScriptedServer({ aheadMs = 0 } = {}) {
 
   const liveOffers = () => [...offers.values()].filter(({ expiresAt }) => Date.parse(expiresAt) > now());
   const answers = {
-    '/config': () => ({ serverTime: iso(now()), paymentMethods: ['cash'], mail: false, map: { credits: [] } }),
+    '/config': () => ({ paymentMethods: ['cash'], mail: false, map: { credits: [] } }),
     '/me': () => user,
     '/cities': () => [],
     '/wallets': () => [],
     '/me/contacts': () => [],
     '/bookings': ({ scope }) => (scope === 'open' ? [booking] : []),
-    [`/bookings/${BOOKING_ID}`]: () => ({ ...booking, offers: liveOffers(), payments: [], serverTime: iso(now()) }),
+    [`/bookings/${BOOKING_ID}`]: () => ({ ...booking, offers: liveOffers(), payments: [] }),
   };
   axios.defaults.adapter = async (config) => {
     const answer = answers[config.url];
-    if (answer) return { status: 200, data: answer(config.params), config };
+    if (answer) return { status: 200, data: answer(config.params), headers: { 'server-time': iso(now()) }, config };
     throw new AxiosError('Not scripted', null, config, null, { status: 404, data: { code: 'NOT_FOUND' } });
   };
 

@@ -5,7 +5,6 @@ import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useSteadyOffers } from '../../hooks/useSteadyOffers';
-import { serverNow } from '../../services/serverClock';
 import { wasFetchedWhole } from '../../store/bookingCache';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { arrangeOffers } from '../../utils/arrangeOffers';
@@ -18,8 +17,6 @@ import { OfferAnnouncer } from './OfferAnnouncer';
 import { OfferList } from './OfferList';
 import { OfferSkeletons } from './OfferSkeletons';
 import { SortControl } from './SortControl';
-
-const NEW_FOR_MS = 2000;
 
 // The sort control answers the tap, and the list follows in a task of its own, ahead of any background rendering.
 const onSortChange = (notify) => usePreferencesStore.subscribe(() => setTimeout(notify));
@@ -40,7 +37,6 @@ const ListEnd = memo(function ListEnd({ booking: { driversAsked, tripType, fares
 /** An open search: the class chips and the sorts, over the offers or the wait for them. */
 export function OfferBoard({ booking, query, widen, onPick }) {
   const { carClasses, fares } = booking;
-  const [isResumed] = useState(() => serverNow() - Date.parse(booking.createdAt) > NEW_FOR_MS);
   const { offers, grip } = useSteadyOffers(booking.id);
   const sort = useSyncExternalStore(onSortChange, chosenSort);
   const [carClass, setCarClass] = useState('all');
@@ -61,7 +57,7 @@ export function OfferBoard({ booking, query, widen, onPick }) {
   function footer() {
     if (orders[sort].length > 0) return <ListEnd booking={booking} />;
     // A search taken up again may have offers that have yet to be fetched.
-    if (isResumed && !wasFetchedWhole(booking)) {
+    if (!wasFetchedWhole(booking)) {
       return (
         <View style={styles.loading}>
           {query.error ? <RefusalNotice error={query.error} onRetry={query.refetch} /> : <OfferSkeletons />}
