@@ -1,7 +1,8 @@
 /** @jest-environment ./test/support/serverEnvironment.js */
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { usePingStore } from '../src/store/pingStore';
-import { whileOffline } from './support/account';
+import { signOut } from '../src/store/sessionStore';
+import { openFromMenu, signInOnScreen, whileOffline } from './support/account';
 import { rides, samples, server } from './support/backend';
 import { device } from './support/device';
 import { openApp, restartApp, savedOnPhone, tap } from './support/openApp';
@@ -154,6 +155,25 @@ test('offline, even after a restart, the composer and the dialer open; the event
   const events = await storedEvents(rider);
   expect(events).toHaveLength(1);
   expect(Date.parse(events[0].at)).toBeLessThan(alertedBy + 500);
+});
+
+test('an alert made offline outlasts a sign-out, and is stored for its own rider alone', async () => {
+  const { rider, booking } = await openOnTrip();
+  const other = await server.signIn({ name: 'Other' });
+  await waitFor(async () => expect(await savedOnPhone()).toMatch(/Meera/));
+  await whileOffline(async () => {
+    await sendAlert();
+    jest.spyOn(console, 'warn').mockImplementation();
+    await act(signOut);
+  });
+
+  await signInOnScreen(other.phone);
+  await openFromMenu('Trips');
+  await act(signOut);
+  await signInOnScreen(rider.phone);
+
+  await expectStored(rider, [{ bookingId: booking.id, sentTo: BOTH }]);
+  expect(await storedEvents(other)).toEqual([]);
 });
 
 test('the sheet stays open when the trip ends under it', async () => {

@@ -22,10 +22,10 @@ export function useSos(booking) {
   async function alert(contacts) {
     const { position } = useLocationStore.getState();
     const ping = usePingStore.getState()[booking.id];
-    const riderName = useSessionStore.getState().user.name;
+    const { id: riderId, name: riderName } = useSessionStore.getState().user;
     const sentTo = contacts.map(({ phone }) => phone);
     // Queued first: the composer answers only when the rider comes back, which may be never.
-    queueSosEvent({
+    queueSosEvent(riderId, {
       bookingId: booking.id,
       lat: position?.lat,
       lng: position?.lng,

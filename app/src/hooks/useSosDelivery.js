@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
+import { useSessionStore } from '../store/sessionStore';
 import { deliverSosEvent, useSosOutbox } from '../store/sosOutbox';
 import { useOnline } from './useOnline';
 
 const RETRY_MS = 5000;
 
-/** Empties the SOS outbox: at once, on coming back online, and every few seconds until it is done. */
+/** Sends the rider's waiting SOS events: at once, on coming back online, and every few seconds until it is done. */
 export function useSosDelivery() {
-  const oldest = useSosOutbox(({ waiting }) => waiting[0]);
+  const riderId = useSessionStore(({ user }) => user?.id);
+  const oldest = useSosOutbox(({ waiting }) => waiting.find(({ userId }) => userId === riderId));
   const online = useOnline();
 
   useEffect(() => {

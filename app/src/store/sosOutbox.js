@@ -1,13 +1,16 @@
 import { randomKey } from '../lib/randomKey';
 import { api } from '../services/api';
-import { createRiderStore } from './riderData';
+import { createDeviceStore } from './riderData';
 
-/** SosEvents that the server has not yet stored, oldest first, each `{key, event}`. Kept on the phone. */
-export const useSosOutbox = createRiderStore(() => ({ waiting: [] }), { name: 'sosOutbox', version: 1 });
+/**
+ * SosEvents that the server has not yet stored, oldest first, each `{key, userId, event}`.
+ * They outlast a sign-out, and go when their own rider is next signed in.
+ */
+export const useSosOutbox = createDeviceStore(() => ({ waiting: [] }), { name: 'sosOutbox', version: 1 });
 
 const change = (edit) => useSosOutbox.setState(({ waiting }) => ({ waiting: edit(waiting) }));
 
-export const queueSosEvent = (event) => change((waiting) => [...waiting, { key: randomKey(), event }]);
+export const queueSosEvent = (userId, event) => change((waiting) => [...waiting, { key: randomKey(), userId, event }]);
 
 async function store(key, { bookingId, ...event }) {
   const post = (body, suffix = '') => api.post('/sos', body, { headers: { 'Idempotency-Key': key + suffix } });
@@ -25,7 +28,6 @@ export async function deliverSosEvent({ key, event }) {
   try {
     await store(key, event);
   } catch (refusal) {
-    // After a 401 the outbox has gone with the session.
     if (refusal.retryable || refusal.status === 401) return;
     console.warn('The server refused an SOS event.', refusal);
   }

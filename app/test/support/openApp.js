@@ -8,6 +8,7 @@ import { closeRealtime } from '../../src/services/realtime';
 import { setSocketConnected } from '../../src/store/connectionStore';
 import { setLanguage } from '../../src/store/preferencesStore';
 import { wipeRiderData } from '../../src/store/riderData';
+import { useSosOutbox } from '../../src/store/sosOutbox';
 
 // A call that outlives its test would otherwise leave a five-minute timer to hold Jest open.
 const defaults = queryClient.getDefaultOptions();
@@ -22,6 +23,7 @@ async function killApp() {
   setApiSession(null);
   closeRealtime();
   setSocketConnected(false);
+  useSosOutbox.setState({ waiting: [] });
   await wipeRiderData();
 }
 
