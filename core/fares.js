@@ -24,6 +24,9 @@ export function fareBand(estimate, { driverMinFactor, driverMaxFactor }) {
   return { low: Math.ceil(scaled(driverMinFactor)), high: Math.floor(scaled(driverMaxFactor)) };
 }
 
+/** A class's entry in a quote's or a booking's `fares`, if it has one. */
+export const fareOfClass = ({ fares }, carClass) => fares.find((fare) => fare.carClass === carClass);
+
 export function discountOn(fare, promo) {
   if (!promo) return 0;
   const share = Math.floor((fare * promo.discountPct) / 100);

@@ -2,8 +2,9 @@ import { signInToDemo, startTestDemo } from '../demo/test/startTestDemo.js';
 import { browserTest } from './support/browserTest.js';
 import { WEB_ROOT } from './support/chromium.js';
 import { expectAccessible } from './support/expectAccessible.js';
+import { button } from './support/planning.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
-import { button, openFromMenu, sees } from './support/tripPages.js';
+import { openFromMenu, sees } from './support/tripPages.js';
 
 browserTest(
   'in the demo, both scans can be tried with no cab in front of the camera',

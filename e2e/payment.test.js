@@ -4,9 +4,10 @@ import { driveTo, rideAt } from '../test-support/rides.js';
 import { waitFor } from '../test-support/waitFor.js';
 import { browserTest } from './support/browserTest.js';
 import { expectAccessible } from './support/expectAccessible.js';
+import { button } from './support/planning.js';
 import { qrCamera } from './support/qrCamera.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
-import { button, byWallet, openFromMenu, paymentsOf, radio, riderWith, sees } from './support/tripPages.js';
+import { byWallet, openFromMenu, paymentsOf, radio, riderWith, sees } from './support/tripPages.js';
 
 const CAB_CODE =
   '00020101021126330010A0000005240115testcab@example5204412153033565802IN5908TEST CAB6006MUMBAI610640000162120508TRIP000163044A00';

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { estimateLines } from '../core/fares.js';
+import { estimateLines, fareOfClass } from '../core/fares.js';
 import { metresBetween } from '../core/geo.js';
 import { formatMoney } from '../core/money.js';
-import { fareOf } from '../test-support/rides.js';
 import { waitFor } from '../test-support/waitFor.js';
 import { browserTest } from './support/browserTest.js';
 import { expectAccessible } from './support/expectAccessible.js';
@@ -135,7 +134,7 @@ browserTest(
     await button(page, 'See offers').click();
     const booking = await openBookingOf(rider);
     assert.deepEqual(booking.carClasses.toSorted(), ['hatchback', 'suv']);
-    assert.equal(fareOf(booking, 'suv').estimate, fareOf(quote, 'suv').estimate);
+    assert.equal(fareOfClass(booking, 'suv').estimate, fareOfClass(quote, 'suv').estimate);
   },
 );
 

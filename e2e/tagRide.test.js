@@ -4,9 +4,10 @@ import { formatPlate } from '../core/plate.js';
 import { report, walkUpTrip } from '../test-support/rides.js';
 import { browserTest } from './support/browserTest.js';
 import { expectAccessible } from './support/expectAccessible.js';
+import { button } from './support/planning.js';
 import { qrCamera } from './support/qrCamera.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
-import { button, openFromMenu, riderWith, sees, tripCards } from './support/tripPages.js';
+import { openFromMenu, riderWith, sees, tripCards } from './support/tripPages.js';
 
 const camera = await qrCamera();
 

@@ -3,9 +3,10 @@ import { rideAt, schedule, walkUpTrip } from '../test-support/rides.js';
 import { OUTSTATION_TRIP } from '../test-support/samples.js';
 import { browserTest } from './support/browserTest.js';
 import { expectAccessible } from './support/expectAccessible.js';
+import { button } from './support/planning.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
 import { translator } from './support/translator.js';
-import { button, byWallet, openFromMenu, radio, riderWith, sees, tripCards } from './support/tripPages.js';
+import { byWallet, openFromMenu, radio, riderWith, sees, tripCards } from './support/tripPages.js';
 
 const SMALL = { width: 320, height: 568 };
 const PHONES = {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
+import { fareOfClass } from '../core/fares.js';
 import { formatMoney } from '../core/money.js';
 import { MINUTE } from '../test-support/movableClock.js';
-import { bid, claim, driveTo, fareOf } from '../test-support/rides.js';
+import { bid, claim, driveTo } from '../test-support/rides.js';
 import { shownText, UNHURRIED } from './support/auction.js';
 import { browserTest } from './support/browserTest.js';
 import {
@@ -37,7 +38,7 @@ async function requote({ page }, control) {
 
 /** The class's fare, once its breakdown on the page is seen to total the estimate. */
 async function quotedFare({ page, quote }, carClass) {
-  const fare = fareOf(await quote(), carClass);
+  const fare = fareOfClass(await quote(), carClass);
   await fareDetailsButton(page, carClass).click();
   await page.getByRole('dialog').getByText(formatMoney(fare.estimate), { exact: true }).waitFor();
   await button(page, 'Close').click();

@@ -1,35 +1,14 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { formatMoney } from '../core/money.js';
 import { schedule, search, walkUpTrip } from '../test-support/rides.js';
 import { BUSINESS, LOCAL_TRIP, PLACES } from '../test-support/samples.js';
 import { waitFor } from '../test-support/waitFor.js';
+import { airplaneMode } from './support/airplaneMode.js';
 import { browserTest } from './support/browserTest.js';
-import { WEB_ROOT } from './support/chromium.js';
 import { expectAccessible } from './support/expectAccessible.js';
+import { button } from './support/planning.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
-import {
-  button,
-  openFromMenu,
-  openNewestTrip,
-  paidTrip,
-  radio,
-  riderWith,
-  sees,
-  tripCards,
-} from './support/tripPages.js';
-
-/** Cuts the network but leaves the app's own files, which a phone has installed. */
-async function airplaneMode(page, server) {
-  await server.stop();
-  await page.context().setOffline(true);
-  await page.route('**', (route) => {
-    const { pathname } = new URL(route.request().url());
-    const path = join(WEB_ROOT, pathname === '/' ? 'index.html' : decodeURIComponent(pathname));
-    return existsSync(path) ? route.fulfill({ path }) : route.abort('internetdisconnected');
-  });
-}
+import { openFromMenu, openNewestTrip, paidTrip, radio, riderWith, sees, tripCards } from './support/tripPages.js';
 
 browserTest(
   'acceptance check 11: Resend receipt succeeds, and the mail lists route, fare and method',

@@ -1,12 +1,11 @@
 import { CAR_CLASSES } from '../core/carClasses.js';
+import { fareOfClass } from '../core/fares.js';
 import { HOUR } from './movableClock.js';
 import { LOCAL_TRIP, PLACES } from './samples.js';
 
 const DRIVER_STEPS = ['driver_assigned', 'arriving', 'on_trip', 'completed'];
 
 export const METER = { distanceM: 9000, durationS: 1800 };
-
-export const fareOf = ({ fares }, carClass) => fares.find((fare) => fare.carClass === carClass);
 
 export async function rentalTrip(server, kind = 'half_day') {
   const packages = await server.visitor.get('/rental-packages', { cityId: 'mumbai' });
@@ -32,7 +31,7 @@ export const bid = (server, booking, driver, fields) =>
   server.dispatch.post('/dispatch/offers', {
     rideRequestId: booking.id,
     driverId: driver.id,
-    fare: fareOf(booking, driver.carClass)?.estimate,
+    fare: fareOfClass(booking, driver.carClass)?.estimate,
     etaMin: 5,
     ...fields,
   });

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { fareOfClass } from '../../core/fares.js';
 import { createDeployment, DISPATCH_KEY } from '../../test-support/deployment.js';
-import { accept, fareOf, search } from '../../test-support/rides.js';
+import { accept, search } from '../../test-support/rides.js';
 import { startServerProcess } from '../../test-support/serverProcess.js';
 
 const [, example] = /```js\n([^]*?)```/.exec(readFileSync(new URL('../../docs/dispatch.md', import.meta.url), 'utf8'));
@@ -20,7 +21,7 @@ test('the client in docs/dispatch.md serves a search made before it connects, an
     await accept(rider, offers[0] ?? (await socket.event('offer')));
     const { finalFare } = await socket.event('booking:status', { status: 'completed' });
     socket.close();
-    assert.equal(finalFare, fareOf(booking, 'sedan').low);
+    assert.equal(finalFare, fareOfClass(booking, 'sedan').low);
   }
 
   const waiting = await search(rider);

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { fareOfClass } from '../../core/fares.js';
 import { metresBetween } from '../../core/geo.js';
 import { parsePhone } from '../../core/phone.js';
 import { scheduleWindow } from '../../core/schedule.js';
 import { recordingSocket } from '../../test-support/recordingSocket.js';
-import { accept, fareOf, rentalTrip, schedule, search } from '../../test-support/rides.js';
+import { accept, rentalTrip, schedule, search } from '../../test-support/rides.js';
 import { LOCAL_TRIP } from '../../test-support/samples.js';
 import { waitFor } from '../../test-support/waitFor.js';
 import { startTestDemo } from './startTestDemo.js';
@@ -77,7 +78,7 @@ describe('the demo fleet', () => {
     const booking = await book(rider, { trip: await rentalTrip(demo) });
     const { fareLines, finalFare, carClass } = await rider.until(booking, isCompleted);
     assert.ok(fareLines.some(({ kind }) => kind === 'extra_km'));
-    assert.ok(finalFare > fareOf(booking, carClass).estimate);
+    assert.ok(finalFare > fareOfClass(booking, carClass).estimate);
   });
 
   test('claims a scheduled ride once claims open, and waits for its time', async () => {

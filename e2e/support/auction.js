@@ -1,4 +1,5 @@
-import { bid, fareOf, search } from '../../test-support/rides.js';
+import { fareOfClass } from '../../core/fares.js';
+import { bid, search } from '../../test-support/rides.js';
 import { PLACES } from '../../test-support/samples.js';
 import { waitFor } from '../../test-support/waitFor.js';
 
@@ -33,7 +34,7 @@ export async function startAuction(server, options) {
   const booking = await search(rider, options);
 
   function offer(bidder, { offBy = bidder.offBy, etaMin = bidder.etaMin, to = booking } = {}) {
-    return bid(server, to, drivers.get(bidder), { fare: fareOf(to, bidder.carClass).estimate + offBy, etaMin });
+    return bid(server, to, drivers.get(bidder), { fare: fareOfClass(to, bidder.carClass).estimate + offBy, etaMin });
   }
   const offerAll = (bidders = Object.values(BIDDERS)) => Promise.all(bidders.map((bidder) => offer(bidder)));
   return { rider, booking, offer, offerAll, now: () => rider.get(`/bookings/${booking.id}`) };

@@ -1,6 +1,6 @@
 import { rideAt } from '../../test-support/rides.js';
+import { button } from './planning.js';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const radio = (page, name) => page.getByRole('radio', { name });
 
 /** Waits for text on the screen that is in front. */

@@ -1,4 +1,4 @@
-import { fareOfClass } from '../pricing/quoteTrip.js';
+import { fareOfClass } from '../../core/fares.js';
 import { refuse } from '../Refusal.js';
 import { agreeTerms } from './agreeTerms.js';
 import { findOffer } from './offerQueries.js';

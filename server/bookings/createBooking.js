@@ -1,9 +1,10 @@
 import { CAR_CLASSES } from '../../core/carClasses.js';
+import { fareOfClass } from '../../core/fares.js';
 import { LIMITS } from '../../core/limits.js';
 import { lockUser } from '../accounts/queries.js';
 import { withNearbyDrivers } from '../dispatch/inviteNearbyDrivers.js';
 import { checkTrip, tripFrom } from '../pricing/checkTrip.js';
-import { fareOfClass, quoteTrip } from '../pricing/quoteTrip.js';
+import { quoteTrip } from '../pricing/quoteTrip.js';
 import { refuse, refuseMissing } from '../Refusal.js';
 import { isoTime } from '../stamps.js';
 import { agreeTerms } from './agreeTerms.js';

@@ -1,8 +1,8 @@
+import { fareOfClass } from '../../core/fares.js';
 import { formatMoney } from '../../core/money.js';
 import { announceOfferEnded } from '../bookings/expireOffers.js';
 import { listOffersOfDrivers, storeOffer } from '../bookings/offerQueries.js';
 import { listBookingsWithIds, listBusyDriverIds } from '../bookings/queries.js';
-import { fareOfClass } from '../pricing/quoteTrip.js';
 import { Refusal } from '../Refusal.js';
 import { isoTime, newId } from '../stamps.js';
 import { lockDrivers } from './queries.js';

@@ -1,9 +1,10 @@
+import { fareOfClass } from '../../core/fares.js';
 import { requirePhone, userWithPhone } from '../accounts/users.js';
 import { addBooking, draftBooking } from '../bookings/records.js';
 import { takeDriver, withDriver } from '../bookings/takeDriver.js';
 import { dispatchView } from '../bookings/views.js';
 import { isInside, servingCity, tripFrom } from '../pricing/checkTrip.js';
-import { fareOfClass, quoteTrip } from '../pricing/quoteTrip.js';
+import { quoteTrip } from '../pricing/quoteTrip.js';
 import { isoTime } from '../stamps.js';
 
 export const SOURCE_BY_ORIGIN = { street: 'tagged_street', airport: 'tagged_airport', counter: 'counter' };

@@ -1,5 +1,5 @@
 import { CAR_CLASSES } from '../../core/carClasses.js';
-import { estimateFare, fareBand } from '../../core/fares.js';
+import { estimateFare, fareBand, fareOfClass } from '../../core/fares.js';
 import { metresBetween } from '../../core/geo.js';
 import { refuse } from '../Refusal.js';
 
@@ -61,8 +61,6 @@ export async function quoteTrip({ operator, geography }, city, trip) {
     durationS: route.durationS,
     routeLine: route.routeLine,
     pickupNote: pickupNoteAt(city, trip.pickup),
-    fares: CAR_CLASSES.flatMap((carClass) => fares.find((fare) => fare.carClass === carClass) ?? []),
+    fares: CAR_CLASSES.flatMap((carClass) => fareOfClass({ fares }, carClass) ?? []),
   };
 }
-
-export const fareOfClass = ({ fares }, carClass) => fares.find((fare) => fare.carClass === carClass);

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { fareOfClass } from '../../core/fares.js';
 import { MINUTE } from '../../test-support/movableClock.js';
-import { accept, bid, driveTo, fareOf, rideAt, search } from '../../test-support/rides.js';
+import { accept, bid, driveTo, rideAt, search } from '../../test-support/rides.js';
 import { BUSINESS, PROMOS } from '../../test-support/samples.js';
 import { has, outcomesOf, refuses, times } from './support/checks.js';
 import { cancel, reload, riderWithWallet } from './support/riders.js';
@@ -17,7 +18,7 @@ serverSuite('accepting an offer', (server) => {
     has(accepted, {
       status: 'driver_assigned',
       carClass: 'suv',
-      fares: [fareOf(booking, 'suv')],
+      fares: [fareOfClass(booking, 'suv')],
       fareMode: 'exact',
       quotedFare: 30_001,
       amountDue: 30_001,

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CAR_CLASSES } from '../../core/carClasses.js';
-import { estimateFare, totalOf } from '../../core/fares.js';
+import { estimateFare, fareOfClass, totalOf } from '../../core/fares.js';
 import { DAY, MINUTE } from '../../test-support/movableClock.js';
-import { claim, driveTo, fareOf, rentalTrip, rideAt, schedule } from '../../test-support/rides.js';
+import { claim, driveTo, rentalTrip, rideAt, schedule } from '../../test-support/rides.js';
 import { LOCAL_TRIP, OUTSTATION_TRIP, PLACES } from '../../test-support/samples.js';
 import { has } from './support/checks.js';
 import { pay, reload } from './support/riders.js';
@@ -33,7 +33,7 @@ serverSuite('the fare, from quote to payment', (server) => {
     for (const carClass of CAR_CLASSES) {
       async function quoted() {
         const [rider, trip] = [await server.signIn(), await tripOf()];
-        return { rider, trip, ...fareOf(await rider.post('/quotes', trip), carClass) };
+        return { rider, trip, ...fareOfClass(await rider.post('/quotes', trip), carClass) };
       }
 
       test(`${name} trip by ${carClass}, now`, async () => {
@@ -61,7 +61,7 @@ serverSuite('the fare, from quote to payment', (server) => {
   test('a changed route is metered, keeping the driver’s factor, and the promo applies to the new fare', async () => {
     const ride = { fare: 20_001, choices: { promoCode: 'SAVE10' }, meter: { ...meter, routeChanged: true } };
     const { booking } = await rideAt(server, 'completed', ride);
-    const { estimate, tariff } = fareOf(booking, 'sedan');
+    const { estimate, tariff } = fareOfClass(booking, 'sedan');
     const finalFare = Math.round((estimateFare(tariff, meter) * 20_001) / estimate);
     const discount = Math.floor(finalFare / 10);
     has(booking, { quotedFare: 20_001, finalFare, discount, amountDue: finalFare - discount });
@@ -75,7 +75,7 @@ serverSuite('the fare, from quote to payment', (server) => {
       return (await rideAt(server, 'completed', ride)).booking;
     };
     const onTime = await endedAfter(14_400);
-    const { price, extraHour } = fareOf(onTime, 'sedan').tariff;
+    const { price, extraHour } = fareOfClass(onTime, 'sedan').tariff;
     has(onTime, { finalFare: price });
     has(await endedAfter(14_401), { finalFare: price + extraHour });
   });

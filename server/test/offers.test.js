@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CAR_CLASSES } from '../../core/carClasses.js';
+import { fareOfClass } from '../../core/fares.js';
 import { SECOND } from '../../test-support/movableClock.js';
-import { accept, bid, driveTo, fareOf, rentalTrip, rideAt, schedule, search } from '../../test-support/rides.js';
+import { accept, bid, driveTo, rentalTrip, rideAt, schedule, search } from '../../test-support/rides.js';
 import { OUTSTATION_TRIP } from '../../test-support/samples.js';
 import { has, idsOf, refuses, times } from './support/checks.js';
 import { cancel, reload } from './support/riders.js';
@@ -37,7 +38,7 @@ serverSuite(
       test(`a ${carClass} bids within its own class’s band, which on a rental is one price`, async () => {
         for (const trip of [OUTSTATION_TRIP, await rentalTrip(server)]) {
           const { booking, driver } = await openSearch({ carClass, trip });
-          const { low, high } = fareOf(booking, carClass);
+          const { low, high } = fareOfClass(booking, carClass);
           for (const fare of [low, high]) has(await bid(server, booking, driver, { fare }), { fare, carClass });
           for (const fare of [low - 1, high + 1]) {
             await refuses(bid(server, booking, driver, { fare }), 'FARE_OUT_OF_BAND');

@@ -1,19 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { estimateFare } from '../../core/fares.js';
+import { estimateFare, fareOfClass } from '../../core/fares.js';
 import { MINUTE } from '../../test-support/movableClock.js';
-import {
-  accept,
-  bid,
-  claim,
-  driveTo,
-  fareOf,
-  METER,
-  rentalTrip,
-  rideAt,
-  schedule,
-  search,
-} from '../../test-support/rides.js';
+import { accept, bid, claim, driveTo, METER, rentalTrip, rideAt, schedule, search } from '../../test-support/rides.js';
 import { LOCAL_TRIP } from '../../test-support/samples.js';
 import { has, refuses } from './support/checks.js';
 import { pay, reload } from './support/riders.js';
@@ -52,14 +41,14 @@ serverSuite('an edited operator’s file', (server) => {
         assert.deepEqual(await reload(ride.rider, ride.booking), ride.booking);
       }
 
-      const { high, tariff } = fareOf(searching.booking, 'sedan');
+      const { high, tariff } = fareOfClass(searching.booking, 'sedan');
       const another = await server.dispatch.addDriver();
       await refuses(bid(server, searching.booking, another, { fare: high + 1 }), 'FARE_OUT_OF_BAND');
       has(await accept(searching.rider, searching.offer), { quotedFare: searching.offer.fare });
 
       has(await driveTo(server, discounted.booking, 'completed'), { amountDue: discounted.offer.fare - 2500 });
 
-      const { price, extraKm } = fareOf(rental.booking, 'sedan').tariff;
+      const { price, extraKm } = fareOfClass(rental.booking, 'sedan').tariff;
       const over = { distanceM: 41_000, durationS: 60 };
       has(await driveTo(server, rental.booking, 'completed', over), { finalFare: price + extraKm });
 
@@ -73,7 +62,7 @@ serverSuite('an edited operator’s file', (server) => {
 
   test('prices new bookings, and refuses the fare that the app showed before', async () => {
     const rider = await server.signIn();
-    const { estimate } = fareOf(await rider.post('/quotes', LOCAL_TRIP), 'sedan');
+    const { estimate } = fareOfClass(await rider.post('/quotes', LOCAL_TRIP), 'sedan');
     await server.restart({ editOperator: EDITS['prices go up and promos end'] });
     await refuses(schedule(server, rider, { expectedFare: estimate }), 'FARE_CHANGED');
     assert.ok((await schedule(server, rider)).quotedFare > estimate);
@@ -95,7 +84,7 @@ serverSuite('an edited operator’s file', (server) => {
     });
     await server.restart({ editOperator: withoutSuvs });
     const [rider, trip] = [await server.signIn(), await rentalTrip(server)];
-    assert.equal(fareOf(await rider.post('/quotes', trip), 'suv'), undefined);
+    assert.equal(fareOfClass(await rider.post('/quotes', trip), 'suv'), undefined);
     await refuses(search(rider, { trip, carClasses: ['suv'] }), 'PACKAGE_UNAVAILABLE');
     await refuses(schedule(server, rider, { trip, carClass: 'suv' }), 'PACKAGE_UNAVAILABLE');
   });

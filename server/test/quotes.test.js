@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { CAR_CLASSES } from '../../core/carClasses.js';
-import { estimateFare, estimateLines, totalOf } from '../../core/fares.js';
+import { estimateFare, estimateLines, fareOfClass, totalOf } from '../../core/fares.js';
 import { metresBetween } from '../../core/geo.js';
 import { DAY, HOUR } from '../../test-support/movableClock.js';
-import { fareOf, rentalTrip, schedule, search } from '../../test-support/rides.js';
+import { rentalTrip, schedule, search } from '../../test-support/rides.js';
 import { LOCAL_TRIP, OUTSTATION_TRIP, PLACES } from '../../test-support/samples.js';
 import { has, refuses, times } from './support/checks.js';
 import { serverSuite } from './support/serverSuite.js';
@@ -34,7 +34,7 @@ serverSuite('quotes', (server) => {
           (r) => r.cityId === 'mumbai' && r.tripType === trip.tripType && r.carClass === carClass,
         );
         const estimate = estimateFare(rule, quoted);
-        const fare = fareOf(quoted, carClass);
+        const fare = fareOfClass(quoted, carClass);
         has(fare, { estimate, low: Math.ceil((estimate * 4) / 5), high: Math.floor((estimate * 6) / 5) });
         assert.equal(totalOf(estimateLines(fare.tariff, quoted)), estimate);
       }
@@ -44,7 +44,7 @@ serverSuite('quotes', (server) => {
   test('the pickup’s city sets the prices', async () => {
     const quoted = await quote({ tripType: 'local', pickup: PLACES.connaughtPlace, drop: PLACES.saket });
     assert.equal(quoted.cityId, 'delhi');
-    assert.notDeepEqual(fareOf(quoted, 'suv').tariff, fareOf(await quote(LOCAL_TRIP), 'suv').tariff);
+    assert.notDeepEqual(fareOfClass(quoted, 'suv').tariff, fareOfClass(await quote(LOCAL_TRIP), 'suv').tariff);
   });
 
   test('a stop on the way lengthens the trip', async () => {
@@ -56,7 +56,7 @@ serverSuite('quotes', (server) => {
     const oneWay = await quote(OUTSTATION_TRIP);
     const both = await quote({ ...OUTSTATION_TRIP, outstationKind: 'return', returnAt: server.clock.iso(DAY) });
     assert.ok(Math.abs(both.distanceM - 2 * oneWay.distanceM) <= 1);
-    assert.equal(fareOf(both, 'suv').estimate, estimateFare(fareOf(oneWay, 'suv').tariff, both));
+    assert.equal(fareOfClass(both, 'suv').estimate, estimateFare(fareOfClass(oneWay, 'suv').tariff, both));
   });
 
   test('each class of a rental costs exactly its own package of the same kind and hours', async () => {
@@ -64,7 +64,7 @@ serverSuite('quotes', (server) => {
     for (const { id, kind, hours } of packages) {
       const quoted = await quote({ tripType: 'rental', pickup: PLACES.bandra, packageId: id });
       for (const { carClass, price } of packages.filter((sold) => sold.kind === kind && sold.hours === hours)) {
-        has(fareOf(quoted, carClass), { estimate: price, low: price, high: price });
+        has(fareOfClass(quoted, carClass), { estimate: price, low: price, high: price });
       }
     }
   });

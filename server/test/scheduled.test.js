@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { fareOfClass } from '../../core/fares.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../../test-support/movableClock.js';
-import { claim, driveTo, fareOf, report, rideAt, schedule } from '../../test-support/rides.js';
+import { claim, driveTo, report, rideAt, schedule } from '../../test-support/rides.js';
 import { LOCAL_TRIP } from '../../test-support/samples.js';
 import { has, outcomesOf, refuses, times } from './support/checks.js';
 import { cancel, reload } from './support/riders.js';
@@ -47,7 +48,7 @@ serverSuite('booking for later', (server) => {
 
   test('an exact fare locks the estimate, and an estimated one shows the band', async () => {
     const rider = await server.signIn();
-    const { estimate, low, high } = fareOf(await rider.post('/quotes', LOCAL_TRIP), 'suv');
+    const { estimate, low, high } = fareOfClass(await rider.post('/quotes', LOCAL_TRIP), 'suv');
     const book = (fareMode) => schedule(server, rider, { carClass: 'suv', fareMode, expectedFare: estimate });
     has(await book('exact'), { mode: 'later', carClass: 'suv', quotedFare: estimate, amountDue: estimate });
     has(await book('estimate'), { quotedFare: null, estimateLow: low, estimateHigh: high });
@@ -55,7 +56,7 @@ serverSuite('booking for later', (server) => {
 
   test('a fare other than the one shown, or a refused choice, books nothing', async () => {
     const rider = await server.signIn();
-    const { estimate } = fareOf(await rider.post('/quotes', LOCAL_TRIP), 'sedan');
+    const { estimate } = fareOfClass(await rider.post('/quotes', LOCAL_TRIP), 'sedan');
     for (const [fields, code] of [
       [{ expectedFare: estimate - 1 }, 'FARE_CHANGED'],
       [{ expectedFare: estimate + 1, fareMode: 'estimate' }, 'FARE_CHANGED'],

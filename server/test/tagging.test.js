@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { estimateFare } from '../../core/fares.js';
+import { estimateFare, fareOfClass } from '../../core/fares.js';
 import { HOUR, SECOND } from '../../test-support/movableClock.js';
-import { driveTo, fareOf, METER, rideAt, search, walkUpTrip } from '../../test-support/rides.js';
+import { driveTo, METER, rideAt, search, walkUpTrip } from '../../test-support/rides.js';
 import { LOCAL_TRIP, newPhone, PLACES } from '../../test-support/samples.js';
 import { has, idsOf, outcomesOf, refuses, times } from './support/checks.js';
 import { chargesTo, pay, reload, riderWithWallet, whenPayment } from './support/riders.js';
@@ -37,7 +37,7 @@ serverSuite('trips that start without the app', (server) => {
     await dispatch.event('booking:status', { id: booking.id, taggedBy: 'plate', tagConfirmed: false });
 
     await driveTo(server, booking, 'completed');
-    const amount = estimateFare(fareOf(await rider.post('/quotes', LOCAL_TRIP), 'suv').tariff, METER);
+    const amount = estimateFare(fareOfClass(await rider.post('/quotes', LOCAL_TRIP), 'suv').tariff, METER);
     has(await whenPayment(rider, booking, 'paid'), { finalFare: amount });
     has(chargesTo(server, rider)[0], { amount });
   });

@@ -1,3 +1,4 @@
+import { fareOfClass } from '@citycab/core/fares.js';
 import { canReturn } from '@citycab/core/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -20,7 +21,7 @@ export function useSchedule() {
   const startsAt = draft.scheduledAt ? Date.parse(draft.scheduledAt) : suggested;
   const setStart = (instant) => draft.change({ scheduledAt: new Date(instant).toISOString() });
   const { returnAt } = tripOf(draft);
-  const fare = quote.data?.fares.find(({ carClass }) => carClass === draft.carClasses[0]);
+  const fare = quote.data && fareOfClass(quote.data, draft.carClasses[0]);
   // The window moves on while the screen is open, and can leave the chosen time behind.
   const isBookable = nearestIn(range, startsAt) === startsAt;
   const returnsInTime = !returnAt || canReturn(Date.parse(returnAt), startsAt);

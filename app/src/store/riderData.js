@@ -12,8 +12,8 @@ export const onSignOut = (step) => signOutSteps.push(step);
 
 function createSavedStore(initializer, options) {
   const storage = createJSONStorage(() => AsyncStorage);
-  // Without a `migrate` of the store's own, a saved state of another version is dropped.
-  const store = create(persist(initializer, { storage, skipHydration: true, migrate: () => ({}), ...options }));
+  // A state of another version is kept as it is, unless the store has a `migrate` of its own.
+  const store = create(persist(initializer, { storage, skipHydration: true, migrate: (saved) => saved, ...options }));
   savedStores.push(store);
   return store;
 }

@@ -1,3 +1,4 @@
+import { fareOfClass } from '@citycab/core/fares.js';
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -85,7 +86,7 @@ export function OfferList({ orders, sort, carClass, marks, fares, grip, header, 
               top={index < inView.length ? (first + index) * pitch : null}
               minHeight={cardHeight}
               offer={offer}
-              classFare={fares.find((fare) => fare.carClass === offer.carClass)}
+              classFare={fareOfClass({ fares }, offer.carClass)}
               layout={layout}
               t={t}
               onPick={onPick}

@@ -1,4 +1,5 @@
 import { CAR_CLASSES } from '@citycab/core/carClasses.js';
+import { fareOfClass } from '@citycab/core/fares.js';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +36,7 @@ export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } })
 
   const single = draft.mode === 'later';
   const dearest = Math.max(...quote.data.fares.map(({ estimate }) => estimate));
-  const detailed = quote.data.fares.find(({ carClass }) => carClass === details.carClass);
+  const detailed = fareOfClass(quote.data, details.carClass);
   return (
     <>
       <ModeRow draft={draft} />

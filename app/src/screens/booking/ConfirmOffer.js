@@ -1,4 +1,4 @@
-import { payableOn } from '@citycab/core/fares.js';
+import { fareOfClass, payableOn } from '@citycab/core/fares.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ function Terms({ booking, phase, offer, lost, proposal }) {
   const accept = useAcceptOffer({ onPromoRefused: choices.promoCheck.recheck });
 
   const { promo } = choices;
-  const classFare = booking.fares.find(({ carClass }) => carClass === offer.carClass);
+  const classFare = fareOfClass(booking, offer.carClass);
   // Booked with another offer, on another phone: the list under this screen moves on to that ride.
   if (!classFare) return <Loading />;
 

@@ -1,4 +1,4 @@
-import { payableOn } from '@citycab/core/fares.js';
+import { fareOfClass, payableOn } from '@citycab/core/fares.js';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
@@ -114,7 +114,7 @@ export function ConfirmSchedule() {
   // A copy, because the draft is cleared on booking while this screen is still sliding away.
   const [draft] = useState(useDraftStore.getState);
   const quote = useQuote(draft);
-  const fare = quote.data?.fares.find(({ carClass }) => carClass === draft.carClasses[0]);
+  const fare = quote.data && fareOfClass(quote.data, draft.carClasses[0]);
 
   if (fare) return <Terms draft={draft} quote={quote} fare={fare} />;
   return (
