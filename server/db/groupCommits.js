@@ -16,7 +16,7 @@ const COMMANDS = [
  * Every commit is synced before anything that depends on it is answered, reads included. SQLite would do that sync
  * on the main thread and stall every socket for it, so the log is synced here, in the background, in its place.
  */
-export async function groupCommits(connection, { run, translate }) {
+export async function groupCommits(connection, { run, translate, checkpoints }) {
   const log = await open(`${connection.name}-wal`, 'r+');
   connection.pragma('synchronous = NORMAL');
   const [beginReading, beginWriting, commit, rollback, mark, keep, undo] = COMMANDS.map((text) =>
@@ -57,6 +57,7 @@ export async function groupCommits(connection, { run, translate }) {
     // Left to end the process if it fails: what is on disk is then unknown, and only a restart reads it again.
     await (syncing = log.datasync());
     syncing = null;
+    checkpoints.afterWrites(batch.length);
     for (const write of batch) write.settle();
     if (waiting.length > 0) scheduleTurnEnd();
   }
@@ -82,6 +83,7 @@ export async function groupCommits(connection, { run, translate }) {
       }),
     async close() {
       await log.close();
+      await checkpoints.close();
       clearImmediate(turnEnd);
       connection.close();
     },

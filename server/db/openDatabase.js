@@ -6,7 +6,7 @@ const MAX_GATHERED = 200;
 async function openEngine({ databaseUrl, databaseFile }, log) {
   try {
     if (databaseUrl) return await (await import('./postgres.js')).openPostgres(databaseUrl, log);
-    return await (await import('./sqlite.js')).openSqlite(databaseFile);
+    return await (await import('./sqlite.js')).openSqlite(databaseFile, log);
   } catch (error) {
     if (error instanceof SetupError) throw error;
     const place = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${databaseFile})`;

@@ -3,6 +3,7 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { Refusal } from '../Refusal.js';
+import { checkpointInBackground } from './checkpointInBackground.js';
 import { compileQuery } from './defineQuery.js';
 import { groupCommits } from './groupCommits.js';
 import { migrate } from './migrate.js';
@@ -35,7 +36,7 @@ function translate(error) {
 
 const bindable = (value) => (Array.isArray(value) ? JSON.stringify(value) : value);
 
-export async function openSqlite(file) {
+export async function openSqlite(file, log) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   const connection = new Database(file);
   connection.pragma('journal_mode = WAL');
@@ -66,5 +67,5 @@ export async function openSqlite(file) {
     }
   }
 
-  return groupCommits(connection, { run, translate });
+  return groupCommits(connection, { run, translate, checkpoints: checkpointInBackground(connection, log) });
 }

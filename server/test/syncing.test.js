@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { existsSync, statSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { bid, search } from '../../test-support/rides.js';
 import { startTestServer } from '../../test-support/testServer.js';
 import { waitFor } from '../../test-support/waitFor.js';
+import { readSettings } from '../settings.js';
 
 /** Stands in for a slow disk: every sync waits until the returned function is called. */
 async function stallSyncs(t) {
@@ -41,4 +43,19 @@ test('on the embedded database, no answer, event or read shows a change before i
   const offer = await bidding;
   assert.deepEqual((await reading).offers, [offer]);
   assert.deepEqual(await socket.event('offer'), offer);
+});
+
+test('the embedded database takes in its log while serving, and has all of it after a stop', async (t) => {
+  const server = await startTestServer();
+  t.after(server.close);
+  const { databaseFile } = readSettings(server.deployment.envWith());
+  const sizeAtStart = statSync(databaseFile).size;
+
+  // Far too few pages for SQLite's own checkpoint.
+  await Promise.all(Array.from({ length: 120 }, () => server.dispatch.addDriver()));
+  await waitFor(() => statSync(databaseFile).size > sizeAtStart, 'a checkpoint');
+
+  await server.stop();
+  assert.equal(existsSync(`${databaseFile}-wal`), false);
+  assert.equal((await server.deployment.query('select id from drivers')).length, 120);
 });
