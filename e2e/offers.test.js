@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { fareOfClass } from '../core/fares.js';
 import { formatMoney } from '../core/money.js';
+import { sortOffers } from '../core/offerOrder.js';
 import { MINUTE, SECOND } from '../test-support/movableClock.js';
 import { accept, bid, search } from '../test-support/rides.js';
 import { waitFor } from '../test-support/waitFor.js';
@@ -19,6 +21,8 @@ import { button, heading } from './support/planning.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
 
 const { swift, amaze, innova, tiago, dzire, ertiga } = BIDDERS;
+// The cards drawn on a 390×844 screen.
+const SCREENFUL = 6;
 
 const sortBy = (page, name) => page.getByRole('radio', { name }).click();
 const secondsOn = async (card) =>
@@ -148,6 +152,25 @@ listTest(
     await shownText(page, /^40 min away · MH/).waitFor();
   },
 );
+
+listTest('under each sort, a screen reader meets a long list’s cards in the order shown', [], async (tools) => {
+  const { server, page, booking } = tools;
+  const { low } = fareOfClass(booking, 'sedan');
+  const offers = [];
+  for (let count = 0; count < 20; count++) {
+    const scattered = (step) => (count * step) % 20;
+    const car = { carClass: 'sedan', carModel: `Model ${10 + scattered(3)}`, rating: (30 + scattered(7)) / 10 };
+    const terms = { fare: low + 100 * count, etaMin: 1 + scattered(13) };
+    offers.push(await bid(server, booking, await server.dispatch.addDriver(car), terms));
+  }
+
+  const sorts = { eta: 'Lowest ETA', rating: 'Highest rating', model: 'Car model', fare: 'Lowest fare' };
+  for (const [sort, name] of Object.entries(sorts)) {
+    await sortBy(page, name);
+    await expectOrder(page, sortOffers(offers, sort).slice(0, SCREENFUL));
+  }
+  await expectAccessible(page);
+});
 
 listTest(
   'reopened a third of the way through an offer, the app has it back with the rest of its time',

@@ -2,6 +2,7 @@ import axios, { AxiosError } from 'axios';
 import { refusalText } from '../src/i18n/refusalText';
 import { createSender } from '../src/services/createSender';
 import { learnServerTime, serverNow } from '../src/services/serverClock';
+import { mergeOrders } from '../src/utils/mergeOrders';
 import { arrangeOffers } from '../src/utils/arrangeOffers';
 import { formatCityDateTime, formatCityTime } from '../src/utils/cityTime';
 import { describePrice } from '../src/utils/describePrice';
@@ -38,6 +39,13 @@ test('a slow answer does not spoil the clock that a quick one set', () => {
   expect(offset()).toBe(600_000);
   learnServerTime(new Date(601_050).toISOString(), 1000, 9000);
   expect(offset()).toBe(600_000);
+});
+
+test('merged orders agree with each list, and with the later one where two conflict', () => {
+  const merged = (...lists) => mergeOrders(lists.map((list) => [...list])).join('');
+  expect(merged('abc', 'xby')).toBe('xabyc');
+  expect(merged('abc', 'cba')).toBe('cba');
+  expect(merged('abc', 'xyz', 'xyz')).toBe(merged('abc', 'xyz', 'abc'));
 });
 
 test('a refusal that this app does not know is shown in the server’s words', () => {

@@ -44,13 +44,14 @@ export const cardOf = (page, { carModel }) => page.getByTestId('offer').filter({
 export const confirmButton = (page) => page.getByRole('button', { name: /^Confirm · / });
 export const shownText = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
-/** Waits until the list holds just these bidders' cards, in this order from the top. */
+/** Waits until the list shows just these bidders' cards, in this order from the top. */
 export function expectOrder(page, bidders) {
   const wanted = bidders.map(({ carModel }) => carModel);
   return waitFor(
     async () => {
       const cards = await page
         .getByTestId('offer')
+        .filter({ visible: true })
         .evaluateAll((all) => all.map((card) => ({ text: card.textContent, top: card.getBoundingClientRect().top })));
       return (
         cards.length === wanted.length &&

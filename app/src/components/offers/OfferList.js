@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants/layout';
 import { useTextScale } from '../../hooks/useTextScale';
+import { mergeOrders } from '../../utils/mergeOrders';
 import { OfferCard } from './OfferCard';
 import { Settle } from './Settle';
 
@@ -67,7 +68,9 @@ export function OfferList({ orders, sort, carClass, marks, fares, grip, header, 
   const screenful = Math.ceil((height - (header ? 0 : CONTROLS_HEIGHT)) / pitch);
   const first = Math.max(0, Math.min(topRow, rows.length - 1) - 1 - OVERSCAN);
   const inView = rows.slice(first, topRow + screenful + (topRow > 0 ? OVERSCAN : 0));
-  const leading = Object.values(orders).flatMap((order) => order.slice(0, screenful));
+  const leading = Object.values(orders).map((order) => order.slice(0, screenful));
+  // A moved row is laid out again, so rows are kept in an order that reads rightly under every sort.
+  const drawn = mergeOrders([...leading, inView]);
 
   return (
     <View testID="offer-list" dataSet={{ sort }} style={styles.list} {...grip.handlers}>
@@ -80,10 +83,10 @@ export function OfferList({ orders, sort, carClass, marks, fares, grip, header, 
       >
         <View onLayout={({ nativeEvent }) => (measures.header = nativeEvent.layout.height)}>{header}</View>
         <View style={[styles.rows, { height: rows.length * pitch }]}>
-          {[...new Set([...inView, ...leading])].map((offer, index) => (
+          {drawn.map((offer) => (
             <Row
               key={offer.driverId}
-              top={index < inView.length ? (first + index) * pitch : null}
+              top={inView.includes(offer) ? rows.indexOf(offer) * pitch : null}
               minHeight={cardHeight}
               offer={offer}
               classFare={fareOfClass({ fares }, offer.carClass)}

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { Animated, Easing } from 'react-native';
+import { Animated, Easing, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { rowStyles, SETTLE_MS } from './settling';
 
@@ -27,9 +27,11 @@ export function Settle({ top, minHeight, children }) {
 
   return (
     <Animated.View
-      style={[rowStyles.placed, top === null && rowStyles.spare, { minHeight, opacity, transform: [{ translateY }] }]}
+      style={[rowStyles.placed, top === null && styles.spare, { minHeight, opacity, transform: [{ translateY }] }]}
     >
       {children}
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({ spare: { display: 'none' } });

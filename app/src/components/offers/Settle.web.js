@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { rowStyles, SETTLE_MS } from './settling';
 
@@ -20,8 +20,11 @@ export function Settle({ top, minHeight, children }) {
   }, [top]);
 
   return (
-    <View ref={row} style={top === null ? rowStyles.spare : [rowStyles.placed, { top, minHeight }]}>
+    <View ref={row} style={[rowStyles.placed, { top: top ?? 0, minHeight }, top === null && styles.spare]}>
       {children}
     </View>
   );
 }
+
+// Unlike `display: none`, this keeps a row's layout, which is most of the cost of showing it.
+const styles = StyleSheet.create({ spare: { visibility: 'hidden' } });
