@@ -4,7 +4,12 @@ import { SetupError } from '../../SetupError.js';
 const FOLDER = new URL('../../../build/places/', import.meta.url);
 const FILE = new URL('places.json', FOLDER);
 
-export const PACKAGED_CREDITS = ['Towns: GeoNames (CC BY 4.0)', 'Localities: India Post', 'Airports: OurAirports'];
+export const PACKAGED_CREDITS = [
+  'Towns: GeoNames (CC BY 4.0)',
+  'Localities: India Post',
+  'Airports: OurAirports',
+  'Stations: in part DataMeet',
+];
 
 /** Stores the built-in places with their search tables, which would take longer to make than the server takes to start. */
 export async function writePlacesFile({ places, tables }) {
