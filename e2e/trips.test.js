@@ -10,6 +10,31 @@ import { button } from './support/planning.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
 import { openFromMenu, openNewestTrip, paidTrip, radio, riderWith, sees, tripCards } from './support/tripPages.js';
 
+// Tall enough that the list, which draws only what is near the screen, draws every trip.
+const TALL = { width: 390, height: 2000 };
+
+async function cancelSearchesTo(rider, labels) {
+  for (const label of labels) {
+    const booking = await search(rider, { trip: { ...LOCAL_TRIP, drop: { ...PLACES.bandra, label } } });
+    await rider.post(`/bookings/${booking.id}/cancel`, {});
+  }
+}
+
+/** Keeps the server's first answer to a call from the page until `release()`. `isHeld` resolves once it has one. */
+async function holdFirstAnswer(page, call) {
+  let hold, release;
+  const isHeld = new Promise((resolve) => (hold = resolve));
+  const released = new Promise((resolve) => (release = resolve));
+  async function delay(route) {
+    const response = await route.fetch();
+    hold();
+    await released;
+    await route.fulfill({ response });
+  }
+  await page.route(call, delay, { times: 1 });
+  return { isHeld, release };
+}
+
 browserTest(
   'acceptance check 11: Resend receipt succeeds, and the mail lists route, fare and method',
   async ({ server, open }) => {
@@ -85,12 +110,8 @@ browserTest(
 browserTest('past trips come a page at a time, newest first, each once', async ({ server, open }) => {
   const rider = await riderWith(server);
   const labels = Array.from({ length: 45 }, (_, index) => `Place ${index + 1}`);
-  for (const label of labels) {
-    const booking = await search(rider, { trip: { ...LOCAL_TRIP, drop: { ...PLACES.bandra, label } } });
-    await rider.post(`/bookings/${booking.id}/cancel`, {});
-  }
-  // Tall enough that the list, which draws only what is near the screen, draws them all.
-  const page = await open({ rider, viewport: { width: 390, height: 2000 } });
+  await cancelSearchesTo(rider, labels);
+  const page = await open({ rider, viewport: TALL });
   await openFromMenu(page, 'Trips');
 
   for (const count of [20, 40, 45]) {
@@ -100,6 +121,39 @@ browserTest('past trips come a page at a time, newest first, each once', async (
   const shown = (await tripCards(page).allInnerTexts()).map((text) => /Place \d+/.exec(text)[0]);
   assert.deepEqual(shown, labels.toReversed());
   assert.equal(await button(page, 'Show older trips').count(), 0);
+});
+
+browserTest('older trips still come when the list is refreshed while they load', async ({ server, open }) => {
+  const rider = await riderWith(server);
+  await cancelSearchesTo(rider, Array(25).fill('Bandra'));
+  const page = await open({ rider, viewport: TALL });
+  await openFromMenu(page, 'Trips');
+  const olderPage = await holdFirstAnswer(page, /before=/);
+  await button(page, 'Show older trips').click();
+  await olderPage.isHeld;
+
+  await walkUpTrip(server, { origin: 'counter', phone: rider.phone });
+  await waitFor(async () => (await tripCards(page).count()) === 26, 'the counter booking and 25 past trips');
+});
+
+browserTest('a booking made while the first list is on its way is not missed', async ({ server, open }) => {
+  const rider = await riderWith(server);
+  let list;
+  let announced = '';
+  const page = await open({
+    rider,
+    async before(blank) {
+      list = await holdFirstAnswer(blank, /scope=open/);
+      blank.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => (announced += payload)));
+    },
+  });
+  await list.isHeld;
+  await waitFor(() => /40\{"sid"/.test(announced), 'the socket to connect');
+  await walkUpTrip(server, { origin: 'counter', phone: rider.phone });
+  await waitFor(() => announced.includes('booking:added'), 'the booking to be announced');
+
+  list.release();
+  await button(page, 'SOS').first().waitFor();
 });
 
 browserTest('an upcoming trip is cancelled after a question, and moves to Past', async ({ server, open }) => {

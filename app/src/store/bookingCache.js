@@ -19,7 +19,13 @@ export function onBookingChange(listener) {
   return () => listeners.delete(listener);
 }
 
-export const refreshBookingLists = () => queryClient.invalidateQueries({ queryKey: ['bookings'] });
+export async function refreshBookingLists() {
+  const lists = { queryKey: ['bookings'] };
+  // A list's first fetch is never restarted, and its answer may predate what we are after.
+  const isFirstFetch = queryClient.isFetching({ ...lists, predicate: ({ state }) => state.data === undefined }) > 0;
+  await queryClient.invalidateQueries(lists);
+  if (isFirstFetch) await queryClient.invalidateQueries(lists);
+}
 
 function withBooking(open, booking) {
   if (hasEnded(booking.status)) return open.filter(({ id }) => id !== booking.id);

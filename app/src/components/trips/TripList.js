@@ -18,8 +18,8 @@ import { TripCard } from './TripCard';
 
 const ICONS = { upcoming: CalendarClock, past: Route };
 
-/** The `trips` of one tab, under any that are `live`. `query` is where they came from, and may have more pages. */
-export function TripList({ tab, query, trips, live }) {
+/** The `trips` of one tab, under any that are `live`. `query` is where they came from, and `older` gets more. */
+export function TripList({ tab, query, trips, older, live }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
@@ -52,14 +52,14 @@ export function TripList({ tab, query, trips, live }) {
         </QueryState>
       )}
       {query.isFetchNextPageError && <RefusalNotice error={query.error} />}
-      {query.hasNextPage && (
+      {older && (
         <Button
           compact
           variant="secondary"
           title={t('trips.older')}
-          busy={query.isFetchingNextPage}
+          busy={older.busy}
           disabled={!online}
-          onPress={() => query.fetchNextPage()}
+          onPress={older.show}
         />
       )}
     </View>

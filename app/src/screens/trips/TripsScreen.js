@@ -28,13 +28,7 @@ export function TripsScreen() {
         onChange={setChosen}
         style={styles.tabs}
       />
-      <TripList
-        key={tab}
-        tab={tab}
-        live={live}
-        query={tab === 'past' ? past : open}
-        trips={tab === 'past' ? (past.data ?? []) : upcoming}
-      />
+      <TripList key={tab} tab={tab} live={live} {...(tab === 'past' ? past : { query: open, trips: upcoming })} />
     </Screen>
   );
 }
