@@ -64,8 +64,9 @@ test('with notifications refused, the app shows a banner', async () => {
 });
 
 test('signing out clears the tray', async () => {
-  await openOnRide('arriving');
+  const { rider } = await openOnRide('arriving');
   notifee.cancelAllNotifications.mockClear();
   await signOut();
   expect(notifee.cancelAllNotifications).toHaveBeenCalled();
+  await waitFor(() => expect(rider.get('/me')).rejects.toMatchObject({ status: 401 }));
 });
