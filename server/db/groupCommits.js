@@ -83,9 +83,9 @@ export async function groupCommits(connection, { run, translate, checkpoints }) 
       }),
     async close() {
       await log.close();
-      await checkpoints.close();
       clearImmediate(turnEnd);
       connection.close();
+      await checkpoints.close();
     },
   };
 }
