@@ -1,7 +1,8 @@
+import { RADIANS } from '@citycab/core/geo.js';
+
 // A view is {lat, lng, zoom, width, height}: the centre and Web Mercator zoom of a map of that many points.
 
 const WORLD_SIZE = 256;
-const RADIANS = Math.PI / 180;
 const MIN_ZOOM = 3;
 
 const worldSize = (zoom) => WORLD_SIZE * 2 ** zoom;
