@@ -30,6 +30,8 @@ browserTest('Home names the city, on a map whose place names do not overlap', as
   const { page } = await openHome(tools);
   await heading(page, 'Mumbai').waitFor();
   await page.getByTestId('rider-dot').waitFor();
+  // A wheel turned while the map flies to the pickup would stop it at any zoom on the way.
+  await settledMapNames(page);
 
   await page.mouse.move(195, 250);
   await page.mouse.wheel(0, 150);
