@@ -15,12 +15,39 @@ const APP_LAYERS = [
   ['lib', 'utils', 'constants', 'i18n'],
 ];
 
-const foldersOf = (layers) => layers.flat().map((layer) => `app/src/${layer}`);
-const upwardImports = APP_LAYERS.slice(1).map((layer, index) => ({
-  target: foldersOf([layer]),
-  from: foldersOf(APP_LAYERS.slice(0, index + 1)),
-  message: 'Imports point down the layers only.',
-}));
+// And so may each folder of the server. The files beside buildServer.js wire them together.
+const SERVER_LAYERS = [
+  ['buildServer.js', 'createDoors.js', 'serviceRoutes.js', 'startSweeping.js'],
+  'realtime',
+  'dispatch',
+  'reports',
+  'erasure',
+  'safety',
+  'trips',
+  'requests',
+  'offers',
+  'payments',
+  'receipts',
+  'bookings',
+  'drivers',
+  'accounts',
+  'pricing',
+  'places',
+  'operator',
+  'texts',
+  'jobs',
+  'http',
+  'db',
+];
+
+function upwardImports(root, layers) {
+  const pathsOf = (some) => some.flat().map((layer) => `${root}/${layer}`);
+  return layers.slice(1).map((layer, index) => ({
+    target: pathsOf([layer]),
+    from: pathsOf(layers.slice(0, index + 1)),
+    message: 'Imports point down the layers only.',
+  }));
+}
 
 export default [
   { ignores: ['build/', 'data/', '**/.expo/', 'app/android/', 'app/ios/'] },
@@ -44,7 +71,8 @@ export default [
         {
           basePath: import.meta.dirname,
           zones: [
-            ...upwardImports,
+            ...upwardImports('app/src', APP_LAYERS),
+            ...upwardImports('server', SERVER_LAYERS),
             { target: 'core', from: ['app', 'server', 'demo'], message: 'core stands alone.' },
             { target: 'server/!(test)/**', from: 'demo', message: 'The server does not know of the demo.' },
           ],

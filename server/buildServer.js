@@ -1,18 +1,15 @@
 import { accountRoutes } from './accounts/routes.js';
-import { meetDeadlines } from './bookings/meetDeadlines.js';
-import { bookingRoutes } from './bookings/routes.js';
+import { createDoors } from './createDoors.js';
 import { openDatabase } from './db/openDatabase.js';
-import { createBidding } from './dispatch/createBidding.js';
-import { createPresence } from './dispatch/createPresence.js';
 import { dispatchRoutes } from './dispatch/routes.js';
+import { createPresence } from './drivers/createPresence.js';
 import { addRoute } from './http/addRoute.js';
 import { createApp } from './http/createApp.js';
-import { createDoors } from './http/createDoors.js';
 import { serveDocs } from './http/serveDocs.js';
 import { serveWebApp } from './http/serveWebApp.js';
-import { serviceRoutes } from './http/serviceRoutes.js';
 import { createJobs } from './jobs/createJobs.js';
-import { startSweeping, sweepOnce } from './jobs/startSweeping.js';
+import { createBidding } from './offers/createBidding.js';
+import { offerRoutes } from './offers/routes.js';
 import { chargeJob } from './payments/chargeJob.js';
 import { paymentRoutes } from './payments/routes.js';
 import { openGeography } from './places/openGeography.js';
@@ -21,16 +18,23 @@ import { pricingRoutes } from './pricing/routes.js';
 import { createBus } from './realtime/createBus.js';
 import { serveSockets } from './realtime/serveSockets.js';
 import { mailJob } from './receipts/mailJob.js';
-import { receiptRoutes } from './receipts/routes.js';
+import { meetDeadlines } from './requests/meetDeadlines.js';
+import { requestRoutes } from './requests/routes.js';
+import { safetyRoutes } from './safety/routes.js';
+import { serviceRoutes } from './serviceRoutes.js';
+import { startSweeping, sweepOnce } from './startSweeping.js';
+import { tripRoutes } from './trips/routes.js';
 
 const ROUTES = {
   service: serviceRoutes,
   accounts: accountRoutes,
   places: placeRoutes,
   pricing: pricingRoutes,
-  bookings: bookingRoutes,
+  requests: requestRoutes,
+  offers: offerRoutes,
+  trips: tripRoutes,
   payments: paymentRoutes,
-  receipts: receiptRoutes,
+  safety: safetyRoutes,
   dispatch: dispatchRoutes,
 };
 

@@ -1,7 +1,7 @@
 import { parseEmail } from '../../core/email.js';
 import { parseGstin } from '../../core/gstin.js';
-import { requireWallet } from '../payments/paymentChoice.js';
 import { refuse } from '../Refusal.js';
+import { requireWallet } from './paymentChoice.js';
 import { changeUser } from './users.js';
 
 const requireEmail = (typed, field) => parseEmail(typed) ?? refuse('INVALID_EMAIL', { field });

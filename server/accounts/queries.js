@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { defineQuery, defineWrite, firstRecord, firstRow, records } from '../db/defineQuery.js';
+import { defineQuery, defineWrite, firstRecord, firstRow } from '../db/defineQuery.js';
 
 const selectUser = (db, p) => db.selectFrom('users').select('data').where('id', '=', p.id);
 export const findUser = defineQuery(selectUser, firstRecord);
@@ -39,19 +39,3 @@ export const countTryOfCode = defineQuery(
 );
 
 export const deleteCode = defineWrite((db, p) => db.deleteFrom('sign_in_codes').where('phone', '=', p.phone));
-
-export const insertSosEvent = defineWrite((db, p) =>
-  db.insertInto('sos_events').values({ id: p.id, user_id: p.userId, data: p.data }),
-);
-
-export const listSosEvents = defineQuery(
-  (db, p) =>
-    db
-      .selectFrom('sos_events')
-      .select('data')
-      .where('user_id', '=', p.userId)
-      .where('id', '<', p.before)
-      .orderBy('id', 'desc')
-      .limit(p.limit),
-  records,
-);

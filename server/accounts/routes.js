@@ -1,10 +1,9 @@
 import { LIMITS } from '../../core/limits.js';
 import * as t from '../http/schemaTypes.js';
 import { refuse } from '../Refusal.js';
-import { recordSos, removeContact, saveContact } from './emergency.js';
+import { removeContact, saveContact } from './contacts.js';
 import { saveBusinessProfile, saveProfile } from './profile.js';
-import { listSosEvents } from './queries.js';
-import { BusinessProfile, defaultPayment, EmergencyContact, SosEvent, User } from './schemas.js';
+import { BusinessProfile, defaultPayment, EmergencyContact, User } from './schemas.js';
 import { sendSignInCode, signOut, verifySignInCode } from './signIn.js';
 
 const bySlot = t.object({ slot: t.wholeBetween(1, LIMITS.contacts) });
@@ -98,24 +97,5 @@ export const accountRoutes = [
     body: t.input({ company: t.filledText(LIMITS.company), gstin: t.text(40), billingEmail: typedEmail }),
     answer: BusinessProfile,
     act: saveBusinessProfile,
-  },
-  {
-    call: 'POST /sos',
-    door: 'rider',
-    summary: 'Record an emergency alert, and tell dispatch',
-    body: t.input(
-      { sentTo: t.listOf(t.typedPhone, { maxItems: LIMITS.contacts }) },
-      { bookingId: t.id, lat: t.latitude, lng: t.longitude, at: t.instant },
-    ),
-    answer: SosEvent,
-    act: recordSos,
-  },
-  {
-    call: 'GET /sos',
-    door: 'rider',
-    summary: 'The rider’s emergency alerts, newest first',
-    query: t.object({}, t.paging(20, 100)),
-    answer: t.listOf(SosEvent),
-    act: ({ db }, { rider, query }) => listSosEvents(db, { ...query, userId: rider.id }),
   },
 ];

@@ -1,5 +1,7 @@
-import { instant, integer, listOf, nullable, number, object, oneOf, string } from '../http/schemaTypes.js';
+import { PAYMENT_METHODS } from '../../core/kinds.js';
+import { instant, integer, nullable, object, oneOf, string } from '../http/schemaTypes.js';
 
+export const paymentMethod = oneOf(PAYMENT_METHODS);
 export const defaultPayment = oneOf(['cash', 'wallet']);
 
 export const User = object({
@@ -15,13 +17,3 @@ export const User = object({
 export const EmergencyContact = object({ id: string, userId: string, name: string, phone: string, slot: integer });
 
 export const BusinessProfile = object({ userId: string, company: string, gstin: string, billingEmail: string });
-
-export const SosEvent = object({
-  id: string,
-  bookingId: nullable(string),
-  userId: string,
-  lat: nullable(number),
-  lng: nullable(number),
-  sentTo: listOf(string),
-  at: instant,
-});

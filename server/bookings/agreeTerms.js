@@ -1,5 +1,5 @@
 import { discountOn } from '../../core/fares.js';
-import { choosePayment } from '../payments/paymentChoice.js';
+import { choosePayment } from '../accounts/paymentChoice.js';
 import { requirePromo } from '../pricing/promos.js';
 import { refuse } from '../Refusal.js';
 

@@ -108,3 +108,11 @@ const lockTripOfCab = (column) =>
   );
 export const lockTripByPlate = lockTripOfCab('plate');
 export const lockTripBySticker = lockTripOfCab('tag_qr');
+
+export const listDriversWithTrips = defineQuery((db, p, { isOneOf }) =>
+  db
+    .selectFrom('drivers')
+    .leftJoin('bookings', (join) => join.onRef('bookings.driver_id', '=', 'drivers.id').on(inPhase('driving')))
+    .select(['drivers.id', 'drivers.car_class', 'bookings.data as trip'])
+    .where(isOneOf('drivers.id', p.ids)),
+);

@@ -1,51 +1,27 @@
 import { BOOKING_STATUSES } from '../../core/bookingStates.js';
 import { FARE_MODES } from '../../core/kinds.js';
+import { LIMITS } from '../../core/limits.js';
+import { paymentMethod } from '../accounts/schemas.js';
+import { driverFields } from '../drivers/schemas.js';
 import {
   boolean,
   described,
+  id,
   instant,
   integer,
   listOf,
   nullable,
-  number,
   object,
   oneOf,
   paise,
   string,
+  text,
 } from '../http/schemaTypes.js';
-import { Payment, paymentMethod } from '../payments/schemas.js';
 import { Place } from '../places/schemas.js';
 import { carClass, Fare, outstationKind, routeLine, tripType } from '../pricing/schemas.js';
 
 export const mode = oneOf(['now', 'later']);
 export const fareMode = oneOf(FARE_MODES);
-
-export const driverFields = {
-  id: string,
-  name: string,
-  photoUrl: nullable(string),
-  rating: number,
-  phoneMasked: nullable(string),
-  carModel: string,
-  carClass,
-  plate: string,
-};
-
-export const DriverOffer = object({
-  id: string,
-  rideRequestId: string,
-  driverId: string,
-  driverName: string,
-  photoUrl: nullable(string),
-  carModel: string,
-  carClass,
-  plate: string,
-  driverRating: number,
-  fare: paise,
-  etaMin: integer,
-  createdAt: instant,
-  expiresAt: instant,
-});
 
 export const ratingFields = { stars: integer, tags: listOf(string), comment: string };
 
@@ -114,10 +90,11 @@ export const bookingFields = {
 
 export const Booking = object(bookingFields);
 
-export const BookingInFull = object({
-  ...bookingFields,
-  offers: listOf(DriverOffer),
-  payments: listOf(Payment),
-  lastPing: nullable(object({ bookingId: string, lat: number, lng: number, heading: number, at: instant })),
-  serverTime: instant,
-});
+/** What a rider chooses as they book. */
+export const choices = {
+  paymentMethod,
+  walletId: id,
+  promoCode: text(LIMITS.promoCode),
+  isBusiness: boolean,
+  expectedAmountDue: described(paise, 'The amount shown to the rider; FARE_CHANGED if the server’s differs'),
+};

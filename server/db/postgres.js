@@ -48,7 +48,7 @@ function createGatherer(schedule, send) {
 
 export async function openPostgres(url, log) {
   const kysely = new Kysely({ dialect: new PostgresDialect({ pool: createPool(url, log, { max: 1 }) }) });
-  await migrate(kysely).finally(() => kysely.destroy());
+  await migrate(kysely, log).finally(() => kysely.destroy());
 
   const pool = createPool(url, log, {
     max: POOL_SIZE,

@@ -43,7 +43,7 @@ export async function openSqlite(file, log) {
   connection.pragma('synchronous = FULL');
   connection.pragma('temp_store = MEMORY');
   const kysely = new Kysely({ dialect: new EmbeddedDialect({ database: connection }) });
-  await migrate(kysely);
+  await migrate(kysely, log);
 
   const prepared = new Map();
   function prepare(build) {

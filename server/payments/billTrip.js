@@ -1,7 +1,7 @@
+import { findWallet } from '../accounts/paymentChoice.js';
 import { findUser } from '../accounts/queries.js';
 import { changeBooking } from '../bookings/records.js';
 import { mailReceiptIfPossible } from '../receipts/mailReceipt.js';
-import { findWallet } from './paymentChoice.js';
 import { openPayment } from './recordPayment.js';
 
 /** Completes a booking with `changes`, and charges its wallet if it has one. Resolves to the booking. */

@@ -1,8 +1,8 @@
+import { choosePayment } from '../accounts/paymentChoice.js';
 import { lockBooking } from '../bookings/queries.js';
 import { requireOwnBooking } from '../bookings/records.js';
 import { spendAllowance } from '../db/allowances.js';
 import { refuse } from '../Refusal.js';
-import { choosePayment } from './paymentChoice.js';
 import { findPayment } from './queries.js';
 import { readPaymentQr } from './readPaymentQr.js';
 import { openPayment } from './recordPayment.js';

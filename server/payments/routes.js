@@ -1,7 +1,9 @@
+import { paymentMethod } from '../accounts/schemas.js';
 import * as t from '../http/schemaTypes.js';
 import { accountOf } from './accountGateway.js';
 import { payForTrip, paymentAfterFirstTry } from './payForTrip.js';
-import { Payment, paymentMethod, WalletLink } from './schemas.js';
+import { requireMailed, resendReceipt } from './resendReceipt.js';
+import { Payment, WalletLink } from './schemas.js';
 import { linkWallet, unlinkWallet, withBalances } from './wallets.js';
 
 export const paymentRoutes = [
@@ -40,5 +42,14 @@ export const paymentRoutes = [
       const { reachable, wallets, payLater } = await accountOf(services, rider);
       return { reachable, providers: wallets.map(({ provider }) => provider), payLater };
     },
+  },
+  {
+    call: 'POST /bookings/:id/receipt',
+    summary: 'Mail a completed trip’s receipt; answers once the mail server has it',
+    params: t.byId,
+    body: t.nothing,
+    answer: t.object({ sentTo: t.string }),
+    act: resendReceipt,
+    finish: requireMailed,
   },
 ].map((route) => ({ ...route, door: 'rider' }));

@@ -1,7 +1,5 @@
-import { PAYMENT_METHODS } from '../../core/kinds.js';
+import { paymentMethod } from '../accounts/schemas.js';
 import { boolean, described, instant, integer, nullable, object, oneOf, paise, string } from '../http/schemaTypes.js';
-
-export const paymentMethod = oneOf(PAYMENT_METHODS);
 
 export const Payment = object({
   id: string,

@@ -1,8 +1,8 @@
+import { requireMethod } from '../accounts/paymentChoice.js';
 import { changeUser } from '../accounts/users.js';
 import { refuse } from '../Refusal.js';
 import { isoTime, newId } from '../stamps.js';
 import { accountOf, tellGateway } from './accountGateway.js';
-import { requireMethod } from './paymentChoice.js';
 
 const MAX_WALLETS = 10;
 

@@ -1,0 +1,3 @@
+export const replaces = {};
+
+export async function up() {}

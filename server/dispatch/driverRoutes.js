@@ -1,0 +1,44 @@
+import { LIMITS } from '../../core/limits.js';
+import { saveDriver } from '../drivers/saveDriver.js';
+import { Driver } from '../drivers/schemas.js';
+import * as t from '../http/schemaTypes.js';
+import { carClass } from '../pricing/schemas.js';
+import { recordLocations } from '../trips/recordLocations.js';
+
+const MAX_PINGS = 1000;
+
+const Ping = t.input(
+  { driverId: t.id, lat: t.latitude, lng: t.longitude },
+  { heading: t.between(-360, 360), at: t.instant },
+);
+
+export const driverRoutes = [
+  {
+    call: 'PUT /dispatch/drivers/:id',
+    summary: 'Add or change a driver and their cab',
+    params: t.byId,
+    body: t.input(
+      {
+        name: t.filledText(LIMITS.name),
+        rating: t.between(1, 5),
+        carModel: t.filledText(80),
+        carClass,
+        plate: t.text(40),
+      },
+      {
+        photoUrl: t.text(2000),
+        phoneMasked: t.described(t.text(40), 'The number that riders call. Never the driver’s own'),
+        merchantId: t.described(t.text(255), 'The UPI address of the cab’s payment code'),
+      },
+    ),
+    answer: Driver,
+    act: saveDriver,
+  },
+  {
+    call: 'POST /dispatch/locations',
+    summary: 'Report where drivers are',
+    body: t.input({ pings: t.listOf(Ping, { maxItems: MAX_PINGS }) }),
+    answer: t.object({ unknownDriverIds: t.listOf(t.string) }),
+    act: recordLocations,
+  },
+];

@@ -1,0 +1,26 @@
+import { listRequests } from '../bookings/queries.js';
+import { requestView } from '../bookings/views.js';
+import * as t from '../http/schemaTypes.js';
+import { DriverOffer } from '../offers/schemas.js';
+import { claimBooking } from '../requests/claimBooking.js';
+import { RideRequest } from '../requests/schemas.js';
+import { bookingChange, paging } from './routeParts.js';
+
+export const requestRoutes = [
+  {
+    call: 'GET /dispatch/requests',
+    summary: 'Requests open to bids or claims, newest first',
+    query: t.object({}, paging),
+    answer: t.listOf(RideRequest),
+    act: async ({ db, presence }, { query }) =>
+      (await listRequests(db, query)).map((booking) => requestView(booking, presence)),
+  },
+  {
+    call: 'POST /dispatch/offers',
+    summary: 'Bid on a search, replacing this driver’s earlier offer',
+    body: t.input({ rideRequestId: t.id, driverId: t.id, fare: t.paise, etaMin: t.wholeBetween(0, 24 * 60) }),
+    answer: DriverOffer,
+    act: ({ placeBid }, { body }) => placeBid(body),
+  },
+  bookingChange('claim', 'Take a scheduled booking at its agreed fare', t.input({ driverId: t.id }), claimBooking),
+];

@@ -1,0 +1,27 @@
+import { LIMITS } from '../../core/limits.js';
+import * as t from '../http/schemaTypes.js';
+import { listSosEvents } from './queries.js';
+import { recordSos } from './recordSos.js';
+import { SosEvent } from './schemas.js';
+
+export const safetyRoutes = [
+  {
+    call: 'POST /sos',
+    door: 'rider',
+    summary: 'Record an emergency alert, and tell dispatch',
+    body: t.input(
+      { sentTo: t.listOf(t.typedPhone, { maxItems: LIMITS.contacts }) },
+      { bookingId: t.id, lat: t.latitude, lng: t.longitude, at: t.instant },
+    ),
+    answer: SosEvent,
+    act: recordSos,
+  },
+  {
+    call: 'GET /sos',
+    door: 'rider',
+    summary: 'The rider’s emergency alerts, newest first',
+    query: t.object({}, t.paging(20, 100)),
+    answer: t.listOf(SosEvent),
+    act: ({ db }, { rider, query }) => listSosEvents(db, { ...query, userId: rider.id }),
+  },
+];

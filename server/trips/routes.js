@@ -1,0 +1,57 @@
+import { LIMITS } from '../../core/limits.js';
+import { findOwnBooking, reloadBooking } from '../bookings/findOwnBooking.js';
+import { RIDER_LISTS } from '../bookings/queries.js';
+import { Booking, ratingFields } from '../bookings/schemas.js';
+import { riderView } from '../bookings/views.js';
+import * as t from '../http/schemaTypes.js';
+import { rateTrip } from './rateTrip.js';
+import { BookingInFull } from './schemas.js';
+import { detailsOf } from './showBooking.js';
+import { tagRide } from './tagRide.js';
+
+export const tripRoutes = [
+  {
+    call: 'GET /bookings',
+    door: 'rider',
+    summary: 'The rider’s bookings, newest first',
+    query: t.object({}, { scope: { ...t.oneOf(Object.keys(RIDER_LISTS)), default: 'all' }, ...t.paging(20, 200) }),
+    answer: t.listOf(Booking),
+    act: async ({ db }, { rider, query }) =>
+      (await RIDER_LISTS[query.scope](db, { ...query, userId: rider.id })).map(riderView),
+  },
+  {
+    call: 'GET /bookings/:id',
+    door: 'rider',
+    summary: 'One booking, with its live offers and its payments',
+    params: t.byId,
+    answer: BookingInFull,
+    async act(services, { rider, params }) {
+      const booking = await findOwnBooking(services, params.id, rider);
+      return Object.assign(riderView(booking), await detailsOf(services, booking));
+    },
+  },
+  {
+    call: 'POST /bookings/:id/rating',
+    door: 'rider',
+    summary: 'Rate a completed trip, or change its rating',
+    params: t.byId,
+    body: t.input(
+      { stars: t.wholeBetween(1, 5) },
+      {
+        tags: t.listOf(t.filledText(LIMITS.ratingTag), { maxItems: LIMITS.ratingTags }),
+        comment: t.text(LIMITS.comment),
+      },
+    ),
+    answer: t.object({ bookingId: t.string, ...ratingFields }),
+    act: rateTrip,
+  },
+  {
+    call: 'POST /tags',
+    door: 'rider',
+    summary: 'Bind a cab’s current trip to this account, by its plate or its sticker',
+    body: t.input({}, { plate: t.text(40), qr: { ...t.text(1000), pattern: '^[^\\u0000]*$' } }),
+    answer: Booking,
+    act: tagRide,
+    reload: reloadBooking,
+  },
+];
