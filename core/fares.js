@@ -1,22 +1,46 @@
 // A tariff is a fare rule's prices {baseFare, perKm, perMin, minFare} or a rental package.
+// For a return on a later day it also has {days, minKmPerDay, allowancePerDay}.
 // A route or a meter reading is {distanceM, durationS}. All money is integer paise.
 
 const FACTOR_SCALE = 10_000;
+const DAY_S = 86_400;
+
+/** What a driver pays on the way, and passes on at cost. */
+export const EXTRA_KINDS = ['toll', 'parking', 'permit'];
+
+export const FARE_LINE_KINDS = [
+  ...['base', 'distance', 'daily_minimum', 'time', 'minimum_fare', 'allowance', 'driver_price', 'operator_fare'],
+  ...['package', 'extra_km', 'extra_hours'],
+  ...EXTRA_KINDS,
+];
 
 const divideHalfUp = (dividend, divisor) => Math.floor((2 * dividend + divisor) / (2 * divisor));
-const isPackage = (tariff) => tariff.includedKm !== undefined;
+export const isPackage = (tariff) => tariff.includedKm !== undefined;
 const line = (kind, amount, quantity = null) => ({ kind, amount, quantity });
 const chargedLines = (lines) => lines.filter(({ amount }) => amount !== 0);
 
 export const totalOf = (lines) => lines.reduce((sum, { amount }) => sum + amount, 0);
 
-// 3000 is the common denominator of metres in a km and seconds in a minute.
-const runningFare = ({ baseFare, perKm, perMin }, { distanceM, durationS }) =>
-  baseFare + divideHalfUp(3 * perKm * distanceM + 50 * perMin * durationS, 3000);
+export const isExtra = ({ kind }) => EXTRA_KINDS.includes(kind);
 
-export function estimateFare(tariff, route) {
-  return isPackage(tariff) ? tariff.price : Math.max(tariff.minFare, runningFare(tariff, route));
+/** The lines that add up, to the paisa, to `estimateFare`. */
+export function estimateLines(tariff, route) {
+  if (isPackage(tariff)) return [line('package', tariff.price)];
+  const { baseFare, perKm, perMin, minFare, days = 1, minKmPerDay = 0, allowancePerDay = 0 } = tariff;
+  const metres = Math.max(route.distanceM, days > 1 ? days * minKmPerDay * 1000 : 0);
+  // 3000 is the common denominator of metres in a km and seconds in a minute.
+  const running = divideHalfUp(3 * perKm * metres + 50 * perMin * route.durationS, 3000);
+  const distance = divideHalfUp(perKm * metres, 1000);
+  return chargedLines([
+    line('base', baseFare),
+    line(metres > route.distanceM ? 'daily_minimum' : 'distance', distance, metres),
+    line('time', running - distance, route.durationS),
+    line('minimum_fare', Math.max(0, minFare - baseFare - running)),
+    line('allowance', (days - 1) * allowancePerDay, days - 1),
+  ]);
 }
+
+export const estimateFare = (tariff, route) => totalOf(estimateLines(tariff, route));
 
 /** The fares a driver may ask, both ends allowed. */
 export function fareBand(estimate, { driverMinFactor, driverMaxFactor }) {
@@ -35,19 +59,6 @@ export function discountOn(fare, promo) {
 
 export const payableOn = (fare, promo) => fare - discountOn(fare, promo);
 
-/** The lines that add up, to the paisa, to `estimateFare`. */
-export function estimateLines(tariff, route) {
-  if (isPackage(tariff)) return [line('package', tariff.price)];
-  const running = runningFare(tariff, route);
-  const distance = divideHalfUp(tariff.perKm * route.distanceM, 1000);
-  return chargedLines([
-    line('base', tariff.baseFare),
-    line('distance', distance, route.distanceM),
-    line('time', running - tariff.baseFare - distance, route.durationS),
-    line('minimum_fare', estimateFare(tariff, route) - running),
-  ]);
-}
-
 /** Overage counts completed kilometres and started hours. */
 function rentalLines(rentalPackage, meter) {
   const km = Math.max(0, Math.floor(meter.distanceM / 1000) - rentalPackage.includedKm);
@@ -59,14 +70,38 @@ function rentalLines(rentalPackage, meter) {
   ]);
 }
 
+/** `amount` × `part` ÷ `whole`, rounded half up. In BigInt, because a product of two long-distance fares can pass 2^53. */
+export const shareOf = (amount, part, whole) =>
+  Number((2n * BigInt(amount) * BigInt(part) + BigInt(whole)) / (2n * BigInt(whole)));
+
+/** Whether the meter shows under half of the planned distance. */
+export const endedShort = (route, meter) => 2 * meter.distanceM < route.distanceM;
+
+/** The days booked stand, unless the cab was kept for longer or the trip was given up. */
+function forDaysKept(tariff, route, meter) {
+  if (!tariff.days) return tariff;
+  const daysBegun = Math.max(1, Math.ceil(meter.durationS / DAY_S));
+  return { ...tariff, days: endedShort(route, meter) ? daysBegun : Math.max(daysBegun, tariff.days) };
+}
+
 /** The lines of a finished trip's fare, before any discount. `agreedFare` is null for a metered trip. */
 export function finalFareLines({ tariff, route, agreedFare, meter, routeChanged }) {
   if (isPackage(tariff)) return rentalLines(tariff, meter);
-  if (agreedFare === null) return estimateLines(tariff, meter);
+  const metered = estimateLines(forDaysKept(tariff, route, meter), meter);
+  if (agreedFare === null) return metered;
 
-  const lines = estimateLines(tariff, routeChanged ? meter : route);
-  const estimate = BigInt(estimateFare(tariff, route));
-  // BigInt, because the product of two long-distance fares can pass 2^53.
-  const fare = Number((2n * BigInt(totalOf(lines)) * BigInt(agreedFare) + estimate) / (2n * estimate));
+  const short = endedShort(route, meter);
+  const lines = routeChanged || short ? metered : estimateLines(tariff, route);
+  const scaled = shareOf(totalOf(lines), agreedFare, estimateFare(tariff, route));
+  const fare = short ? Math.min(scaled, agreedFare) : scaled;
   return chargedLines([...lines, line('driver_price', fare - totalOf(lines))]);
+}
+
+/** A finished trip's amounts. Extras are lines of the fare, one for each kind, and no discount applies to them. */
+export function billOf(lines, { promo, extras }) {
+  const extraLines = EXTRA_KINDS.map((kind) => line(kind, totalOf((extras ?? []).filter((one) => one.kind === kind))));
+  const fareLines = [...lines, ...chargedLines(extraLines)];
+  const finalFare = totalOf(fareLines);
+  const discount = discountOn(totalOf(lines), promo);
+  return { fareLines, finalFare, discount, amountDue: finalFare - discount };
 }

@@ -3,6 +3,7 @@ import { PAYMENT_METHODS } from '../core/kinds.js';
 import { paymentMethodsOf } from './accounts/paymentChoice.js';
 import { defineQuery } from './db/defineQuery.js';
 import { boolean, instant, listOf, nullable, object, oneOf, string } from './http/schemaTypes.js';
+import { Company } from './pricing/schemas.js';
 import { isoTime } from './stamps.js';
 
 const reachDatabase = defineQuery((db) => db.selectNoFrom(sql`1`.as('one')));
@@ -23,12 +24,14 @@ export const serviceRoutes = [
       serverTime: instant,
       paymentMethods: listOf(oneOf(PAYMENT_METHODS)),
       mail: boolean,
+      company: Company,
       map: object({ tileUrl: nullable(string), credits: listOf(string) }),
     }),
-    act: ({ clock, settings, geography }) => ({
+    act: ({ clock, settings, geography, operator }) => ({
       serverTime: isoTime(clock.now()),
       paymentMethods: paymentMethodsOf(settings),
       mail: Boolean(settings.smtpUrl),
+      company: operator.company,
       map: { tileUrl: settings.tileUrl, credits: geography.credits },
     }),
   },

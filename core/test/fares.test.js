@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { holdsFor } from '../../test-support/holdsFor.js';
-import { discountOn, estimateFare, estimateLines, fareBand, finalFareLines, payableOn, totalOf } from '../fares.js';
+import {
+  billOf,
+  discountOn,
+  estimateFare,
+  estimateLines,
+  fareBand,
+  finalFareLines,
+  payableOn,
+  totalOf,
+} from '../fares.js';
 
 const TARIFF = { baseFare: 5000, perKm: 1500, perMin: 200, minFare: 9000 };
 const HALF_DAY = { price: 80_000, hours: 4, includedKm: 40, extraKm: 1200, extraHour: 15_000 };
@@ -137,8 +146,9 @@ describe('finalFareLines', () => {
 
   const agreedFares = fc.integer({ min: 1, max: 200_000_000 });
 
-  test('an agreed fare holds whatever the meter says', () => {
+  test('an agreed fare holds once half of the distance is driven', () => {
     holdsFor(tariffs, routes, routes, agreedFares, (tariff, route, meter, agreedFare) => {
+      fc.pre(meter.distanceM >= route.distanceM / 2);
       assert.equal(totalOf(finalFareLines({ tariff, route, meter, agreedFare, routeChanged: false })), agreedFare);
     });
   });
@@ -154,10 +164,59 @@ describe('finalFareLines', () => {
     holdsFor(tariffs, routes, routes, fc.integer({ min: 50, max: 200 }), (tariff, route, meter, percent) => {
       const estimate = referenceEstimate(tariff, route);
       const agreedFare = Math.ceil((estimate * percent) / 100);
+      const scaled = roundHalfUp(BigInt(referenceEstimate(tariff, meter)) * BigInt(agreedFare), BigInt(estimate));
       assert.equal(
         totalOf(finalFareLines({ tariff, route, meter, agreedFare, routeChanged: true })),
-        roundHalfUp(BigInt(referenceEstimate(tariff, meter)) * BigInt(agreedFare), BigInt(estimate)),
+        meter.distanceM < route.distanceM / 2 ? Math.min(scaled, agreedFare) : scaled,
       );
     });
+  });
+
+  describe('an agreed ₹400 trip of 17 km, estimated at ₹385', () => {
+    const trip = { tariff: TARIFF, route: { distanceM: 17_000, durationS: 2400 }, agreedFare: 40_000 };
+    const linesAfter = (distanceM, durationS) => finalFareLines({ ...trip, meter: { distanceM, durationS } });
+
+    test('that ends after 150 m costs the minimum fare, at the driver’s share', () => {
+      assert.equal(totalOf(linesAfter(150, 60)), Math.round((9000 * 400) / 385));
+    });
+
+    test('that ends under half way, after hours in a jam, costs no more than was agreed', () => {
+      assert.equal(totalOf(linesAfter(8499, 14_400)), 40_000);
+    });
+
+    test('with 10% off and tolls of ₹85 costs ₹445, with one line for the tolls', () => {
+      const extras = [5000, 3500].map((amount) => ({ kind: 'toll', amount }));
+      const promo = { discountPct: 10, maxDiscount: 10_000 };
+      const { fareLines, ...amounts } = billOf(linesAfter(17_000, 2400), { promo, extras });
+      assert.deepEqual(amounts, { finalFare: 48_500, discount: 4000, amountDue: 44_500 });
+      assert.deepEqual(fareLines.at(-1), { kind: 'toll', amount: 8500, quantity: null });
+      assert.equal(totalOf(fareLines), 48_500);
+    });
+  });
+});
+
+describe('a return on the third day', () => {
+  const prices = { baseFare: 35_000, perKm: 1300, perMin: 0, minFare: 140_000 };
+  const tariff = { ...prices, days: 3, minKmPerDay: 250, allowancePerDay: 30_000 };
+  const route = { distanceM: 293_000, durationS: 21_600 };
+  const metered = (distanceM, hours) =>
+    totalOf(finalFareLines({ tariff, route, agreedFare: null, meter: { distanceM, durationS: hours * 3600 } }));
+
+  test('costs three days’ kilometres and two allowances', () => {
+    assert.deepEqual(estimateLines(tariff, route), [
+      { kind: 'base', amount: 350_00, quantity: null },
+      { kind: 'daily_minimum', amount: 750 * 13_00, quantity: 750_000 },
+      { kind: 'allowance', amount: 600_00, quantity: 2 },
+    ]);
+  });
+
+  test('costs its real kilometres when they are more', () => {
+    assert.equal(metered(800_000, 50), 350_00 + 800 * 13_00 + 600_00);
+  });
+
+  test('is metered on the days booked, on more if the cab was kept, and on fewer if it was given up', () => {
+    assert.equal(metered(300_000, 7), 10_700_00);
+    assert.equal(metered(300_000, 73), 350_00 + 1000 * 13_00 + 900_00);
+    assert.equal(metered(150, 0.1), prices.minFare);
   });
 });

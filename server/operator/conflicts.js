@@ -27,7 +27,10 @@ function* conflictsInCity(city, path) {
 }
 
 /** Yields {path, message} for each conflict in a file that has passed its schema. */
-export function* conflictsIn({ cities, promos }) {
+export function* conflictsIn({ company, cities, promos }) {
+  for (const field of ['name', 'address'].filter((name) => company.gstin && !company[name])) {
+    yield { path: ['company', field], message: 'is missing, and a tax invoice needs it beside the gstin' };
+  }
   yield* repeats(cities, ['cities'], (city) => city.id, 'has the id of an earlier city');
   yield* repeats(promos, ['promos'], (promo) => promo.code, 'has the code of an earlier promo');
   for (const [index, city] of cities.entries()) yield* conflictsInCity(city, ['cities', index]);

@@ -5,13 +5,17 @@ import { LIMITS } from '../../core/limits.js';
 import { normalizeCode } from '../../core/typedText.js';
 import {
   decimal,
+  gstin,
   instant,
   matching,
+  mobileNumber,
+  numberToDial,
   oneOf,
   point,
   positivePrice,
   price,
   typed,
+  webAddress,
   whole,
   words,
   yesOrNo,
@@ -32,7 +36,21 @@ const forEachClass = (entry) => Object.fromEntries(CAR_CLASSES.map((carClass) =>
 
 const cityId = matching(/^[a-z][a-z0-9-]{0,39}$/i, 'letters, digits and hyphens, such as navi-mumbai');
 const note = words(400);
-const tariffs = fields(forEachClass(fields({ baseFare: price, perKm: price, perMin: price, minFare: positivePrice })));
+const meterPrices = { baseFare: price, perKm: price, perMin: price, minFare: positivePrice };
+const dailyPrices = { minKmPerDay: v.nullish(whole(0, 1000), '250'), allowancePerDay: v.nullish(price, '300') };
+const tariffs = (prices) => fields(forEachClass(fields(prices)));
+
+const company = fields({
+  name: v.nullish(words(LIMITS.company), null),
+  address: v.nullish(note, null),
+  gstin: v.nullish(gstin, null),
+  gstPct: v.nullish(decimal(0, 40), '5'),
+  helpline: v.nullish(numberToDial, null),
+  sosPhone: v.nullish(mobileNumber, null),
+  grievanceOfficer: v.nullish(note, null),
+  privacyUrl: v.nullish(webAddress, null),
+  termsUrl: v.nullish(webAddress, null),
+});
 
 const rentalPackage = fields({
   kind: oneOf(PACKAGE_KINDS),
@@ -48,10 +66,12 @@ const city = fields({
   policeHotline: matching(/^\+?\d{3,15}$/, 'a number to dial, with no spaces, such as 112'),
   center: point,
   minutesPer10Km: decimal(5, 120),
+  paceByHour: v.nullish(v.pipe(listOf(decimal(0.1, 5)), v.length(24, 'needs 24 numbers, the first for midnight'))),
+  detourFactor: v.nullish(decimal(1, 3)),
   serviceArea: v.pipe(listOf(point), atLeast(3, '3 corners')),
   driverMinFactor: decimal(0.1, 1),
   driverMaxFactor: decimal(1, 5),
-  fares: fields({ local: tariffs, outstation: tariffs }),
+  fares: fields({ local: tariffs(meterPrices), outstation: tariffs({ ...meterPrices, ...dailyPrices }) }),
   rentalPackages: optionalListOf(rentalPackage),
   pickupNotes: v.nullish(fields({ airport: v.nullish(note, null), station: v.nullish(note, null) }), {}),
   pickupPoints: optionalListOf(fields({ name: words(LIMITS.placeLabel), at: point, radiusM: whole(1, 20_000), note })),
@@ -67,10 +87,13 @@ const promo = fields({
   discountPct: whole(1, 100),
   maxDiscount: positivePrice,
   validTo: instant,
+  usesPerRider: v.nullish(whole(1, 10_000), null),
+  listed: v.nullish(yesOrNo, 'true'),
   cityIds: v.optional(v.pipe(listOf(cityId), atLeast(1, 'one city'))),
 });
 
 export const fileSchema = fields({
+  company: v.nullish(company, {}),
   cities: v.pipe(listOf(city), atLeast(1, 'one city')),
   promos: optionalListOf(promo),
 });

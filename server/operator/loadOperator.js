@@ -51,7 +51,7 @@ function asMistake({ path: steps = [], message, input, type }) {
   return { path, message: /^\d/.test(path.at(-1)) ? 'is not a field: write numbers without commas' : message };
 }
 
-/** The operator's cities, fare rules, rental packages and promos, with money in paise. */
+/** The operator's company, cities, fare rules, rental packages and promos, with money in paise. */
 export async function loadOperator(file) {
   const tree = await readTree(file ?? BUILT_IN_FILE);
   const { issues, output } = safeParse(fileSchema, tree);

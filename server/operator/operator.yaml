@@ -1,4 +1,4 @@
-# The operator's file: cities, tariffs, rental packages and promos.
+# The operator's file: the company, its cities, tariffs, rental packages and promos.
 #
 # Write a copy with `citycab init-operator FILE`, edit it, set OPERATOR_FILE to its path and restart.
 # A change never alters a booking that is already made. Prices are in rupees (12 or 12.50), times are India's,
@@ -8,6 +8,18 @@
 # The service areas, points, prices and notes below are model-written samples. Replace them with your own,
 # and check your prices against your state's fare orders.
 
+# Who runs the service. Remove the "# " that starts each line, and put in your own details.
+company:
+#   name: Example Cabs Private Limited
+#   address: 1 Example Road, Mumbai 400001
+#   gstin: 27AAPFU0939F1ZV # With it, each paid trip gets a tax invoice.
+#   gstPct: 5 # The tax that your fares include.
+#   helpline: 1800 000 0000
+#   sosPhone: 90000 00000 # The control room's mobile. It is texted about each SOS, and never shown to riders.
+#   grievanceOfficer: A. Officer, grievance@example.com
+#   privacyUrl: https://example.com/privacy
+#   termsUrl: https://example.com/terms
+
 cities:
   - id: mumbai # Bookings refer to the id, so keep it once you are live.
     name: Mumbai
@@ -15,6 +27,7 @@ cities:
     policeHotline: 112
     center: 19.076, 72.8777
     minutesPer10Km: 29 # Driving pace, from which trip times are estimated.
+    # Once you have trips, `citycab check` prints this city's paceByHour and detourFactor, to paste here.
     # The corners of the area, in order around it. Pickups, and local and rental drops, must be inside.
     # Takes in Thane, Navi Mumbai and its airport, Panvel, Vasai-Virar, Kalyan and Badlapur.
     serviceArea:
@@ -37,8 +50,10 @@ cities:
         hatchback: { baseFare: 50, perKm: 14, perMin: 1, minFare: 100 }
         sedan: { baseFare: 60, perKm: 16, perMin: 1.25, minFare: 120 }
         suv: { baseFare: 90, perKm: 22, perMin: 1.5, minFare: 180 }
+      # A return on a later day is charged for at least minKmPerDay km a day (250 if left out),
+      # and allowancePerDay (300) for each day after the first.
       outstation:
-        hatchback: { baseFare: 300, perKm: 12, perMin: 0, minFare: 1200 }
+        hatchback: { baseFare: 300, perKm: 12, perMin: 0, minFare: 1200, minKmPerDay: 250, allowancePerDay: 300 }
         sedan: { baseFare: 350, perKm: 13, perMin: 0, minFare: 1400 }
         suv: { baseFare: 450, perKm: 18, perMin: 0, minFare: 2000 }
     # kind is hourly, half_day or full_day. Leave out a class that a package is not sold in.
@@ -407,3 +422,5 @@ promos:
 #     maxDiscount: 100
 #     validTo: 2030-03-31 # The last day, or a day and a time such as 2030-03-31 18:00.
 #     cityIds: [mumbai, delhi] # Leave out for every city.
+#     usesPerRider: 1 # Leave out for no limit.
+#     listed: true # false keeps the code out of the app's list. It still works when typed.

@@ -1,6 +1,12 @@
 import { CAR_CLASSES } from '../../core/carClasses.js';
 import { INDIA_TIME } from './values.js';
 
+// Bengaluru's minutes for 10 km in each hour, over its `minutesPer10Km` of 34. The 06:00 figure is interpolated.
+const USUAL_PACE_BY_HOUR = [
+  19, 19, 18, 17, 17, 18, 22, 26, 30, 31, 32, 31, 31, 30, 29, 31, 32, 33, 36, 35, 31, 27, 24, 21,
+].map((minutes) => minutes / 34);
+const USUAL_DETOUR = 1.35;
+
 const cityRecord = (city) => ({
   id: city.id,
   name: city.name,
@@ -10,6 +16,8 @@ const cityRecord = (city) => ({
   policeHotline: city.policeHotline,
   active: city.active,
   minutesPer10Km: city.minutesPer10Km,
+  paceByHour: city.paceByHour ?? USUAL_PACE_BY_HOUR,
+  detourFactor: city.detourFactor ?? USUAL_DETOUR,
   pickupPoints: city.pickupPoints.map(({ at, ...point }) => ({ ...point, ...at })),
   pickupNotes: city.pickupNotes,
 });
@@ -60,7 +68,8 @@ const rentalRulesOf = (packages) =>
   }));
 
 /** The API's flat records, from the checked file's nested form. */
-export const toRecords = ({ cities, promos }) => ({
+export const toRecords = ({ company, cities, promos }) => ({
+  company,
   cities: cities.map(cityRecord),
   fareRules: cities.flatMap((city) => [...meteredRulesOf(city), ...rentalRulesOf(packagesOf(city))]),
   rentalPackages: cities.flatMap(packagesOf),

@@ -1,6 +1,8 @@
 // The single values of the operator's file. Each arrives as the text that was typed, so no price passes through a float.
 import * as v from 'valibot';
+import { parseGstin } from '../../core/gstin.js';
 import { parseRupees } from '../../core/money.js';
+import { parsePhone } from '../../core/phone.js';
 import { withLatinDigits } from '../../core/typedText.js';
 
 export const INDIA_TIME = { timezone: 'Asia/Kolkata', utcOffset: '+05:30' };
@@ -72,6 +74,19 @@ export const positivePrice = v.pipe(price, v.minValue(1, 'must be more than 0'))
 export const yesOrNo = typed('true or false', (text) => SWITCH.get(text.toLowerCase()) ?? null);
 
 export const instant = typed('a day such as 2030-03-31, or a day and a time such as 2030-03-31 18:00', readInstant);
+
+export const gstin = typed('a GSTIN of 15 digits and letters', parseGstin);
+
+export const mobileNumber = typed('an Indian mobile number, which can receive texts', parsePhone);
+
+export const numberToDial = typed('a phone number, such as 1800 123 4567', (text) => {
+  const number = withLatinDigits(text);
+  return /^\+?\d{3,15}$/.test(number.replace(/[ ()-]/g, '')) ? number : null;
+});
+
+export const webAddress = typed('a web address that starts with https://', (text) =>
+  /^https?:\/\/\S+$/i.test(text) && URL.canParse(text) ? text : null,
+);
 
 export const point = v.pipe(
   v.unknown(),

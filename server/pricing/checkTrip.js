@@ -28,7 +28,7 @@ export function tripFrom({ tripType, pickup, drop, stops, packageId, outstationK
   };
 }
 
-function checkPlaces(city, { tripType, pickup, drop, stops }) {
+export function checkPlaces(city, { tripType, pickup, drop, stops }) {
   if (tripType !== 'rental' && !drop) refuseMissing('drop');
   const visited = drop ? [...stops, drop] : stops;
   const leavesCity = !visited.every((place) => isInside(city, place));

@@ -1,7 +1,8 @@
 import { CAR_CLASSES } from '../../core/carClasses.js';
-import { estimateFare, fareBand, fareOfClass } from '../../core/fares.js';
+import { estimateFare, fareBand, fareOfClass, shareOf } from '../../core/fares.js';
 import { metresBetween } from '../../core/geo.js';
 import { refuse } from '../Refusal.js';
+import { checkPlaces } from './checkTrip.js';
 
 const NO_ROUTE = { distanceM: 0, durationS: 0, routeLine: null };
 
@@ -62,5 +63,28 @@ export async function quoteTrip({ operator, geography }, city, trip) {
     routeLine: route.routeLine,
     pickupNote: pickupNoteAt(city, trip.pickup),
     fares: CAR_CLASSES.flatMap((carClass) => fareOfClass({ fares }, carClass) ?? []),
+  };
+}
+
+/**
+ * A booking's route and prices once it goes to another drop or by other stops. Its own tariff and band apply,
+ * and an agreed fare stays the same share of the estimate.
+ */
+export async function quoteChangedRoute({ operator, geography }, booking, { drop, stops }) {
+  const city = operator.cities.find(({ id }) => id === booking.cityId) ?? refuse('NOT_SERVICED');
+  const trip = { ...booking, drop: drop ?? null, stops: stops ?? [] };
+  checkPlaces(city, trip);
+  const route = await routeOf(geography, city, trip);
+  const [fare] = booking.fares;
+  const estimate = estimateFare(fare.tariff, route);
+  const rescaled = (amount) => (amount === null ? null : shareOf(amount, estimate, fare.estimate));
+  return {
+    drop: trip.drop,
+    stops: trip.stops,
+    ...route,
+    fares: [{ ...fare, estimate, low: rescaled(fare.low), high: rescaled(fare.high) }],
+    quotedFare: rescaled(booking.quotedFare),
+    estimateLow: rescaled(booking.estimateLow),
+    estimateHigh: rescaled(booking.estimateHigh),
   };
 }

@@ -26,6 +26,7 @@ export const TRIP_FIELDS = {
 
 const Point = t.object({ lat: t.number, lng: t.number });
 const meterPrices = { baseFare: t.paise, perKm: t.paise, perMin: t.paise, minFare: t.paise };
+const dailyPrices = { minKmPerDay: t.integer, allowancePerDay: t.paise };
 const packageFields = {
   id: t.string,
   cityId: t.string,
@@ -38,6 +39,20 @@ const packageFields = {
   extraHour: t.paise,
 };
 
+const text = t.nullable(t.string);
+
+/** The company's public details. The control room's phone is not one. */
+export const Company = t.object({
+  name: text,
+  address: text,
+  gstin: text,
+  gstPct: t.number,
+  helpline: text,
+  grievanceOfficer: text,
+  privacyUrl: text,
+  termsUrl: text,
+});
+
 export const City = t.object({
   id: t.string,
   name: t.string,
@@ -49,14 +64,17 @@ export const City = t.object({
   active: t.boolean,
 });
 
-export const FareRule = t.object({
-  cityId: t.string,
-  tripType,
-  carClass,
-  ...meterPrices,
-  driverMinFactor: t.number,
-  driverMaxFactor: t.number,
-});
+export const FareRule = t.object(
+  {
+    cityId: t.string,
+    tripType,
+    carClass,
+    ...meterPrices,
+    driverMinFactor: t.number,
+    driverMaxFactor: t.number,
+  },
+  dailyPrices,
+);
 
 export const RentalPackage = t.object(packageFields);
 
@@ -75,7 +93,10 @@ export const Fare = t.object({
   estimate: t.paise,
   low: t.paise,
   high: t.paise,
-  tariff: t.described(t.object({}, { ...meterPrices, ...packageFields }), 'The meter’s prices, or the rental package'),
+  tariff: t.described(
+    t.object({}, { ...meterPrices, ...dailyPrices, days: t.integer, ...packageFields }),
+    'The meter’s prices, or the rental package. Only a return on a later day has `days` and the daily prices',
+  ),
 });
 
 export const Quote = t.object({

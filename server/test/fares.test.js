@@ -11,6 +11,7 @@ import { serverSuite } from './support/serverSuite.js';
 
 // 52 km in 4 h 20 min: on a half day, 12 km and one started hour over.
 const meter = { distanceM: 52_000, durationS: 15_600 };
+const meterFor = ({ tripType }) => (tripType === 'outstation' ? { ...meter, distanceM: 260_000 } : meter);
 const withOverage = ({ price, extraKm, extraHour }) => price + 12 * extraKm + extraHour;
 
 serverSuite('the fare, from quote to payment', (server) => {
@@ -23,7 +24,14 @@ serverSuite('the fare, from quote to payment', (server) => {
 
   async function paysInCash(rider, booking, carClass, finalFare) {
     const ended = await reload(rider, booking);
-    has(ended, { status: 'completed', carClass, meter, finalFare, stillDue: finalFare, paymentStatus: 'unpaid' });
+    has(ended, {
+      status: 'completed',
+      carClass,
+      meter: meterFor(booking),
+      finalFare,
+      stillDue: finalFare,
+      paymentStatus: 'unpaid',
+    });
     assert.equal(totalOf(ended.fareLines), finalFare);
     has(await pay(rider, booking, 'cash'), { amount: finalFare, status: 'success' });
     has(await reload(rider, booking), { amountDue: finalFare, stillDue: 0, paymentStatus: 'paid' });
@@ -38,7 +46,13 @@ serverSuite('the fare, from quote to payment', (server) => {
 
       test(`${name} trip by ${carClass}, now`, async () => {
         const { rider, trip, high, tariff } = await quoted();
-        const { booking } = await rideAt(server, 'completed', { rider, trip, carClass, fare: high, meter });
+        const { booking } = await rideAt(server, 'completed', {
+          rider,
+          trip,
+          carClass,
+          fare: high,
+          meter: meterFor(trip),
+        });
         has(booking, { ...trip, packageId: tariff.id ?? null, quotedFare: high });
         await paysInCash(rider, booking, carClass, name === 'rental' ? withOverage(tariff) : high);
       });
@@ -50,8 +64,8 @@ serverSuite('the fare, from quote to payment', (server) => {
           const fields = { trip, carClass, fareMode, scheduledAt, expectedFare: estimate };
           const booking = await schedule(server, rider, fields);
           const claimed = await claim(server, booking, await server.dispatch.addDriver({ carClass }));
-          await driveTo(server, claimed, 'completed', meter);
-          const unlessRental = fareMode === 'exact' ? estimate : estimateFare(tariff, meter);
+          await driveTo(server, claimed, 'completed', meterFor(trip));
+          const unlessRental = fareMode === 'exact' ? estimate : estimateFare(tariff, meterFor(trip));
           await paysInCash(rider, booking, carClass, name === 'rental' ? withOverage(tariff) : unlessRental);
         });
       }

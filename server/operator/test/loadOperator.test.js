@@ -10,7 +10,7 @@ import { SetupError } from '../../SetupError.js';
 import { BUILT_IN_FILE, loadOperator } from '../loadOperator.js';
 
 const source = readFileSync(BUILT_IN_FILE, 'utf8');
-const withPromo = source.replace(/^# {3}/gm, '  ');
+const withExamples = source.replace(/^# {3}/gm, '  ');
 const builtIn = await loadOperator();
 const folder = await scratchFolder();
 after(folder.remove);
@@ -62,7 +62,7 @@ describe('the built-in file', () => {
   }
 
   test('has an example promo that works once uncommented, to the end of its last day in India', async () => {
-    const [promo] = (await load(withPromo.replace('WELCOME20', 'welcome 20'))).promos;
+    const [promo] = (await load(withExamples.replace('WELCOME20', 'welcome 20'))).promos;
     assert.deepEqual(
       [promo.code, promo.maxDiscount, promo.validTo, promo.cityIds],
       ['WELCOME20', 100_00, '2030-03-31T18:29:59.999Z', ['mumbai', 'delhi']],
@@ -112,12 +112,12 @@ describe('a mistake is named', () => {
     ['    name: Mumbai', '\tname: Mumbai', 'tab characters must not be used'],
     ['    name: Mumbai', '    name: Mumbai\n    name: Bombay', 'duplicated mapping key'],
     ['agree on the exit.', 'meet at pillar #5.', 'has a # in it, so it needs "double quotes"'],
-    [/[^]*/, '', 'the file must hold the fields cities, promos'],
+    [/[^]*/, '', 'the file must hold the fields company, cities, promos'],
   ];
   const naming = (text) => (error) => error instanceof SetupError && error.message.includes(text);
 
   for (const [right, wrong, message] of MISTAKES) {
-    test(message, () => assert.rejects(load(withPromo.replace(right, wrong)), naming(message)));
+    test(message, () => assert.rejects(load(withExamples.replace(right, wrong)), naming(message)));
   }
 
   test('a missing file, and one that is not UTF-8', async () => {
