@@ -3,6 +3,7 @@ export const OUTSTATION_KINDS = ['one_way', 'return'];
 export const PACKAGE_KINDS = ['hourly', 'half_day', 'full_day'];
 export const FARE_MODES = ['exact', 'estimate'];
 export const PAYMENT_METHODS = ['cash', 'wallet', 'pay_later', 'bharat_qr'];
+export const PROBLEM_KINDS = ['fare', 'lost_item', 'driver', 'trip_over', 'other'];
 export const PLACE_KINDS = [
   'airport',
   'station',

@@ -5,6 +5,7 @@ export const LIMITS = {
   company: 120,
   email: 254,
   comment: 500,
+  problemText: 1000,
   ratingTags: 10,
   ratingTag: 40,
   placeLabel: 200,

@@ -19,4 +19,16 @@ function partsOf(text) {
 /** One spelling for each registration plate (MH01AB1234), or null. */
 export const parsePlate = (text) => partsOf(text)?.join('') ?? null;
 
-export const formatPlate = (plate) => partsOf(plate).filter(Boolean).join(' ');
+// Delhi joins a letter for the kind of vehicle to its office's number, which has no leading zero.
+const delhiParts = ([state, office, series, number]) => [
+  state,
+  Number(office) + series.slice(0, 1),
+  series.slice(1),
+  number,
+];
+
+/** A plate in the groups that the car shows. */
+export function formatPlate(plate) {
+  const parts = partsOf(plate);
+  return (parts[0] === 'DL' ? delhiParts(parts) : parts).filter(Boolean).join(' ');
+}

@@ -74,6 +74,12 @@ describe('plates', () => {
     ]);
   });
 
+  test('a Delhi plate is shown as it is on the car', () => {
+    for (const plate of ['DL 1R TA 1234', 'DL 10C B 0042', 'DL 1T 5678']) {
+      assert.equal(formatPlate(parsePlate(plate)), plate);
+    }
+  });
+
   test('one spelling stays itself, also after it is shown', () => {
     holdsFor(fc.stringMatching(/^[a-z]{2}[ -]\d{1,2}[ -][a-z]{0,3}[ -]\d{1,4}$/), (typed) => {
       const plate = parsePlate(typed);
