@@ -20,11 +20,11 @@ browserTest(
     await field(page, 'E-mail (optional)').fill('asha@example.com');
     await button(page, 'Continue').click();
     await heading(page, 'Mumbai').waitFor();
+    await page.reload();
+    await heading(page, 'Mumbai').waitFor();
 
     const { user } = await server.signIn({ phone: '+919876543210' });
     assert.deepEqual([user.name, user.email], ['Asha Rao', 'asha@example.com']);
-    await page.reload();
-    await heading(page, 'Mumbai').waitFor();
   },
 );
 

@@ -8,7 +8,8 @@ const TRACKED_CALLERS = 100_000;
 const NO_ROUTE = {};
 
 /** Who may come in, and how often: the same checks for a Node request and for a socket's. */
-export async function createDoors(app, { db, settings }) {
+export async function createDoors(app, services) {
+  const { settings } = services;
   await app.register(rateLimit, { global: false });
   const countCall = app.createRateLimit({
     max: settings.rateLimitPerMin,
@@ -27,7 +28,7 @@ export async function createDoors(app, { db, settings }) {
 
   /** The caller's session, or null. Riders are counted one by one, and strangers by their address. */
   async function anyone(token, request) {
-    const session = typeof token === 'string' ? await findSession(db, token) : null;
+    const session = typeof token === 'string' ? await findSession(services, token) : null;
     await throttle(session?.rider.id ?? addressOf(request));
     return session;
   }

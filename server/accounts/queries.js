@@ -1,41 +1,30 @@
 import { sql } from 'kysely';
-import { defineQuery, defineWrite, firstRecord, firstRow } from '../db/defineQuery.js';
+import { defineQuery } from '../db/defineQuery.js';
+import { defineTable, flag, instant, plain } from '../db/defineTable.js';
 
-const selectUser = (db, p) => db.selectFrom('users').select('data').where('id', '=', p.id);
-export const findUser = defineQuery(selectUser, firstRecord);
-export const lockUser = defineQuery((db, p) => selectUser(db, p).forUpdate(), firstRecord);
+export const users = defineTable('users', {
+  id: plain,
+  phone: plain,
+  name: plain,
+  email: plain,
+  defaultPayment: plain,
+  defaultWalletId: plain,
+  hasSignedIn: flag,
+  createdAt: instant,
+  erasedAt: instant,
+});
+
+const selectUser = (db, p) => db.selectFrom('users').select(users.columns).where('id', '=', p.id);
+export const findUser = defineQuery(selectUser, users.first);
+export const lockUser = defineQuery((db, p) => selectUser(db, p).forUpdate(), users.first);
 
 /** Gives the phone's user, locked, whether it was there or is the one passed in. */
 export const insertUserOrFind = defineQuery(
   (db, p) =>
     db
       .insertInto('users')
-      .values({ id: p.id, phone: p.phone, data: p.data })
-      .onConflict((conflict) => conflict.column('phone').doUpdateSet({ data: sql`users.data` }))
-      .returning('data'),
-  firstRecord,
+      .values(users.values(p))
+      .onConflict((conflict) => conflict.column('phone').doUpdateSet({ name: sql`users.name` }))
+      .returningAll(),
+  users.first,
 );
-
-export const updateUser = defineWrite((db, p) => db.updateTable('users').set({ data: p.data }).where('id', '=', p.id));
-
-export const storeCode = defineWrite((db, p) => {
-  const fresh = { code_hash: p.codeHash, tries: 0, expires_at: p.expiresAt };
-  return db
-    .insertInto('sign_in_codes')
-    .values({ phone: p.phone, ...fresh })
-    .onConflict((conflict) => conflict.column('phone').doUpdateSet(fresh));
-});
-
-export const countTryOfCode = defineQuery(
-  (db, p) =>
-    db
-      .updateTable('sign_in_codes')
-      .set({ tries: sql`tries + 1` })
-      .where('phone', '=', p.phone)
-      .where('tries', '<', p.maxTries)
-      .where('expires_at', '>', p.now)
-      .returning('code_hash'),
-  firstRow,
-);
-
-export const deleteCode = defineWrite((db, p) => db.deleteFrom('sign_in_codes').where('phone', '=', p.phone));

@@ -1,12 +1,18 @@
 import { LIMITS } from '../../core/limits.js';
 import * as t from '../http/schemaTypes.js';
+import { Place } from '../places/schemas.js';
 import { refuse } from '../Refusal.js';
-import { removeContact, saveContact } from './contacts.js';
-import { saveBusinessProfile, saveProfile } from './profile.js';
-import { BusinessProfile, defaultPayment, EmergencyContact, User } from './schemas.js';
+import { findBusinessProfile, removeBusinessProfile, saveBusinessProfile } from './businessProfiles.js';
+import { listContacts, removeContact, saveContact } from './contacts.js';
+import { saveProfile } from './profile.js';
+import { listSavedPlaces, removePlace, savePlace } from './savedPlaces.js';
+import { BusinessProfile, defaultPayment, EmergencyContact, SavedPlace, User } from './schemas.js';
 import { sendSignInCode, signOut, verifySignInCode } from './signIn.js';
 
 const bySlot = t.object({ slot: t.wholeBetween(1, LIMITS.contacts) });
+const byName = t.object({
+  name: t.described(t.filledText(LIMITS.savedPlaceName), '`home`, `work` or the rider’s own name for it'),
+});
 const typedEmail = t.text(LIMITS.email);
 
 export const accountRoutes = [
@@ -21,7 +27,7 @@ export const accountRoutes = [
   {
     call: 'POST /auth/verify',
     door: 'anyone',
-    summary: 'Trade a sign-in code for a token',
+    summary: 'Trade a sign-in code for a token, and end the account’s other sessions',
     body: t.input({ phone: t.typedPhone, code: t.text(20) }),
     answer: t.object({ token: t.string, isNew: t.boolean, user: User }),
     act: verifySignInCode,
@@ -56,7 +62,7 @@ export const accountRoutes = [
     door: 'rider',
     summary: 'The emergency contacts',
     answer: t.listOf(EmergencyContact),
-    act: (_, { rider }) => rider.contacts,
+    act: ({ db }, { rider }) => listContacts(db, { userId: rider.id }),
   },
   {
     call: 'GET /me/contacts/:slot',
@@ -64,7 +70,8 @@ export const accountRoutes = [
     summary: 'One emergency contact',
     params: bySlot,
     answer: EmergencyContact,
-    act: (_, { rider, params }) => rider.contacts.find(({ slot }) => slot === params.slot) ?? refuse('NOT_FOUND'),
+    act: async ({ db }, { rider, params }) =>
+      (await listContacts(db, { userId: rider.id })).find(({ slot }) => slot === params.slot) ?? refuse('NOT_FOUND'),
   },
   {
     call: 'PUT /me/contacts/:slot',
@@ -88,14 +95,48 @@ export const accountRoutes = [
     door: 'rider',
     summary: 'The business profile; 404 if there is none',
     answer: BusinessProfile,
-    act: (_, { rider }) => rider.business ?? refuse('NOT_FOUND'),
+    act: async ({ db }, { rider }) => (await findBusinessProfile(db, { userId: rider.id })) ?? refuse('NOT_FOUND'),
   },
   {
     call: 'PUT /me/business',
     door: 'rider',
     summary: 'Save the business profile',
-    body: t.input({ company: t.filledText(LIMITS.company), gstin: t.text(40), billingEmail: typedEmail }),
+    body: t.input(
+      { company: t.filledText(LIMITS.company), gstin: t.text(40), billingEmail: typedEmail },
+      { address: t.text(LIMITS.companyAddress) },
+    ),
     answer: BusinessProfile,
     act: saveBusinessProfile,
+  },
+  {
+    call: 'DELETE /me/business',
+    door: 'rider',
+    summary: 'Remove the business profile. Trips already booked for the company stay so',
+    answer: t.nothing,
+    act: removeBusinessProfile,
+  },
+  {
+    call: 'GET /me/places',
+    door: 'rider',
+    summary: 'The saved places, home and work first',
+    answer: t.listOf(SavedPlace),
+    act: ({ db }, { rider }) => listSavedPlaces(db, { userId: rider.id }),
+  },
+  {
+    call: 'PUT /me/places/:name',
+    door: 'rider',
+    summary: 'Save a place, over any whose name differs only in case',
+    params: byName,
+    body: Place,
+    answer: SavedPlace,
+    act: savePlace,
+  },
+  {
+    call: 'DELETE /me/places/:name',
+    door: 'rider',
+    summary: 'Remove a saved place',
+    params: byName,
+    answer: t.nothing,
+    act: removePlace,
   },
 ];

@@ -1,5 +1,6 @@
 import { PAYMENT_METHODS } from '../../core/kinds.js';
 import { instant, integer, nullable, object, oneOf, string } from '../http/schemaTypes.js';
+import { Place } from '../places/schemas.js';
 
 export const paymentMethod = oneOf(PAYMENT_METHODS);
 export const defaultPayment = oneOf(['cash', 'wallet']);
@@ -16,4 +17,12 @@ export const User = object({
 
 export const EmergencyContact = object({ id: string, userId: string, name: string, phone: string, slot: integer });
 
-export const BusinessProfile = object({ userId: string, company: string, gstin: string, billingEmail: string });
+export const BusinessProfile = object({
+  userId: string,
+  company: string,
+  gstin: string,
+  billingEmail: string,
+  address: nullable(string),
+});
+
+export const SavedPlace = object({ name: string, place: Place });

@@ -4,8 +4,8 @@ import { normalizeCode } from '../../core/typedText.js';
 import { refundAllowance, spendAllowance } from '../db/allowances.js';
 import { neverConnected, postJson } from '../http/postJson.js';
 import { Refusal, refuse } from '../Refusal.js';
-import { countTryOfCode, deleteCode, storeCode } from './queries.js';
 import { endSession, startSession } from './sessions.js';
+import { countTryOfCodes, deleteCodes, storeCode } from './signInCodes.js';
 import { changeUser, requirePhone, userWithPhone } from './users.js';
 
 const CODE_LIFE_MINUTES = 5;
@@ -31,6 +31,7 @@ export async function sendSignInCode({ clock, settings, doors }, { body, request
   await write(async (tx) => {
     const now = clock.now();
     for (const allowance of allowances) await spendAllowance(tx, allowance, now);
+    deleteCodes(tx, { phone });
     storeCode(tx, { phone, codeHash: hashCode(settings, phone, code), expiresAt: now + CODE_LIFE_MINUTES * 60_000 });
   });
 
@@ -42,7 +43,7 @@ export async function sendSignInCode({ clock, settings, doors }, { body, request
     if (neverConnected(cause) || cause.status === 503) {
       await write(async (tx) => {
         allowances.forEach((allowance) => refundAllowance(tx, allowance));
-        deleteCode(tx, { phone });
+        deleteCodes(tx, { phone });
       });
     }
     refuse('SMS_UNAVAILABLE', { cause });
@@ -54,14 +55,14 @@ export function verifySignInCode({ clock, settings }, { body, write }) {
   const phone = requirePhone(body.phone);
   return write(async (tx) => {
     const now = clock.now();
-    const stored = await countTryOfCode(tx, { phone, now, maxTries: MAX_TRIES });
-    if (stored?.code_hash !== hashCode(settings, phone, normalizeCode(body.code))) {
+    const live = await countTryOfCodes(tx, { phone, now, maxTries: MAX_TRIES });
+    if (!live.includes(hashCode(settings, phone, normalizeCode(body.code)))) {
       return new Refusal('WRONG_CODE', { field: 'code' });
     }
-    deleteCode(tx, { phone });
-    const { id, hasSignedIn } = await userWithPhone(tx, phone, now);
-    const user = await changeUser(tx, id, () => ({ hasSignedIn: true }));
-    return { token: await startSession(tx, id, now), isNew: !hasSignedIn, user };
+    deleteCodes(tx, { phone });
+    const found = await userWithPhone(tx, phone, now);
+    const user = changeUser(tx, found, { hasSignedIn: true });
+    return { token: await startSession(tx, user.id, now), isNew: !found.hasSignedIn, user };
   });
 }
 

@@ -6,7 +6,8 @@ const BATCH = 2000;
 const deletions = [
   ['answers', 'key'],
   ['allowances', 'key'],
-  ['sign_in_codes', 'phone'],
+  ['sign_in_codes', 'code_hash'],
+  ['sessions', 'token_hash'],
 ].map(([table, key]) =>
   defineQuery((db, p) =>
     db

@@ -1,5 +1,6 @@
 import { findWallet } from '../accounts/paymentChoice.js';
 import { findUser } from '../accounts/queries.js';
+import { withWallets } from '../accounts/withMeansToPay.js';
 import { changeBooking } from '../bookings/records.js';
 import { mailReceiptIfPossible } from '../receipts/mailReceipt.js';
 import { openPayment } from './recordPayment.js';
@@ -15,7 +16,7 @@ export async function billTrip(services, tx, booking, changes) {
   }
 
   if (booking.paymentMethod === 'wallet' && services.settings.paymentUrl) {
-    const rider = await findUser(tx, { id: booking.userId });
+    const rider = await withWallets(tx, await findUser(tx, { id: booking.userId }));
     const wallet = findWallet(rider, booking.walletId);
     if (wallet) return (await openPayment(services, tx, booking, { rider, method: 'wallet', wallet, changes })).booking;
   }

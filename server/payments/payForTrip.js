@@ -1,4 +1,5 @@
 import { choosePayment } from '../accounts/paymentChoice.js';
+import { withWallets } from '../accounts/withMeansToPay.js';
 import { lockBooking } from '../bookings/queries.js';
 import { requireOwnBooking } from '../bookings/records.js';
 import { spendAllowance } from '../db/allowances.js';
@@ -23,7 +24,7 @@ export const payForTrip = (services, { rider, body, write }) =>
       refuse('INVALID_STATE', { message: 'A trip is paid for once it is completed.' });
     if (booking.paymentStatus === 'paid') refuse('ALREADY_PAID');
     if (booking.paymentStatus === 'pending') refuse('PAYMENT_PENDING');
-    const { method, wallet } = choosePayment(services, rider, body.method, body.walletId);
+    const { method, wallet } = choosePayment(services, await withWallets(tx, rider), body.method, body.walletId);
     const qr = method === 'bharat_qr' ? requireCabCode(body.qr, booking) : undefined;
     if (method !== 'cash')
       await spendAllowance(tx, { key: `pay ${booking.id}`, ...GATEWAY_TRIES }, services.clock.now());

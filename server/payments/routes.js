@@ -1,4 +1,5 @@
 import { paymentMethod } from '../accounts/schemas.js';
+import { listWallets } from '../accounts/walletLinks.js';
 import * as t from '../http/schemaTypes.js';
 import { accountOf } from './accountGateway.js';
 import { payForTrip, paymentAfterFirstTry } from './payForTrip.js';
@@ -19,7 +20,8 @@ export const paymentRoutes = [
     call: 'GET /wallets',
     summary: 'The linked wallets, with their balances',
     answer: t.listOf(WalletLink),
-    act: (services, { rider }) => withBalances(services, rider, rider.wallets),
+    act: async (services, { rider }) =>
+      withBalances(services, rider, await listWallets(services.db, { userId: rider.id })),
   },
   {
     call: 'POST /wallets',

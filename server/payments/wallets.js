@@ -1,5 +1,6 @@
 import { requireMethod } from '../accounts/paymentChoice.js';
-import { changeUser } from '../accounts/users.js';
+import { changeUser, lockRider } from '../accounts/users.js';
+import { deleteWallet, listWallets, walletLinks } from '../accounts/walletLinks.js';
 import { refuse } from '../Refusal.js';
 import { isoTime, newId } from '../stamps.js';
 import { accountOf, tellGateway } from './accountGateway.js';
@@ -26,25 +27,26 @@ export async function linkWallet(services, { rider, body, write }) {
   const [{ balance }] = await withBalances(services, rider, [link]);
 
   return write(async (tx) => {
-    const user = await changeUser(tx, rider.id, ({ wallets, defaultWalletId }) => {
-      if (fromProvider(wallets, provider)) return {};
-      if (wallets.length === MAX_WALLETS)
-        refuse('WALLET_REFUSED', { message: `You can link up to ${MAX_WALLETS} wallets.` });
-      return { wallets: [...wallets, link], defaultWalletId: defaultWalletId ?? link.id };
-    });
-    return { ...fromProvider(user.wallets, provider), balance };
+    const [user, wallets] = await Promise.all([lockRider(tx, rider), listWallets(tx, link)]);
+    const linked = fromProvider(wallets, provider);
+    if (linked) return { ...linked, balance };
+    if (wallets.length === MAX_WALLETS)
+      refuse('WALLET_REFUSED', { message: `You can link up to ${MAX_WALLETS} wallets.` });
+    walletLinks.insert(tx, link);
+    changeUser(tx, user, { defaultWalletId: user.defaultWalletId ?? link.id });
+    return { ...link, balance };
   });
 }
 
 export async function unlinkWallet(services, { rider, params, write }) {
-  const wallet = rider.wallets.find(({ id }) => id === params.id) ?? refuse('NOT_FOUND');
-  await write((tx) =>
-    changeUser(tx, rider.id, (user) => ({
-      wallets: user.wallets.filter(({ id }) => id !== wallet.id),
-      // Another wallet is never charged by default unless the rider chooses it.
-      ...(user.defaultWalletId === wallet.id && { defaultWalletId: null, defaultPayment: 'cash' }),
-    })),
-  );
+  const wallet = await write(async (tx) => {
+    const [user, wallets] = await Promise.all([lockRider(tx, rider), listWallets(tx, { userId: rider.id })]);
+    const found = wallets.find(({ id }) => id === params.id) ?? refuse('NOT_FOUND');
+    // Another wallet is never charged by default unless the rider chooses it.
+    if (user.defaultWalletId === found.id) changeUser(tx, user, { defaultWalletId: null, defaultPayment: 'cash' });
+    deleteWallet(tx, found);
+    return found;
+  });
   await tellGateway(services, { action: 'unlink', phone: rider.phone, provider: wallet.provider });
   return { ...wallet, linked: false, balance: null };
 }

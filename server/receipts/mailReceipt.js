@@ -1,3 +1,4 @@
+import { findBusinessProfile } from '../accounts/businessProfiles.js';
 import { findUser } from '../accounts/queries.js';
 import { newId } from '../stamps.js';
 import { writeReceipt } from './writeReceipt.js';
@@ -8,7 +9,8 @@ export async function mailReceiptIfPossible({ settings, jobs }, tx, booking, pay
   const rider = await findUser(tx, { id: booking.userId });
   const { business } = booking.internal;
   // The company is the one booked for; its address may have been corrected since.
-  const billing = business && (rider.business?.gstin === business.gstin ? rider.business : business);
+  const current = business && (await findBusinessProfile(tx, { userId: rider.id }));
+  const billing = business && (current?.gstin === business.gstin ? current : business);
   const to = billing?.billingEmail ?? rider.email;
   if (!to) return null;
   const jobId = newId();

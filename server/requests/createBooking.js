@@ -1,7 +1,8 @@
 import { CAR_CLASSES } from '../../core/carClasses.js';
 import { fareOfClass } from '../../core/fares.js';
 import { LIMITS } from '../../core/limits.js';
-import { lockUser } from '../accounts/queries.js';
+import { lockRider } from '../accounts/users.js';
+import { withMeansToPay } from '../accounts/withMeansToPay.js';
 import { agreeTerms } from '../bookings/agreeTerms.js';
 import { countUpcoming } from '../bookings/queries.js';
 import { addBooking, draftBooking } from '../bookings/records.js';
@@ -35,19 +36,20 @@ async function startSearch(services, draft, { write }) {
   }
 }
 
-function bookAhead(services, draft, { rider, body, write }) {
+async function bookAhead(services, draft, { rider, body, write }) {
   const [fare] = draft.fares;
   const fareMode = body.fareMode ?? refuseMissing('fareMode');
   if ((body.expectedFare ?? fare.estimate) !== fare.estimate) refuse('FARE_CHANGED');
   const quotedFare = fareMode === 'exact' ? fare.estimate : null;
+  const payer = await withMeansToPay(services.db, rider, body);
   const booking = {
     ...draft,
     fareMode,
     ...(fareMode === 'estimate' && { estimateLow: fare.low, estimateHigh: fare.high }),
-    ...agreeTerms(services, { booking: draft, rider, fare, quotedFare, choices: body }),
+    ...agreeTerms(services, { booking: draft, rider: payer, fare, quotedFare, choices: body }),
   };
   return write(async (tx) => {
-    const [, upcoming] = await Promise.all([lockUser(tx, rider), countUpcoming(tx, { userId: rider.id })]);
+    const [, upcoming] = await Promise.all([lockRider(tx, rider), countUpcoming(tx, { userId: rider.id })]);
     if (upcoming >= LIMITS.upcomingRides) refuse('TOO_MANY_UPCOMING');
     return addBooking(tx, booking);
   });

@@ -26,8 +26,8 @@ const PUBLIC = [
 serverSuite('doors', (server, database) => {
   const behind = async (wanted) => (await operationsOf(server)).filter(({ door }) => door === wanted);
 
-  async function revokedTokenOf({ phone }) {
-    const signedOut = await server.signIn({ phone });
+  async function revokedToken() {
+    const signedOut = await server.signIn();
     await signedOut.post('/auth/sign-out');
     return signedOut.token;
   }
@@ -36,7 +36,7 @@ serverSuite('doors', (server, database) => {
     const calls = [];
     for (const operation of await behind(door)) {
       const valid = await validCall(server, operation);
-      calls.push({ operation, ...valid, revoked: await revokedTokenOf(valid.rider) });
+      calls.push({ operation, ...valid, revoked: await revokedToken() });
     }
     await server.sweep();
     return calls;
@@ -84,7 +84,7 @@ serverSuite('doors', (server, database) => {
 
   test('each socket opens only to its own kind of credential', async () => {
     const rider = await server.signIn();
-    const revoked = await revokedTokenOf(rider);
+    const revoked = await revokedToken();
     for (const [namespace, field, otherKind, wrongField] of [
       ['/', 'token', DISPATCH_KEY, { key: DISPATCH_KEY }],
       ['/dispatch', 'key', rider.token, { token: rider.token }],

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '../../test-support/movableClock.js';
 import { rideAt } from '../../test-support/rides.js';
-import { BUSINESS } from '../../test-support/samples.js';
-import { has, refuses, times } from './support/checks.js';
+import { BUSINESS, PLACES } from '../../test-support/samples.js';
+import { has, outcomesOf, refuses, times } from './support/checks.js';
 import { serverSuite } from './support/serverSuite.js';
 
 serverSuite('a rider’s own records', (server) => {
@@ -82,6 +82,41 @@ serverSuite('a rider’s own records', (server) => {
     await refuses(rider.put('/me/business', { ...BUSINESS, gstin: '27AAACZ9999Z1Z' }), 'INVALID_GSTIN', 'gstin');
     await refuses(rider.put('/me/business', { ...BUSINESS, billingEmail: 'desk' }), 'INVALID_EMAIL', 'billingEmail');
     has(await rider.get('/me/business'), { ...BUSINESS, gstin: '27AAACZ9999Z1ZD' });
+  });
+
+  test('a business profile keeps its address until that is changed, and can be removed', async () => {
+    const rider = await server.signIn();
+    const address = '12 Nariman Point, Mumbai 400021';
+    has(await rider.put('/me/business', BUSINESS), { address: null });
+    await rider.put('/me/business', { ...BUSINESS, address });
+    has(await rider.put('/me/business', BUSINESS), { address });
+    has(await rider.put('/me/business', { ...BUSINESS, gstin: '38AAACZ9999Z1Z9' }), { address: null });
+    await rider.delete('/me/business');
+    await refuses(rider.get('/me/business'), 'NOT_FOUND');
+  });
+
+  test('places are saved under a name in any case, listed with home and work first, and removed', async () => {
+    const [rider, other] = [await server.signIn(), await server.signIn()];
+    const save = (name, place) => rider.put(`/me/places/${encodeURIComponent(name)}`, place);
+    await save('gym', PLACES.bandra);
+    await save(' Gym ', PLACES.bandra);
+    await save('माँ/पापा', PLACES.bandra);
+    await save('WORK', PLACES.bandra);
+    const home = await save('Home', { ...PLACES.bandra, kind: 'station' });
+    has(home, { name: 'home', place: { ...PLACES.bandra, kind: 'station' } });
+    await rider.delete('/me/places/GYM');
+    const listed = await rider.get('/me/places');
+    assert.deepEqual([listed[0], ...listed.slice(1).map(({ name }) => name)], [home, 'work', 'माँ/पापा']);
+    assert.deepEqual(await other.get('/me/places'), []);
+  });
+
+  test('a rider has at most 20 saved places, even when saving them at once, and can still change one', async () => {
+    const rider = await server.signIn();
+    const save = (index) => rider.put(`/me/places/place${index}`, PLACES.bandra);
+    await save(0);
+    const outcomes = await outcomesOf(times(22, (index) => save(index + 1)));
+    assert.deepEqual(outcomes, [...times(3, () => 'INVALID_INPUT'), ...times(19, () => 'ok')]);
+    await save(0);
   });
 
   test('an SOS is stored with its trip, place, contacts and the time at which it was raised, and dispatch is told', async () => {

@@ -173,10 +173,11 @@ serverSuite('trips that start without the app', (server) => {
     const [guesser, { driver }] = [await server.signIn(), await walkUpTrip(server)];
     const guesses = await outcomesOf(times(40, (index) => byPlate(guesser, { plate: `KA01AA${1000 + index}` })));
     assert.ok(guesses.filter((outcome) => outcome === 'RATE_LIMITED').length >= 20, guesses.join());
-    await refuses(byPlate(await server.signIn({ phone: guesser.phone }), driver), 'RATE_LIMITED');
+    const signedInAgain = await server.signIn({ phone: guesser.phone });
+    await refuses(byPlate(signedInAgain, driver), 'RATE_LIMITED');
     await refuses(byPlate(await server.signIn(), { plate: 'KA01AA0001' }), 'NO_TRIP_TO_TAG');
     await server.advance(HOUR);
-    has(await byPlate(guesser, driver), { userId: guesser.user.id });
+    has(await byPlate(signedInAgain, driver), { userId: guesser.user.id });
   });
 
   test('the driver cannot undo a booking that was not tagged', async () => {

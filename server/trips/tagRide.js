@@ -1,5 +1,6 @@
 import { parsePlate } from '../../core/plate.js';
 import { findWallet, paymentMethodsOf } from '../accounts/paymentChoice.js';
+import { withWallets } from '../accounts/withMeansToPay.js';
 import { lockTripByPlate, lockTripBySticker } from '../bookings/queries.js';
 import { changeBooking, contactOf } from '../bookings/records.js';
 import { riderView } from '../bookings/views.js';
@@ -31,7 +32,7 @@ export const tagRide = ({ clock, settings }, { rider, body, write }) =>
         // Anyone on the street can read a plate.
         placesHidden: !bySticker,
         paymentMethod: takesWallets ? 'wallet' : 'cash',
-        walletId: (takesWallets && findWallet(rider)?.id) || null,
+        walletId: (takesWallets && findWallet(await withWallets(tx, rider))?.id) || null,
         rider: contactOf(rider),
         taggedBy: bySticker ? 'qr' : 'plate',
         tagConfirmed: bySticker,

@@ -10,6 +10,7 @@ const SOS = { lat, lng, sentTo: [CONTACT.phone] };
 const fixed = (call) => () => call;
 const after = (setUp, call) => async (server, rider) => (await setUp(server, rider), call);
 const addContact = (_, rider) => rider.put('/me/contacts/1', CONTACT);
+const addPlace = (_, rider) => rider.put('/me/places/home', PLACES.bandra);
 const addWallet = (_, rider) => rider.post('/wallets', { provider: 'Play Wallet' });
 const addSearch = (_, rider) => search(rider);
 
@@ -54,6 +55,10 @@ const SET_UPS = {
   'DELETE /me/contacts/{slot}': after(addContact, { params: { slot: 1 } }),
   'GET /me/business': after((_, rider) => rider.put('/me/business', BUSINESS), { isPrivate: true }),
   'PUT /me/business': fixed({ body: BUSINESS }),
+  'DELETE /me/business': after((_, rider) => rider.put('/me/business', BUSINESS), {}),
+  'GET /me/places': after(addPlace, {}),
+  'PUT /me/places/{name}': fixed({ params: { name: 'home' }, body: PLACES.bandra }),
+  'DELETE /me/places/{name}': after(addPlace, { params: { name: 'home' } }),
   'POST /sos': onRide('on_trip', ({ booking }) => ({ body: { ...SOS, bookingId: booking.id } })),
   'GET /sos': after((_, rider) => rider.post('/sos', SOS), {}),
 
