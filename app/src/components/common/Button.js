@@ -1,4 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useId } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, size, space } from '../../constants/layout';
 import { AppText } from './AppText';
@@ -13,20 +14,56 @@ const LOOKS = {
 };
 const DISABLED = { fill: colors.fill, ink: colors.textMuted };
 
-export function Button({ title, variant = 'primary', icon: Icon, busy, disabled, compact, label, style, ...props }) {
-  const { fill, ink, edge = fill } = disabled && !busy ? DISABLED : LOOKS[variant];
+/** A `disabledReason` disables the button, and is written in it, under its title. */
+export function Button({
+  title,
+  variant = 'primary',
+  icon: Icon,
+  busy,
+  disabled,
+  disabledReason,
+  compact,
+  label,
+  style,
+  ...props
+}) {
+  const reasonId = useId();
+  const reason = (!busy && disabledReason) || undefined;
+  const { fill, ink, edge = fill } = (disabled || reason) && !busy ? DISABLED : LOOKS[variant];
+  const words = (
+    <AppText variant={compact ? 'strong' : 'heading'} color={ink} center>
+      {title}
+    </AppText>
+  );
+
   return (
     <Touchable
       label={label ?? title}
-      disabled={Boolean(disabled || busy)}
+      wording={title}
+      disabled={Boolean(disabled || reason || busy)}
       aria-busy={busy}
-      style={[styles.button, compact && styles.compact, { backgroundColor: fill, borderColor: edge }, style]}
+      aria-describedby={reason && reasonId}
+      accessibilityHint={reason}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        reason && styles.explained,
+        { backgroundColor: fill, borderColor: edge },
+        style,
+      ]}
       {...props}
     >
       {busy ? <ActivityIndicator color={ink} aria-hidden /> : Icon && <Icon size={compact ? 18 : 20} color={ink} />}
-      <AppText variant={compact ? 'strong' : 'heading'} color={ink} center>
-        {title}
-      </AppText>
+      {reason ? (
+        <View style={styles.lines}>
+          {words}
+          <AppText id={reasonId} variant="caption" color={ink} center>
+            {reason}
+          </AppText>
+        </View>
+      ) : (
+        words
+      )}
     </Touchable>
   );
 }
@@ -44,4 +81,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   compact: { minHeight: size.target, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  explained: { paddingVertical: space.xs },
+  lines: { flexShrink: 1 },
 });

@@ -8,11 +8,25 @@ import { radius, size, space } from '../../constants/layout';
 import { NATIVE_DRIVER } from '../../constants/motion';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { AppText } from './AppText';
+import { fingerHandlers } from './finger';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { useTapGuard } from './useTapGuard';
 
 const SLIDES = { bottom: ['slideInUp', 'slideOutDown'], left: ['slideInLeft', 'slideOutLeft'] };
 const SLIDE_MS = 220;
+
+function Backdrop({ onPress }) {
+  const guard = useTapGuard({});
+  return (
+    <View
+      style={styles.backdrop}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={fingerHandlers.onPressIn}
+      onResponderRelease={(event) => guard.admits(event) && onPress?.()}
+    />
+  );
+}
 
 function BottomPanel({ title, onClose, children }) {
   const { t } = useTranslation();
@@ -58,13 +72,7 @@ export function Sheet({ visible, onClose, onClosed, title, side = 'bottom', igno
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
       backdropOpacity={0.45}
-      customBackdrop={
-        <View
-          style={styles.backdrop}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={ignoresBackdrop ? undefined : onClose}
-        />
-      }
+      customBackdrop={<Backdrop onPress={ignoresBackdrop ? undefined : onClose} />}
       deviceWidth={width}
       deviceHeight={height}
       useNativeDriver={NATIVE_DRIVER}

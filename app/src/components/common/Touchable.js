@@ -1,16 +1,23 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { size } from '../../constants/layout';
 import { tapFeedback } from '../../lib/tapFeedback';
+import { fingerHandlers } from './finger';
+import { useTapGuard } from './useTapGuard';
 
-export function Touchable({ onPress, label, role = 'button', style, ...props }) {
+/** Whatever can be tapped. See useTapGuard for `meaning`, `wording` and `repeats`. */
+export function Touchable({ onPress, label, role = 'button', meaning, wording, repeats, disabled, style, ...props }) {
+  const guard = useTapGuard({ meaning, wording, disabled, repeats });
+  const inactive = guard.isFresh || disabled;
+
   function press(event) {
+    if (!guard.admits(event)) return;
     tapFeedback();
     onPress?.(event);
   }
 
   // On the web, Pressable gives the space bar only to buttons.
   function pressOnSpace(event) {
-    if (event.key !== ' ' || props.disabled) return;
+    if (event.key !== ' ' || inactive) return;
     event.preventDefault();
     press(event);
   }
@@ -19,9 +26,11 @@ export function Touchable({ onPress, label, role = 'button', style, ...props }) 
     <Pressable
       role={role}
       aria-label={label}
+      disabled={inactive}
       onPress={press}
       onKeyDown={role === 'button' ? undefined : pressOnSpace}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...fingerHandlers}
       {...props}
     />
   );
