@@ -27,6 +27,11 @@ const address = (...schemes) =>
       // PostgreSQL's own form may leave out the host.
       (text.startsWith('postgres') || URL.canParse(text)),
   );
+const origin = kind(
+  'the address at which riders open the app, such as https://cabs.example.com, with no path',
+  (text) => /^https?:\/\/[^/?#@]+\/?$/.test(text) && URL.canParse(text),
+  (text) => new URL(text).origin,
+);
 const secret = kind(
   `at least ${MIN_KEY_LENGTH} ASCII characters with no spaces`,
   (text) => text.length >= MIN_KEY_LENGTH && /^[!-~]+$/.test(text),
@@ -61,6 +66,7 @@ export function readSettings(env, { serving = true } = {}) {
   const settings = {
     host: read('HOST', anyText, { fallback: '127.0.0.1' }),
     port: read('PORT', wholeNumber(0, 65535), { fallback: 3000 }),
+    publicUrl: read('PUBLIC_URL', origin),
     dataDir,
     databaseFile: path.join(dataDir, 'citycab.sqlite'),
     mapDir: path.join(dataDir, 'map'),

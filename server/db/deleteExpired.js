@@ -5,6 +5,7 @@ const BATCH = 2000;
 
 const deletions = [
   ['answers', 'key'],
+  ['jobs', 'id'],
   ['allowances', 'key'],
   ['sign_in_codes', 'code_hash'],
   ['sessions', 'token_hash'],

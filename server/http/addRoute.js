@@ -1,8 +1,13 @@
 import { isoTime } from '../stamps.js';
 import { actOnce } from './actOnce.js';
 import { described, object, string } from './schemaTypes.js';
+import { headersOfRoute } from './secureHeaders.js';
 
-const REFUSAL = described(object({ code: string, message: string }, { field: string }), 'A refusal');
+const REFUSAL = {
+  ...described(object({ code: string, message: string }, { field: string }), 'A refusal; some codes add fields'),
+  additionalProperties: true,
+};
+const HTML_PAGE = { description: 'A page', content: { 'text/html': { schema: string } } };
 const IDEMPOTENCY_HEADER = {
   type: 'object',
   properties: { 'idempotency-key': { type: 'string', minLength: 1, maxLength: 255 } },
@@ -12,16 +17,18 @@ const SECURITY = { rider: [{ riderToken: [] }], dispatch: [{ dispatchKey: [] }] 
 const bearerOf = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization)?.[1];
 
 /**
- * Adds a route `{call: 'POST /path', door, summary, params?, query?, body?, answer, act, finish?, reload?, actsOutside?}`.
+ * Adds a route `{call: 'POST /path', door, summary, params?, query?, body?, answer, act}`, and the options below.
  * `act(services, call)` changes things through `call.write`. `finish(services, record)` runs after it,
  * for a repeated request too, to wait for a gateway and give the answer.
  * `reload(services, id, rider)` reads the record again for a repeated request, which spares storing it.
  * `actsOutside` marks an act that calls a gateway before it writes.
+ * `takesKey` makes a repeated Idempotency-Key have one effect; a rider's POST always does.
+ * `page` marks an act that gives HTML, and needs no `answer`.
  */
 export function addRoute(app, services, tag, route) {
-  const { call, door, summary, params, query, body, answer, act, finish, reload, actsOutside } = route;
+  const { call, door, summary, params, query, body, answer, act, finish, reload, actsOutside, page } = route;
   const [method, url] = call.split(' ');
-  const takesKey = door === 'rider' && method === 'POST';
+  const takesKey = route.takesKey ?? (door === 'rider' && method === 'POST');
   const parts = { params, querystring: query, body, headers: takesKey && IDEMPOTENCY_HEADER };
 
   async function admit(request) {
@@ -33,10 +40,11 @@ export function addRoute(app, services, tag, route) {
     const actWith = (write) => act(services, { rider: session?.rider, session, params, query, body, request, write });
     const key = takesKey && request.headers['idempotency-key'];
     if (!key) return actWith(services.db.write);
-    const scopedKey = `${session.rider.id} ${url} ${params.id ?? ''} ${key}`;
-    return actOnce(services, scopedKey, actWith, {
+    const rider = session?.rider;
+    return actOnce(services, `${rider?.id ?? door} ${url} ${params.id ?? ''} ${key}`, actWith, {
+      userId: rider?.id ?? null,
       actsOutside,
-      reload: reload && ((id) => reload(services, id, session.rider)),
+      reload: reload && ((id) => reload(services, id, rider)),
     });
   }
 
@@ -45,6 +53,7 @@ export function addRoute(app, services, tag, route) {
     const finished = finish ? await finish(services, record) : record;
     // Whichever answer reaches a phone first, its deadlines can be read on our clock.
     if (door !== 'dispatch') reply.header('server-time', isoTime(services.clock.now()));
+    if (page) reply.type('text/html; charset=utf-8');
     return finished;
   }
 
@@ -56,8 +65,9 @@ export function addRoute(app, services, tag, route) {
       tags: [tag],
       security: SECURITY[door] ?? [],
       ...Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
-      response: { 200: answer, '4xx': REFUSAL, '5xx': REFUSAL },
+      response: { 200: page ? HTML_PAGE : answer, '4xx': REFUSAL, '5xx': REFUSAL },
     },
+    config: { headers: headersOfRoute(route) },
     onRequest: door === 'none' ? [] : [admit],
     handler,
   });

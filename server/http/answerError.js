@@ -10,8 +10,8 @@ function asRefusal(error) {
 }
 
 export function answerError(error, request, reply) {
-  const { status, code, message, field, cause } = asRefusal(error);
+  const { status, code, message, field, cause, details } = asRefusal(error);
   if (status >= 500) request.log.error({ err: cause, code, route: request.routeOptions?.url }, 'request failed');
-  if (status === 503) reply.header('retry-after', 1);
-  reply.code(status).send({ code, message, field });
+  if (status === 503 || details.retryAfterS) reply.header('retry-after', details.retryAfterS ?? 1);
+  reply.code(status).send({ code, message, field, ...details });
 }

@@ -3,6 +3,7 @@ import { refuse } from '../Refusal.js';
 import { answerError } from './answerError.js';
 import { createLogger } from './createLogger.js';
 import { drainOnClose } from './drainOnClose.js';
+import { secureHeaders } from './secureHeaders.js';
 import { useSchemas } from './useSchemas.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -34,6 +35,7 @@ export function createApp({ logLevel }) {
     routerOptions: { maxParamLength: 1200 },
     frameworkErrors: answerError,
   });
+  secureHeaders(app);
   useSchemas(app);
   acceptEmptyJson(app);
   drainOnClose(app);

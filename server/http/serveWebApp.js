@@ -12,8 +12,6 @@ export function serveWebApp(app, root) {
     serveDotFiles: true,
     setHeaders(response, file) {
       response.setHeader('cache-control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
-      response.setHeader('x-content-type-options', 'nosniff');
-      response.setHeader('x-frame-options', 'DENY');
     },
   });
 }

@@ -1,12 +1,13 @@
-import { claimDueJobs, findDueJob, insertJob, rescheduleJob } from './queries.js';
+import { abandonJob, claimDueJobs, findDueJob, insertJob, rescheduleJob } from './queries.js';
 
 // For each kind, so that a hung mail server cannot hold up charges.
 const MAX_AT_ONCE = 500;
+const ABANDONED_KEPT_MS = 24 * 60 * 60_000;
 
 /**
  * Calls to a gateway that must outlive a crash. A job is a row, made in the transaction that needs it, and tried
  * until its `attempt(services, job)` deletes it. A kind also has `firstLeaseMs` and `leaseMs`, for how long a try
- * is left alone, and `retryAfterMs(job, error)`, which is null to give up and leave the row for the operator.
+ * is left alone, and `retryAfterMs(job, error)`, which is null to give up.
  */
 export function createJobs(services, kinds) {
   const { db, clock, log } = services;
@@ -20,8 +21,12 @@ export function createJobs(services, kinds) {
     } catch (err) {
       const delay = kinds[kind].retryAfterMs(job, err);
       log[delay === null ? 'error' : 'warn']({ err, kind, id: job.id, attempt: job.attempt }, 'job failed');
-      const dueAt = delay === null ? null : clock.now() + delay;
-      await db.write(async (tx) => rescheduleJob(tx, { id: job.id, attempt: job.attempt, dueAt }));
+      const [tried, now] = [{ id: job.id, attempt: job.attempt }, clock.now()];
+      await db.write(async (tx) =>
+        delay === null
+          ? abandonJob(tx, { ...tried, expiresAt: now + ABANDONED_KEPT_MS })
+          : rescheduleJob(tx, { ...tried, dueAt: now + delay }),
+      );
     }
   }
 

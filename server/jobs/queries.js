@@ -35,6 +35,15 @@ export const rescheduleJob = defineWrite((db, p) =>
   db.updateTable('jobs').set({ due_at: p.dueAt }).where('id', '=', p.id).where('attempt', '=', p.attempt),
 );
 
+/** The row stays for a while, without its data, so that whoever waits on the job can tell that it was given up. */
+export const abandonJob = defineWrite((db, p) =>
+  db
+    .updateTable('jobs')
+    .set({ due_at: null, data: '{}', expires_at: p.expiresAt })
+    .where('id', '=', p.id)
+    .where('attempt', '=', p.attempt),
+);
+
 const selectJob = (db, p) => db.selectFrom('jobs').select(['attempt', 'due_at']).where('id', '=', p.id);
 export const findJob = defineQuery(selectJob, firstRow);
 export const lockJob = defineQuery((db, p) => selectJob(db, p).forUpdate(), firstRow);

@@ -15,15 +15,23 @@ function gatherWrites(socket) {
 
 /** Lets a socket in only if `admit` does, and cuts one off that falls more than `maxBacklog` events behind. */
 export function guardSockets(namespace, { admit, maxBacklog, log }) {
-  namespace.use((socket, next) =>
-    admit(socket).then(
-      () => next(),
-      (error) => {
-        const code = codeOf(error, log);
-        next(Object.assign(new Error(code), { data: { code } }));
-      },
-    ),
-  );
+  const knocking = new WeakSet();
+
+  namespace.use(async (socket, next) => {
+    const { conn } = socket;
+    if (knocking.has(conn)) return conn.close(true);
+    knocking.add(conn);
+    try {
+      await admit(socket);
+    } catch (error) {
+      const code = codeOf(error, log);
+      next(Object.assign(new Error(code), { data: { code } }));
+      // After the refusal is sent. Another try then costs another handshake, which is counted.
+      return setImmediate(() => conn.close());
+    }
+    socket.once('disconnect', () => knocking.delete(conn));
+    next();
+  });
   namespace.on('connection', ({ conn }) => {
     conn.on('packetCreate', () => conn.writeBuffer.length > maxBacklog && conn.close(true));
     conn.on('flush', () => gatherWrites(conn.request.socket));

@@ -17,9 +17,18 @@ const sessionRoom = (tokenHash) => `session ${tokenHash}`;
 export function serveRiderSockets(namespace, { bus, db, doors, log }) {
   const { rooms } = namespace.adapter;
 
+  // Counted as they are let in, since those that knock together are in no room yet.
+  const socketsOf = new Map();
+
   async function admit(socket) {
-    socket.data = await doors.rider(socket.handshake.auth.token, socket.request);
-    if (rooms.get(riderRoom(socket.data.rider.id))?.size >= MAX_SOCKETS_PER_RIDER) refuse('RATE_LIMITED');
+    const { conn, handshake, request } = socket;
+    socket.data = await doors.rider(handshake.auth.token, request);
+    const { id } = socket.data.rider;
+    const open = socketsOf.get(id) ?? new Set();
+    if (open.has(conn) || conn.readyState !== 'open') return;
+    if (open.size >= MAX_SOCKETS_PER_RIDER) refuse('RATE_LIMITED');
+    socketsOf.set(id, open.add(conn));
+    conn.once('close', () => open.delete(conn) && open.size === 0 && socketsOf.delete(id));
   }
 
   async function join(socket, bookingId) {
@@ -60,6 +69,8 @@ export function serveRiderSockets(namespace, { bus, db, doors, log }) {
     socket.join([riderRoom(socket.data.rider.id), sessionRoom(socket.data.tokenHash)]);
     handle(socket, 'join', join);
     handle(socket, 'leave', leave);
+    // How the app learns within seconds that its link has gone silent.
+    socket.on('probe', (acknowledge) => typeof acknowledge === 'function' && acknowledge());
   });
 
   function tell(room, event, data) {

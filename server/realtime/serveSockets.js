@@ -1,16 +1,25 @@
 import { Server } from 'socket.io';
 import { serveDispatchSockets } from './dispatchSockets.js';
+import { limitConnections } from './limitConnections.js';
 import { serveRiderSockets } from './riderSockets.js';
 
 /** Resolves to a function that ends the link to other servers, once nothing more will be published. */
 export async function serveSockets(app, services) {
-  const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 10_000, connectTimeout: 10_000 });
+  const { allowRequest, watch, admitted } = limitConnections(services);
+  const io = new Server(app.server, {
+    allowRequest,
+    serveClient: false,
+    maxHttpBufferSize: 10_000,
+    connectTimeout: 10_000,
+  });
+  io.engine.on('connection', watch);
   const leave = services.settings.databaseUrl
     ? await (await import('./relayOverPostgres.js')).relayOverPostgres(io, services)
     : () => {};
 
   serveRiderSockets(io.of('/'), services);
   serveDispatchSockets(io.of('/dispatch'), services);
+  for (const name of ['/', '/dispatch']) io.of(name).on('connection', ({ conn }) => admitted(conn));
   // Closing the transport, unlike a disconnect, makes clients try again, and so reach another server.
   app.addHook('preClose', async () => {
     io.engine.on('connection', (connection) => connection.close(true));

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { WebSocket } from 'undici';
 import { HOUR } from '../../test-support/movableClock.js';
 import { recordingSocket } from '../../test-support/recordingSocket.js';
 import { newPhone } from '../../test-support/samples.js';
+import { waitFor } from '../../test-support/waitFor.js';
 import { outcomesOf, refuses, times } from './support/checks.js';
 import { serverSuite } from './support/serverSuite.js';
 
@@ -64,8 +66,52 @@ serverSuite('rate limits', (server) => {
   test('sockets behind a proxy are limited by their own address, so one caller cannot spend another’s share', async () => {
     await limitTo(LIMIT, 'loopback');
     const refusalAt = (host) =>
-      recordingSocket(server.url, { token: 'unknown' }, from(address(host))).catch(({ data }) => data.code);
-    assert.equal(countOf('RATE_LIMITED', await Promise.all(times(LIMIT + 5, () => refusalAt(1)))), 5);
+      recordingSocket(server.url, { token: 'unknown' }, from(address(host))).catch(({ data }) => data?.code);
+    assert.equal(countOf('UNAUTHORIZED', await Promise.all(times(LIMIT + 5, () => refusalAt(1)))), LIMIT);
     assert.equal(await refusalAt(2), 'UNAUTHORIZED');
+  });
+
+  const handshake = () => fetch(`${server.url}/socket.io/?EIO=4&transport=polling`);
+
+  /** A bare connection, which sends what it is told to and keeps what it hears. */
+  async function bareConnection() {
+    const socket = new WebSocket(`${server.url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket`);
+    const heard = [];
+    socket.addEventListener('message', ({ data }) => heard.push(data));
+    await waitFor(() => heard.length > 0, 'the handshake');
+    const cutOff = () => waitFor(() => socket.readyState === WebSocket.CLOSED, 'the server to close it');
+    return { heard, cutOff, send: (text) => socket.send(text) };
+  }
+  const connectAs = (token) => `40${JSON.stringify({ token })}`;
+
+  test('handshakes that never sign in are limited by address, and those that do cost their neighbours nothing', async () => {
+    await limitTo(LIMIT);
+    for (const rider of [await server.signIn(), await server.signIn()]) {
+      for (let count = 0; count < LIMIT - 5; count++) (await rider.connect()).close();
+    }
+    const statuses = (await Promise.all(times(LIMIT + 20, handshake))).map(({ status }) => status);
+    assert.equal(countOf(200, statuses), LIMIT);
+    server.clock.advance(HOUR);
+    assert.equal((await handshake()).status, 200);
+  });
+
+  test('a connection is cut off at its first wrong token, and when it connects many times or never stops talking', async () => {
+    await limitTo(LIMIT);
+    const { token } = await server.signIn();
+    const [stranger, repeater, talker] = await Promise.all(times(3, bareConnection));
+    stranger.send(connectAs('wrong'));
+    await stranger.cutOff();
+    assert.match(stranger.heard.at(-1), /UNAUTHORIZED/);
+
+    times(500, () => repeater.send(connectAs(token)));
+    await repeater.cutOff();
+    assert.ok(repeater.heard.filter((text) => text.startsWith('40')).length <= 1);
+
+    talker.send(connectAs(token));
+    await waitFor(() => talker.heard.length === 2);
+    talker.send('421["probe"]');
+    await waitFor(() => talker.heard.includes('431[]'));
+    times(4 * LIMIT, () => talker.send('42["nonsense"]'));
+    await talker.cutOff();
   });
 });
