@@ -11,6 +11,11 @@ const COMMANDS = [
   ['serve', 'run production; needs DISPATCH_KEY and SMS_URL', () => import('./serve.js')],
   ['import-map <file>', 'load places and roads from an OpenStreetMap .osm.pbf extract', () => import('./importMap.js')],
   ['backup <file>', 'copy the embedded database to a new file, even while it serves', () => import('./backup.js')],
+  [
+    'restore <file>',
+    'put a backup in the embedded database’s place, keeping what was there',
+    () => import('./restore.js'),
+  ],
   ['init-operator <file>', 'write out the built-in cities and tariffs, to edit', () => import('./initOperator.js')],
 ];
 
@@ -25,7 +30,7 @@ for (const [usage, summary, load] of COMMANDS) {
   program
     .command(usage)
     .description(summary)
-    .action(async (file) => (await load()).run(file));
+    .action(async (given) => (await load()).run(given));
 }
 
 try {

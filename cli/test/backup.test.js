@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { copyFileSync, mkdirSync, readdirSync, statSync } from 'node:fs';
+import { chmodSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import Sqlite from 'better-sqlite3';
 import { createDeployment } from '../../test-support/deployment.js';
 import { driveTo, rideAt } from '../../test-support/rides.js';
 import { startServerProcess } from '../../test-support/serverProcess.js';
@@ -24,13 +25,66 @@ test('a backup taken while the server is writing restores riders, sessions and a
   assert.match((await backUp('nowhere/copy.sqlite')).output, /could not be copied to nowhere/);
   assert.deepEqual(readdirSync(folder).sort(), ['copy.sqlite', 'data']);
 
-  await driveTo(server, booking, 'completed');
-  await server.kill();
-  const DATA_DIR = join(folder, 'restored');
-  mkdirSync(DATA_DIR);
-  copyFileSync(join(folder, 'copy.sqlite'), join(DATA_DIR, 'citycab.sqlite'));
-  await server.start({ env: { DATA_DIR } });
+  const restore = (file) => runToEnd(['restore', file], { cwd: folder, env: deployment.envWith() });
+  assert.match((await restore('copy.sqlite')).output, /A running server is using/);
 
-  assert.equal((await rider.get(`/bookings/${booking.id}`)).status, 'on_trip');
-  assert.equal((await driveTo(server, booking, 'completed')).finalFare, booking.quotedFare);
+  // Twice, and each time after a crash that leaves the latest changes in the log.
+  for (const name of ['First', 'Second']) {
+    assert.equal((await driveTo(server, booking, 'completed')).finalFare, booking.quotedFare);
+    await rider.put('/me', { name });
+    await server.kill();
+    const [, keptIn] = /kept in (.*)/.exec((await restore('copy.sqlite')).output);
+    const kept = new Sqlite(join(keptIn, 'citycab.sqlite'));
+    assert.deepEqual(kept.prepare('select name from users').all(), [{ name }]);
+    kept.close();
+    await server.start();
+    assert.equal((await rider.get(`/bookings/${booking.id}`)).status, 'on_trip');
+  }
+});
+
+test('a file that is not a whole backup of a known release is refused, and the database is left alone', async (t) => {
+  const deployment = await createDeployment();
+  t.after(deployment.close);
+  const { folder } = deployment;
+  const run = (...words) => runToEnd(words, { cwd: folder, env: deployment.envWith() });
+  const server = await startServerProcess(deployment);
+  await rideAt(server, 'on_trip');
+  await server.stop();
+  await run('backup', 'copy');
+  const whole = readFileSync(join(folder, 'copy'));
+  const spoiled = {
+    empty: '',
+    text: 'not a database, though long enough to have a header'.repeat(10),
+    'cut-short': whole.subarray(0, whole.length / 2),
+    damaged: Buffer.from(whole).fill(7, whole.length / 2),
+    newer: whole,
+  };
+  for (const [name, bytes] of Object.entries(spoiled)) writeFileSync(join(folder, name), bytes);
+  new Sqlite(join(folder, 'newer')).exec("insert into kysely_migration values ('999-later', '2099-01-01')").close();
+
+  const live = () => readFileSync(join(folder, 'data/citycab.sqlite'));
+  const before = live();
+  for (const name of [...Object.keys(spoiled), 'missing']) {
+    const { code, output } = await run('restore', name);
+    assert.equal(code, 1, name);
+    assert.match(output, /^citycab: .*(nothing was changed|There is no file)/, name);
+  }
+  assert.deepEqual(live(), before);
+});
+
+test('the embedded database is private in any folder, and serves one server at a time', async (t) => {
+  const deployment = await createDeployment();
+  t.after(deployment.close);
+  const data = join(deployment.folder, 'data');
+  mkdirSync(data);
+  chmodSync(data, 0o755);
+  writeFileSync(join(data, 'citycab.sqlite'), '', { mode: 0o644 });
+  const server = await startServerProcess(deployment);
+  await server.signIn();
+  for (const end of ['', '-wal', '-shm']) assert.equal(statSync(join(data, `citycab.sqlite${end}`)).mode & 0o077, 0);
+
+  const second = await runToEnd(['serve'], { env: deployment.envWith({ PORT: '0' }) });
+  assert.equal(second.code, 1);
+  assert.match(second.output, /A running server is using/);
+  await server.signIn();
 });

@@ -1,4 +1,5 @@
 import { open } from 'node:fs/promises';
+import { lendSession } from './lendSession.js';
 
 const COMMANDS = [
   'begin',
@@ -16,46 +17,65 @@ const COMMANDS = [
  * Every commit is synced before anything that depends on it is answered, reads included. SQLite would do that sync
  * on the main thread and stall every socket for it, so the log is synced here, in the background, in its place.
  */
-export async function groupCommits(connection, { run, translate, checkpoints }) {
+export async function groupCommits(connection, { run, translate, checkpoints, onFailedSync }) {
   const log = await open(`${connection.name}-wal`, 'r+');
   connection.pragma('synchronous = NORMAL');
   const [beginReading, beginWriting, commit, rollback, mark, keep, undo] = COMMANDS.map((text) =>
     connection.prepare(text),
   );
-  const session = { run, queue: run };
   const waiting = [];
   let turnEnd = null;
+  let writing = null;
   let syncing = null;
+  let abandonAction = null;
+  let watchdog = null;
 
   const scheduleTurnEnd = () => (turnEnd ??= setImmediate(endTurn));
 
+  // Queries answer at once, so an action that is still running at the next turn is waiting for something else.
+  function watchForStrays() {
+    watchdog = setImmediate(() => {
+      abandonAction(new Error('A write awaited something other than its own queries'));
+      watchForStrays();
+    });
+  }
+
   async function runInSavepoint(write) {
+    const session = lendSession({ run, queue: run });
     mark.run();
     try {
-      const result = await write.work(session);
+      const result = await new Promise((resolve, reject) => {
+        abandonAction = reject;
+        Promise.resolve(write.work(session)).then(resolve, reject);
+      });
       write.settle = () => write.resolve(result);
     } catch (error) {
       // A full disk can end the whole transaction, and with it the writes before this one.
       if (!connection.inTransaction) throw error;
       undo.run();
       write.settle = () => write.reject(error);
+    } finally {
+      session.end();
     }
     keep.run();
   }
 
-  // Work may await only its own queries, so the whole batch runs before any other callback.
   async function commitTogether(batch) {
+    watchForStrays();
     try {
       beginWriting.run();
       for (const write of batch) await runInSavepoint(write);
       commit.run();
+      syncing = log.datasync().then(() => acknowledge(batch), onFailedSync);
     } catch (error) {
       for (const write of batch) write.reject(translate(error));
       if (connection.inTransaction) rollback.run();
-      return;
+    } finally {
+      clearImmediate(watchdog);
     }
-    // Left to end the process if it fails: what is on disk is then unknown, and only a restart reads it again.
-    await (syncing = log.datasync());
+  }
+
+  function acknowledge(batch) {
     syncing = null;
     checkpoints.afterWrites(batch.length);
     for (const write of batch) write.settle();
@@ -64,18 +84,26 @@ export async function groupCommits(connection, { run, translate, checkpoints }) 
 
   function endTurn() {
     turnEnd = null;
+    if (writing) return;
     if (connection.inTransaction) commit.run();
-    if (!syncing && waiting.length > 0) commitTogether(waiting.splice(0));
+    if (syncing || waiting.length === 0) return;
+    writing = commitTogether(waiting.splice(0)).then(() => {
+      writing = null;
+      if (!syncing && waiting.length > 0) scheduleTurnEnd();
+    });
+  }
+
+  // The reads of one turn of the event loop share a transaction, whose file locks cost more than a read does.
+  function read(build, parameters) {
+    if (writing) return writing.then(() => read(build, parameters));
+    if (!connection.inTransaction) beginReading.run();
+    scheduleTurnEnd();
+    const rows = run(build, parameters);
+    return syncing ? syncing.then(() => rows) : rows;
   }
 
   return {
-    // The reads of one turn of the event loop share a transaction, whose file locks cost more than a read does.
-    run(build, parameters) {
-      if (!connection.inTransaction) beginReading.run();
-      scheduleTurnEnd();
-      const rows = run(build, parameters);
-      return syncing ? syncing.then(() => rows) : rows;
-    },
+    run: read,
     transact: (work) =>
       new Promise((resolve, reject) => {
         waiting.push({ work, resolve, reject, settle: null });

@@ -3,6 +3,7 @@ import pg from 'pg';
 import { Refusal } from '../Refusal.js';
 import { createPool } from './createPool.js';
 import { compileQuery } from './defineQuery.js';
+import { lendSession } from './lendSession.js';
 import { migrate } from './migrate.js';
 import { sendTogether } from './sendTogether.js';
 import { UNIQUE_RULES } from './uniqueRules.js';
@@ -33,6 +34,7 @@ function createGatherer(schedule, send) {
   const take = () => gathered.splice(0);
   return {
     take,
+    sent: () => sending && Promise.allSettled([sending]),
     add: (statement) => gathered.push(statement),
     async run(statement) {
       gathered.push(statement);
@@ -46,10 +48,15 @@ function createGatherer(schedule, send) {
   };
 }
 
-export async function openPostgres(url, log) {
+export async function open(url, log) {
   const kysely = new Kysely({ dialect: new PostgresDialect({ pool: createPool(url, log, { max: 1 }) }) });
   await migrate(kysely, log).finally(() => kysely.destroy());
+  return connect(url, log);
+}
 
+export const openForReading = connect;
+
+function connect(url, log) {
   const pool = createPool(url, log, {
     max: POOL_SIZE,
     // Plans are kept, so one made while a table was nearly empty must not be a scan of it.
@@ -58,6 +65,7 @@ export async function openPostgres(url, log) {
     // Frees the rows that a frozen or cut-off server holds.
     idle_in_transaction_session_timeout: 5000,
   });
+  const kysely = new Kysely({ dialect: new PostgresDialect({ pool }) });
 
   const compiled = new Map();
   function statementOf(build, parameters) {
@@ -85,22 +93,34 @@ export async function openPostgres(url, log) {
   }
 
   async function transactOn(send, work) {
-    let isOpen = false;
+    let lastSent = null;
+    let failure = null;
     const statements = createGatherer(process.nextTick, (batch) => {
-      const opening = isOpen ? batch : [BEGIN, ...batch];
-      isOpen = true;
-      return send(opening);
+      const sent = send(lastSent ? batch : [BEGIN, ...batch]);
+      lastSent = sent.catch((error) => (failure ??= error));
+      return sent;
     });
+    const session = lendSession({
+      run: (build, parameters) => statements.run(statementOf(build, parameters)),
+      queue: (build, parameters) => statements.add(statementOf(build, parameters)),
+    });
+    // A query that the action started and did not wait for may not even have been sent.
+    async function endSession() {
+      session.end();
+      await statements.sent();
+      await lastSent;
+    }
     try {
-      const result = await work({
-        run: (build, parameters) => statements.run(statementOf(build, parameters)),
-        queue: (build, parameters) => statements.add(statementOf(build, parameters)),
-      });
-      await send(isOpen ? [...statements.take(), COMMIT] : statements.take());
+      const result = await work(session);
+      await endSession();
+      // Even one that the action caught has aborted the transaction, whose commit would then quietly roll back.
+      if (failure) throw failure;
+      await send(lastSent ? [...statements.take(), COMMIT] : statements.take());
       return result;
     } catch (error) {
+      await endSession();
       // If this fails too, the connection is dropped, which also ends the transaction.
-      if (isOpen) await send([ROLLBACK]).catch((err) => log.debug({ err }, 'could not roll back'));
+      if (lastSent) await send([ROLLBACK]).catch((err) => log.debug({ err }, 'could not roll back'));
       throw error;
     }
   }

@@ -1,16 +1,19 @@
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, chmodSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { Refusal } from '../Refusal.js';
+import { SetupError } from '../SetupError.js';
 import { checkpointInBackground } from './checkpointInBackground.js';
 import { compileQuery } from './defineQuery.js';
 import { groupCommits } from './groupCommits.js';
+import { lockDataFolder } from './lockDataFolder.js';
 import { migrate } from './migrate.js';
 import { UNIQUE_RULES } from './uniqueRules.js';
 
 const PASSING_FAULT = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|NOMEM|CANTOPEN|READONLY)/;
 const NO_ROWS = [];
+const MAX_IDLE_LOG_BYTES = 64 * 1024 * 1024;
 
 const DIALECT = { isOneOf: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))` };
 
@@ -36,16 +39,12 @@ function translate(error) {
 
 const bindable = (value) => (Array.isArray(value) ? JSON.stringify(value) : value);
 
-export async function openSqlite(file, log) {
-  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-  const connection = new Database(file);
-  connection.pragma('journal_mode = WAL');
-  connection.pragma('synchronous = FULL');
-  connection.pragma('temp_store = MEMORY');
-  const kysely = new Kysely({ dialect: new EmbeddedDialect({ database: connection }) });
-  await migrate(kysely, log);
+const kyselyOver = (connection) => new Kysely({ dialect: new EmbeddedDialect({ database: connection }) });
 
+function queriesOn(connection) {
+  const kysely = kyselyOver(connection);
   const prepared = new Map();
+
   function prepare(build) {
     const query = compileQuery(build, kysely, DIALECT);
     const statement = connection.prepare(query.sql);
@@ -59,13 +58,60 @@ export async function openSqlite(file, log) {
     return execute;
   }
 
-  function run(build, parameters) {
+  return function run(build, parameters) {
     try {
       return (prepared.get(build) ?? prepare(build))(parameters);
     } catch (error) {
       throw translate(error);
     }
-  }
+  };
+}
 
-  return groupCommits(connection, { run, translate, checkpoints: checkpointInBackground(connection, log) });
+// The folder may be older than we are, and open to all. SQLite gives its side files the mode of the main one.
+function keepPrivate(file) {
+  appendFileSync(file, '', { mode: 0o600 });
+  for (const name of filesOf(file)) chmodSync(name, 0o600);
+}
+
+export const filesOf = (file) => [file, `${file}-wal`, `${file}-shm`].filter(existsSync);
+
+async function serveFrom(connection, log) {
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  // What is erased must not linger in free pages.
+  connection.pragma('secure_delete = ON');
+  // A migration can leave a log as large as the database.
+  connection.pragma(`journal_size_limit = ${MAX_IDLE_LOG_BYTES}`);
+  await migrate(kyselyOver(connection), log);
+  connection.pragma('temp_store = MEMORY');
+
+  function onFailedSync(err) {
+    // What is on disk is now unknown, and a second sync would not say. Only a restart reads it again.
+    log.fatal({ err }, 'the database could not be synced to disk');
+    process.exit(1);
+  }
+  const checkpoints = checkpointInBackground(connection, log);
+  return groupCommits(connection, { run: queriesOn(connection), translate, checkpoints, onFailedSync });
+}
+
+export async function open(file, log) {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  const unlock = lockDataFolder(file);
+  let connection;
+  try {
+    keepPrivate(file);
+    connection = new Database(file);
+    const engine = await serveFrom(connection, log);
+    return { ...engine, close: () => engine.close().finally(unlock) };
+  } catch (error) {
+    connection?.close();
+    unlock();
+    throw error;
+  }
+}
+
+export function openForReading(file) {
+  if (!existsSync(file)) throw new SetupError(`There is no database at ${file}. Check DATA_DIR.`);
+  const connection = new Database(file, { readonly: true });
+  return { run: queriesOn(connection), close: () => connection.close() };
 }

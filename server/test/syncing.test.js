@@ -3,6 +3,8 @@ import { existsSync, statSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { createDeployment } from '../../test-support/deployment.js';
+import { startServerProcess } from '../../test-support/serverProcess.js';
 import { bid, search } from '../../test-support/rides.js';
 import { startTestServer } from '../../test-support/testServer.js';
 import { waitFor } from '../../test-support/waitFor.js';
@@ -58,4 +60,19 @@ test('the embedded database takes in its log while serving, and has all of it af
   await server.stop();
   assert.equal(existsSync(`${databaseFile}-wal`), false);
   assert.equal((await server.deployment.query('select id from drivers')).length, 120);
+});
+
+test('a sync that fails ends the process without acknowledging its write, whatever Node does with rejections', async (t) => {
+  const deployment = await createDeployment();
+  t.after(deployment.close);
+  const failingDisk = `
+    import { open } from 'node:fs/promises';
+    const file = await open(process.execPath);
+    Object.getPrototypeOf(file).datasync = () => Promise.reject(new Error('EIO'));
+    await file.close();`;
+  const NODE_OPTIONS = `--unhandled-rejections=warn --import=data:text/javascript;base64,${btoa(failingDisk)}`;
+  const server = await startServerProcess(deployment, { env: { NODE_OPTIONS } });
+  await assert.rejects(server.dispatch.addDriver());
+  await waitFor(() => server.output().includes('could not be synced'));
+  assert.equal((await server.stop(0)).code, 1);
 });
