@@ -23,6 +23,7 @@ import { requestRoutes } from './requests/routes.js';
 import { safetyRoutes } from './safety/routes.js';
 import { serviceRoutes } from './serviceRoutes.js';
 import { startSweeping, sweepOnce } from './startSweeping.js';
+import { textJob } from './texts/textJob.js';
 import { tripRoutes } from './trips/routes.js';
 
 const ROUTES = {
@@ -46,7 +47,7 @@ export async function buildServer({ settings, operator, clock = Date, webRoot })
   services.db = await openDatabase(services);
   services.presence = createPresence(services);
   services.placeBid = createBidding(services);
-  services.jobs = createJobs(services, { charge: chargeJob, mail: mailJob });
+  services.jobs = createJobs(services, { charge: chargeJob, mail: mailJob, text: textJob });
   services.doors = await createDoors(app, services);
 
   await serveDocs(app);

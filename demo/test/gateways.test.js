@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTransport } from 'nodemailer';
 import { apiClient } from '../../test-support/apiClient.js';
+import { writeText } from '../../server/texts/templates.js';
 import { startMailServer, startPaymentGateway, startSmsGateway } from '../gateways/index.js';
 
 const phone = '+919876543210';
@@ -59,10 +60,18 @@ test('a gateway that is down does not act, one that drops its answer does, and r
   assert.equal((await send(charge('a'))).providerRef, gateway.charges[0].providerRef);
 });
 
+const signInText = (code) => writeText({ template: 'sign_in_code', to: phone, values: { code } });
+
 test('only the latest messages are kept', async (t) => {
   const { gateway, send } = await open(t, startSmsGateway, { keep: 2 });
-  for (const code of ['111111', '222222', '333333']) await send({ to: phone, text: `${code} is your code` });
+  for (const code of ['111111', '222222', '333333']) await send(signInText(code));
   assert.deepEqual([gateway.messages.length, gateway.codeFor(phone)], [2, '333333']);
+});
+
+test('a text whose wording is not registered is not taken', async (t) => {
+  const { gateway, send } = await open(t, startSmsGateway);
+  await assert.rejects(send({ ...signInText('111111'), text: '111111 is your code' }), { status: 400 });
+  assert.deepEqual(gateway.messages, []);
 });
 
 test('the mail server decodes what it takes, and can refuse or hang up', async (t) => {

@@ -1,54 +1,58 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { LIMITS } from '../../core/limits.js';
 import { normalizeCode } from '../../core/typedText.js';
-import { refundAllowance, spendAllowance } from '../db/allowances.js';
-import { neverConnected, postJson } from '../http/postJson.js';
+import { refundAllowance, spendAllowances } from '../db/allowances.js';
 import { Refusal, refuse } from '../Refusal.js';
+import { sendText, wasNotSent } from '../texts/sendText.js';
+import { writeText } from '../texts/templates.js';
+import { keyedHash, textLimits } from '../texts/textLimits.js';
 import { endSession, startSession } from './sessions.js';
-import { countTryOfCodes, deleteCodes, storeCode } from './signInCodes.js';
+import { countTryOfCodes, deleteCode, deleteCodes, deleteEarlierCodes, storeCode } from './signInCodes.js';
 import { changeUser, requirePhone, userWithPhone } from './users.js';
 
-const CODE_LIFE_MINUTES = 5;
+const CODE_LIFE_MS = 5 * 60_000;
 const MAX_TRIES = 5;
-const SMS_TIMEOUT_MS = 10_000;
 
-// Keyed, because a plain hash of six digits is undone in a second by anyone who can read the database.
-const hashCode = ({ dispatchKey }, phone, code) =>
-  createHmac('sha256', dispatchKey).update(`${phone} ${code}`).digest('hex');
+const hashCode = (settings, phone, code) => keyedHash(settings, `${phone} ${code}`);
 
-const smsAllowances = (phone, address, { rateLimitPerMin }) => [
-  { key: `sms burst ${phone}`, max: 5, minutes: 10 },
-  { key: `sms day ${phone}`, max: 20, minutes: 24 * 60 },
+const addressLimits = ({ rateLimitPerMin }, address) => [
   { key: `sms burst ${address}`, max: Math.ceil(rateLimitPerMin / 10), minutes: 1 },
   { key: `sms hour ${address}`, max: rateLimitPerMin, minutes: 60 },
 ];
 
+// Failed texts are given back, so these bound what a failing gateway would otherwise leave open.
+const maybeSentLimit = (settings, phone) => ({ key: `maybe sent ${keyedHash(settings, phone)}`, max: 20, minutes: 30 });
+const guessLimit = (settings, phone) => ({ key: `guess ${keyedHash(settings, phone)}`, max: 100, minutes: 24 * 60 });
+
 export async function sendSignInCode({ clock, settings, doors }, { body, request, write }) {
   const phone = requirePhone(body.phone);
   const code = String(randomInt(10 ** LIMITS.signInCode)).padStart(LIMITS.signInCode, '0');
-  const allowances = smsAllowances(phone, doors.addressOf(request.raw), settings);
+  const stored = { phone, codeHash: hashCode(settings, phone, code), expiresAt: clock.now() + CODE_LIFE_MS };
+  const sentLimits = textLimits(settings, 'sign-in', phone);
+  const limits = [
+    ...sentLimits,
+    maybeSentLimit(settings, phone),
+    ...addressLimits(settings, doors.addressOf(request.raw)),
+  ];
 
   await write(async (tx) => {
-    const now = clock.now();
-    for (const allowance of allowances) await spendAllowance(tx, allowance, now);
-    deleteCodes(tx, { phone });
-    storeCode(tx, { phone, codeHash: hashCode(settings, phone, code), expiresAt: now + CODE_LIFE_MINUTES * 60_000 });
+    await spendAllowances(tx, limits, clock.now());
+    storeCode(tx, stored);
   });
 
-  const text = `${code} is your City Cab sign-in code. It works for ${CODE_LIFE_MINUTES} minutes. Do not share it.`;
   try {
-    await postJson(settings.smsUrl, { to: phone, text }, SMS_TIMEOUT_MS);
+    await sendText(settings, writeText({ template: 'sign_in_code', to: phone, values: { code } }));
   } catch (cause) {
     // Riders who keep trying through an outage must not find themselves locked out after it.
-    if (neverConnected(cause) || cause.status === 503) {
-      await write(async (tx) => {
-        allowances.forEach((allowance) => refundAllowance(tx, allowance));
-        deleteCodes(tx, { phone });
-      });
-    }
+    await write(async (tx) => {
+      for (const limit of wasNotSent(cause) ? limits : sentLimits) refundAllowance(tx, limit);
+      if (wasNotSent(cause)) deleteCode(tx, stored);
+    });
     refuse('SMS_UNAVAILABLE', { cause });
   }
-  return { phone, expiresInS: CODE_LIFE_MINUTES * 60 };
+  // Only now, since the code that did arrive must outlive a resend that fails.
+  await write(async (tx) => deleteEarlierCodes(tx, stored));
+  return { phone, expiresInS: CODE_LIFE_MS / 1000 };
 }
 
 export function verifySignInCode({ clock, settings }, { body, write }) {
@@ -56,6 +60,7 @@ export function verifySignInCode({ clock, settings }, { body, write }) {
   return write(async (tx) => {
     const now = clock.now();
     const live = await countTryOfCodes(tx, { phone, now, maxTries: MAX_TRIES });
+    if (live.length > 0) await spendAllowances(tx, [guessLimit(settings, phone)], now);
     if (!live.includes(hashCode(settings, phone, normalizeCode(body.code)))) {
       return new Refusal('WRONG_CODE', { field: 'code' });
     }

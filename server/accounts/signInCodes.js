@@ -26,5 +26,7 @@ const deleteOfPhone = (db, p) => db.deleteFrom('sign_in_codes').where('phone', '
 export const deleteCodes = defineWrite(deleteOfPhone);
 export const deleteCode = defineWrite((db, p) => deleteOfPhone(db, p).where('code_hash', '=', p.codeHash));
 export const deleteEarlierCodes = defineWrite((db, p) =>
-  deleteOfPhone(db, p).where('code_hash', '<>', p.codeHash).where('expires_at', '<=', p.expiresAt),
+  deleteOfPhone(db, p)
+    .where('code_hash', '<>', p.codeHash)
+    .where('expires_at', '<=', db.selectFrom('sign_in_codes').select('expires_at').where('code_hash', '=', p.codeHash)),
 );

@@ -13,7 +13,7 @@ const countUse = defineQuery((db, p) => {
         expires_at: unlessLapsed(sql`allowances.expires_at`, sql`excluded.expires_at`),
       }),
     )
-    .returning('used');
+    .returning(['used', 'expires_at']);
 }, firstRow);
 
 export const refundAllowance = defineWrite((db, p) =>
@@ -23,8 +23,22 @@ export const refundAllowance = defineWrite((db, p) =>
     .where('key', '=', p.key),
 );
 
-/** Uses one of `max` tries in `minutes`. Kept in the database, so that it holds across servers and restarts. */
-export async function spendAllowance(tx, { key, max, minutes }, now) {
-  const { used } = await countUse(tx, { key, now, expiresAt: now + minutes * 60_000 });
-  if (used > max) refuse('RATE_LIMITED');
+/**
+ * Uses one of `max` tries in `minutes` from each allowance, and resolves to the milliseconds until all of them would
+ * have allowed it: 0 if they do. Kept in the database, so that it holds across servers and restarts.
+ */
+export async function waitForAllowances(tx, allowances, now) {
+  let wait = 0;
+  for (const { key, max, minutes } of allowances) {
+    const { used, expires_at } = await countUse(tx, { key, now, expiresAt: now + minutes * 60_000 });
+    if (used > max) wait = Math.max(wait, expires_at - now);
+  }
+  return wait;
 }
+
+export async function spendAllowances(tx, allowances, now) {
+  const wait = await waitForAllowances(tx, allowances, now);
+  if (wait > 0) refuse('RATE_LIMITED', { retryAfterS: Math.ceil(wait / 1000) });
+}
+
+export const spendAllowance = (tx, allowance, now) => spendAllowances(tx, [allowance], now);

@@ -19,6 +19,12 @@ serverSuite('signing in', (server) => {
     return { phone, code: server.gateways.sms.codeFor(phone) };
   }
 
+  async function failToSend(phone, fault, count) {
+    server.gateways.sms.fault = fault;
+    for (let tries = 0; tries < count; tries++) await refuses(askForCode(phone), 'SMS_UNAVAILABLE');
+    server.gateways.sms.fault = null;
+  }
+
   test('the code goes by SMS, as the only 6-digit run of its text, and is not in the answer', async () => {
     const phone = newPhone();
     const answer = await askForCode(phone);
@@ -100,8 +106,10 @@ serverSuite('signing in', (server) => {
     assert.equal(textsTo(phone).length, 5);
 
     await server.restart();
-    await refuses(askForCode(phone), 'RATE_LIMITED');
-    await server.advance(10 * MINUTE + 1);
+    server.clock.advance(4 * MINUTE);
+    const { body } = await server.visitor.request('POST', '/auth/otp', { body: { phone } });
+    has(body, { code: 'RATE_LIMITED', retryAfterS: 6 * 60 });
+    await server.advance(6 * MINUTE + 1);
     await askForCode(phone);
   });
 
@@ -117,11 +125,22 @@ serverSuite('signing in', (server) => {
   });
 
   test('a code that could not be sent is not reported as sent, and does not lock the rider out', async () => {
-    const phone = newPhone();
-    server.gateways.sms.fault = 'down';
-    await refuses(askForCode(phone), 'SMS_UNAVAILABLE');
-    server.gateways.sms.fault = null;
-    assert.ok((await server.signIn({ phone })).token);
+    for (const fault of ['down', 'drop']) {
+      const phone = newPhone();
+      await failToSend(phone, fault, 7);
+      assert.ok((await server.signIn({ phone })).token);
+    }
+  });
+
+  test('a resend that fails leaves the code that arrived working, and one that is sent replaces it', async () => {
+    for (const fault of ['down', 'drop']) {
+      const { phone, code } = await newCode();
+      await failToSend(phone, fault, 1);
+      assert.ok((await verify(phone, code)).token);
+    }
+    const { phone, code } = await newCode();
+    await askForCode(phone);
+    await refuses(verify(phone, code), 'WRONG_CODE');
   });
 
   async function assertEndedBy(rider, action) {

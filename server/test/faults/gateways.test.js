@@ -124,10 +124,10 @@ async function smsFaults(t, { here, there, gateways: { sms } }) {
     });
   }
 
-  await t.test('drops its answer after sending: that code works, and the limit still holds', async () => {
+  await t.test('drops its answer after sending: that code works, and the phone cannot be flooded', async () => {
     const phone = newPhone();
     sms.fault = 'drop';
-    for (let tries = 0; tries < 5; tries++) await isRefused(phone);
+    for (let tries = 0; tries < 20; tries++) await isRefused(phone);
     sms.fault = undefined;
     await assert.rejects(askForCode(phone), { code: 'RATE_LIMITED' });
     await assertSignsIn(phone);
