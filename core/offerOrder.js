@@ -4,11 +4,14 @@ const byFare = (a, b) => a.fare - b.fare;
 const byEta = (a, b) => a.etaMin - b.etaMin;
 const byRating = (a, b) => b.driverRating - a.driverRating;
 const byModel = (a, b) => compareText(a.carModel.toLowerCase(), b.carModel.toLowerCase());
+// Only ever breaks a tie, where a known record goes before none.
+const byRecord = ({ driverRecord: a }, { driverRecord: b }) =>
+  a && b ? a.cancelPct - b.cancelPct || b.onTimePct - a.onTimePct : Number(!a) - Number(!b);
 // The driver, not the offer, breaks the last tie, so that a renewed offer keeps its place.
 const byDriver = (a, b) => compareText(a.driverId, b.driverId);
 
 const ORDERS = {
-  fare: (a, b) => byFare(a, b) || byEta(a, b) || byRating(a, b) || byDriver(a, b),
+  fare: (a, b) => byFare(a, b) || byEta(a, b) || byRating(a, b) || byRecord(a, b) || byDriver(a, b),
   eta: (a, b) => byEta(a, b) || ORDERS.fare(a, b),
   rating: (a, b) => byRating(a, b) || ORDERS.fare(a, b),
   model: (a, b) => byModel(a, b) || ORDERS.fare(a, b),
