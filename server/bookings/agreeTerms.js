@@ -1,5 +1,6 @@
 import { discountOn } from '../../core/fares.js';
 import { choosePayment } from '../accounts/paymentChoice.js';
+import { withMeansToPay } from '../accounts/withMeansToPay.js';
 import { requirePromo } from '../pricing/promos.js';
 import { refuse } from '../Refusal.js';
 
@@ -15,14 +16,15 @@ function promoChosen(services, { promoCode }, cityId) {
 }
 
 /** The changes that fix a booking's class, its fare (null if metered) and the rider's choices. */
-export function agreeTerms(services, { booking, rider, fare, quotedFare, choices }) {
+export async function agreeTerms(services, tx, { booking, rider, fare, quotedFare, choices }) {
+  const means = await withMeansToPay(tx, rider, choices);
   const promo = promoChosen(services, choices, booking.cityId);
   const business = choices.isBusiness
-    ? (rider.business ?? refuse('BUSINESS_PROFILE_MISSING', { field: 'isBusiness' }))
+    ? (means.business ?? refuse('BUSINESS_PROFILE_MISSING', { field: 'isBusiness' }))
     : null;
   const amounts = quotedFare === null ? null : amountsFor(quotedFare, promo);
   if (amounts && (choices.expectedAmountDue ?? amounts.amountDue) !== amounts.amountDue) refuse('FARE_CHANGED');
-  const { method, wallet } = choosePayment(services, rider, choices.paymentMethod, choices.walletId);
+  const { method, wallet } = choosePayment(services, means, choices.paymentMethod, choices.walletId);
   return {
     carClass: fare.carClass,
     fares: [fare],
@@ -34,6 +36,7 @@ export function agreeTerms(services, { booking, rider, fare, quotedFare, choices
     promoCode: promo?.code ?? null,
     promo,
     isBusiness: business !== null,
+    payer: (business && choices.payer) || 'rider',
     internal: { ...booking.internal, business },
   };
 }

@@ -1,41 +1,68 @@
 import { sql } from 'kysely';
-import { defineQuery, defineWrite, firstRecord, records } from '../db/defineQuery.js';
+import { defineQuery, defineWrite } from '../db/defineQuery.js';
+import { firstBooking, readBookings, selectBookings } from './table.js';
 
 // Phases are literals, because a partial index is used only where the query repeats its condition.
 export const inPhase = (phase) => sql`bookings.phase = ${sql.lit(phase)}`;
-const unsettled = sql`bookings.phase is not null`;
+export const isBookedAhead = sql`bookings.status = 'confirmed'`;
+export const unsettled = sql`bookings.phase is not null`;
 
-const changingColumns = (p) => ({
-  driver_id: p.driverId,
-  status: p.status,
-  phase: p.phase,
-  due_at: p.dueAt,
-  data: p.data,
-});
+const selectBooking = (db, p) => selectBookings(db).where('bookings.id', '=', p.id);
+export const findBooking = defineQuery(selectBooking, firstBooking);
 
-export const insertBooking = defineWrite((db, p) =>
-  db.insertInto('bookings').values({ id: p.id, user_id: p.userId, mode: p.mode, ...changingColumns(p) }),
-);
-
-export const updateBooking = defineWrite((db, p) =>
-  db.updateTable('bookings').set(changingColumns(p)).where('id', '=', p.id),
-);
-
-// Apart from the other columns, since setting it rewrites an index page even when it has not changed.
-export const updateOwner = defineWrite((db, p) =>
-  db.updateTable('bookings').set({ user_id: p.userId }).where('id', '=', p.id),
-);
-
-const selectBookings = (db) => db.selectFrom('bookings').select('bookings.data');
-const selectBooking = (db, p) => selectBookings(db).where('id', '=', p.id);
-export const findBooking = defineQuery(selectBooking, firstRecord);
+// After waiting for a lock, PostgreSQL gives the row as it now stands, but the rows joined to it as they were. A trip
+// that has begun may have gained a rider or a rating in that wait, so it is read again.
+function defineLock(select) {
+  const lock = defineQuery((db, p) => select(db, p).forUpdate('bookings'), firstBooking);
+  return async (tx, parameters) => {
+    const booking = await lock(tx, parameters);
+    return booking?.startedAt ? findBooking(tx, booking) : booking;
+  };
+}
 
 /** Every change to a booking starts here. Locks are taken in one order: booking, driver, offers. */
-export const lockBooking = defineQuery((db, p) => selectBooking(db, p).forUpdate(), firstRecord);
+export const lockBooking = defineLock(selectBooking);
 
-export const listBookingsWithIds = defineQuery(
-  (db, p, { isOneOf }) => selectBookings(db).where(isOneOf('id', p.ids)),
-  records,
+const lockTripOfCab = (plateOf) =>
+  defineLock((db, p) =>
+    selectBookings(db)
+      .where(inPhase('driving'))
+      .where('driver_id', 'in', db.selectFrom('drivers').select('id').where('plate', '=', plateOf(db, p)))
+      .where('status', '=', 'on_trip')
+      // The driver of a shared cab's last shift may have left a trip unfinished.
+      .orderBy('started_at', 'desc')
+      .limit(1),
+  );
+export const lockTripByPlate = lockTripOfCab((_, p) => p.value);
+export const lockTripBySticker = lockTripOfCab((db, p) =>
+  db.selectFrom('stickers').select('plate').where('tag_qr', '=', p.value),
+);
+
+export const storeRating = defineWrite((db, p) => {
+  const rating = { stars: p.stars, tags: p.tags, comment: p.comment };
+  return db
+    .insertInto('ratings')
+    .values({ booking_id: p.id, ...rating })
+    .onConflict((conflict) => conflict.column('booking_id').doUpdateSet(rating));
+});
+
+export const deleteRating = defineWrite((db, p) => db.deleteFrom('ratings').where('booking_id', '=', p.id));
+
+/** Only what a bid is checked against, since bids are most of all calls. */
+export const listSearchesWithIds = defineQuery(
+  (db, p, { isOneOf }) =>
+    db
+      .selectFrom('bookings')
+      .select(['id', 'user_id', 'status', 'search_expires_at', 'fares'])
+      .where(isOneOf('id', p.ids)),
+  (rows) =>
+    rows.map((row) => ({
+      id: row.id,
+      userId: row.user_id,
+      status: row.status,
+      endsAt: row.search_expires_at,
+      fares: JSON.parse(row.fares),
+    })),
 );
 
 export const listBusyDriverIds = defineQuery(
@@ -49,70 +76,80 @@ export const findOwnerOfBooking = defineQuery(
   (rows) => rows[0]?.user_id,
 );
 
-const pageOf = (query, p, id = 'id') => query.where(id, '<', p.before).orderBy(id, 'desc').limit(p.limit);
-const page = (filter) => defineQuery((db, p) => pageOf(filter(selectBookings(db), p), p), records);
-// Ordering by an expression stops the planner from walking the whole history in id order to find a few rows.
-const pageOfFew = (filter) =>
-  defineQuery((db, p) => pageOf(filter(selectBookings(db), p), p, sql`(id || '')`), records);
-const ofRider = (query, p) => query.where('user_id', '=', p.userId);
+const pageOf = (query, p, id = 'bookings.id') => query.where(id, '<', p.before).orderBy(id, 'desc').limit(p.limit);
 
-export const RIDER_LISTS = {
-  all: page(ofRider),
-  past: page((query, p) => ofRider(query, p).where(sql`coalesce(phase, 'unpaid') = 'unpaid'`)),
-  open: pageOfFew((query, p) =>
-    ofRider(query, p)
-      .where(unsettled)
-      .where(sql`phase <> 'unpaid'`),
-  ),
-  unpaid: pageOfFew((query, p) =>
-    ofRider(query, p)
-      .where(unsettled)
-      .where(sql`phase || '' = 'unpaid'`),
-  ),
-};
+export const listAllBookings = defineQuery((db, p) => pageOf(selectBookings(db), p), readBookings);
 
-export const countUpcoming = defineQuery(
-  (db, p) =>
-    ofRider(db.selectFrom('bookings'), p)
-      .select(db.fn.countAll().as('count'))
-      .where(unsettled)
-      .where('status', '=', 'confirmed'),
-  ([row]) => row.count,
+export const listRequests = defineQuery(
+  (db, p) => pageOf(selectBookings(db).where(inPhase('requested')), p),
+  readBookings,
 );
 
-export const listAllBookings = page((query) => query);
-export const listLiveTrips = pageOfFew((query) => query.where(inPhase('driving')));
-export const listRequests = pageOfFew((query) => query.where(inPhase('requested')));
+// Ordering by an expression stops the planner from walking the whole history in id order to find a few rows.
+export const listLiveTrips = defineQuery((db, p) => {
+  const live = db.selectFrom('bookings').select('id').where(inPhase('driving'));
+  return selectBookings(db)
+    .where('bookings.id', 'in', pageOf(live, p, sql`(id || '')`))
+    .orderBy('bookings.id', 'desc');
+}, readBookings);
 
 export const listOverdueIds = defineQuery(
-  (db, p) =>
-    db
-      .selectFrom('bookings')
-      .select('id')
-      .where(unsettled)
-      .where(sql`phase in ('waiting', 'requested')`)
-      .where('due_at', '<=', p.now)
-      .limit(p.limit),
+  (db, p) => db.selectFrom('bookings').select('id').where('due_at', '<=', p.now).limit(p.limit),
   (rows) => rows.map(({ id }) => id),
 );
-
-const lockTripOfCab = (column) =>
-  defineQuery(
-    (db, p) =>
-      selectBookings(db)
-        .where(inPhase('driving'))
-        .where('driver_id', 'in', db.selectFrom('drivers').select('id').where(column, '=', p.value))
-        .where('status', '=', 'on_trip')
-        .forUpdate(),
-    firstRecord,
-  );
-export const lockTripByPlate = lockTripOfCab('plate');
-export const lockTripBySticker = lockTripOfCab('tag_qr');
 
 export const listDriversWithTrips = defineQuery((db, p, { isOneOf }) =>
   db
     .selectFrom('drivers')
     .leftJoin('bookings', (join) => join.onRef('bookings.driver_id', '=', 'drivers.id').on(inPhase('driving')))
-    .select(['drivers.id', 'drivers.car_class', 'bookings.data as trip'])
-    .where(isOneOf('drivers.id', p.ids)),
+    .select(['drivers.id', 'drivers.car_class', 'bookings.id as trip_id', 'user_id', 'places_hidden', 'left_at'])
+    .where(isOneOf('drivers.id', p.ids))
+    .where((where) => where('removed_at', 'is', null).or('bookings.id', 'is not', null)),
+);
+
+// The date that Trips shows, spelt as in the index `bookings_of_rider`.
+const SHOWN_AT = sql`coalesce(bookings.started_at, bookings.scheduled_at, bookings.created_at)`;
+const END_OF_TIME = sql.lit(Number.MAX_SAFE_INTEGER);
+
+function riderList(narrow, shownAt = SHOWN_AT) {
+  return defineQuery((db, p) => {
+    const ofCursor = db.selectFrom('bookings').select(SHOWN_AT.as('shown_at')).where('id', '=', p.before);
+    const cursorAt = sql`coalesce(${ofCursor}, ${END_OF_TIME})`;
+    return narrow(selectBookings(db).where('user_id', '=', p.userId))
+      .where(shownAt, '<=', cursorAt)
+      .where((where) => where(shownAt, '<', cursorAt).or('bookings.id', '<', p.before))
+      .orderBy(shownAt, 'desc')
+      .orderBy('bookings.id', 'desc')
+      .limit(p.limit);
+  }, readBookings);
+}
+
+// An expression that no index has, so that the few unsettled ones are sorted and the rider's history is not walked.
+const unsettledList = (condition) =>
+  riderList((query) => query.where(unsettled).where(condition), sql`(${SHOWN_AT} + 0)`);
+
+const isOver = sql`(coalesce(phase, 'unpaid') = 'unpaid' or left_at is not null)`;
+
+export const RIDER_LISTS = {
+  all: riderList((query) => query),
+  past: riderList((query) => query.where(isOver)),
+  open: unsettledList(sql`not ${isOver}`),
+  unpaid: unsettledList(inPhase('unpaid')),
+};
+
+/** How many rides a rider has booked ahead, and how many trips they owe for. */
+export const countUnsettled = defineQuery(
+  (db, p) =>
+    db
+      .selectFrom('bookings')
+      .select(db.fn.countAll().filterWhere(isBookedAhead).as('upcoming'))
+      .select(
+        db.fn
+          .countAll()
+          .filterWhere(sql`payment_status = 'unpaid'`)
+          .as('unpaid'),
+      )
+      .where('user_id', '=', p.userId)
+      .where(unsettled),
+  ([counts]) => counts,
 );

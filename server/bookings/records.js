@@ -1,19 +1,10 @@
 import { canMove } from '../../core/bookingStates.js';
 import { refuse } from '../Refusal.js';
 import { isoTime, newId } from '../stamps.js';
+import { countRide } from './countRide.js';
 import { deadlineOf, isRequested, phaseOf } from './phases.js';
-import { insertBooking, updateBooking, updateOwner } from './queries.js';
-
-const rowOf = (booking) => ({
-  id: booking.id,
-  userId: booking.userId,
-  driverId: booking.driverId,
-  mode: booking.mode,
-  status: booking.status,
-  phase: phaseOf(booking),
-  dueAt: deadlineOf(booking),
-  data: JSON.stringify(booking),
-});
+import { deleteRating, storeRating } from './queries.js';
+import { bookings } from './table.js';
 
 export const contactOf = (rider) => rider && { name: rider.name, phone: rider.phone };
 
@@ -45,6 +36,7 @@ export function draftBooking({ rider, city, trip, quote, fares, now }) {
     outstationKind: trip.outstationKind,
     returnAt: trip.returnAt,
     scheduledAt: trip.scheduledAt,
+    passenger: null,
     fareMode: 'exact',
     fares,
     quotedFare: null,
@@ -52,15 +44,20 @@ export function draftBooking({ rider, city, trip, quote, fares, now }) {
     estimateHigh: null,
     searchExpiresAt: null,
     driversAsked: 0,
+    reservedDriver: null,
     offerId: null,
     driverId: null,
     driver: null,
     etaMin: null,
+    startPin: null,
+    autoAccept: null,
+    autoAcceptRefusal: null,
     paymentMethod: 'cash',
     walletId: null,
     promoCode: null,
     promo: null,
     isBusiness: false,
+    payer: 'rider',
     meter: null,
     finalFare: null,
     fareLines: null,
@@ -69,16 +66,25 @@ export function draftBooking({ rider, city, trip, quote, fares, now }) {
     stillDue: 0,
     paymentStatus: null,
     cancelledBy: null,
+    closeReason: null,
     rating: null,
     createdAt: isoTime(now),
     assignedAt: null,
+    promisedAt: null,
+    arrivedAt: null,
     startedAt: null,
+    leftAt: null,
     endedAt: null,
     // Never leaves the server.
     internal: {
+      phase: null,
+      dueAt: null,
       timezone: city.timezone,
       offered: false,
       invited: [],
+      reservedDriverId: null,
+      held: false,
+      textsSent: [],
       merchantId: null,
       business: null,
       refusedTaggers: [],
@@ -96,8 +102,22 @@ export function announceAgain(publisher, booking) {
   return booking;
 }
 
+/** Fills in the columns that follow from the rest, by which bookings are found. */
+function derive(booking) {
+  const { internal } = booking;
+  internal.phase = phaseOf(booking);
+  internal.dueAt = deadlineOf(booking);
+  if (!isRequested(booking) && internal.invited.length > 0) internal.invited = [];
+}
+
+function saveRating(tx, { id, rating }) {
+  if (rating) storeRating(tx, { id, ...rating, tags: JSON.stringify(rating.tags) });
+  else deleteRating(tx, { id });
+}
+
 export function addBooking(tx, booking) {
-  insertBooking(tx, rowOf(booking));
+  derive(booking);
+  bookings.insert(tx, booking);
   announce(tx, booking, { wasRequested: false });
   return booking;
 }
@@ -111,9 +131,10 @@ export function changeBooking(tx, before, changes) {
     internal: { ...before.internal, ...changes.internal },
   };
   if (booking.status !== before.status && !canMove(before.status, booking.status)) refuse('INVALID_STATE');
-  if (!isRequested(booking)) booking.internal.invited = [];
-  updateBooking(tx, rowOf(booking));
-  if (booking.userId !== before.userId) updateOwner(tx, booking);
+  derive(booking);
+  bookings.update(tx, before, booking);
+  if (booking.rating !== before.rating) saveRating(tx, booking);
+  countRide(tx, before, booking);
   const formerDriverId = phaseOf(before) === 'driving' ? before.driverId : null;
   announce(tx, booking, { wasRequested: isRequested(before), formerDriverId });
   return booking;

@@ -1,4 +1,5 @@
 import { BOOKING_STATUSES } from '../../core/bookingStates.js';
+import { FARE_LINE_KINDS } from '../../core/fares.js';
 import { FARE_MODES } from '../../core/kinds.js';
 import { LIMITS } from '../../core/limits.js';
 import { paymentMethod } from '../accounts/schemas.js';
@@ -21,12 +22,13 @@ import { Place } from '../places/schemas.js';
 import { carClass, Fare, outstationKind, routeLine, tripType } from '../pricing/schemas.js';
 
 export const mode = oneOf(['now', 'later']);
+const payer = oneOf(['rider', 'company']);
 export const fareMode = oneOf(FARE_MODES);
 
 export const ratingFields = { stars: integer, tags: listOf(string), comment: string };
 
 const FareLine = object({
-  kind: oneOf(['base', 'distance', 'time', 'minimum_fare', 'driver_price', 'package', 'extra_km', 'extra_hours']),
+  kind: oneOf(FARE_LINE_KINDS),
   amount: integer,
   quantity: described(nullable(integer), 'Metres, seconds, extra km or extra hours'),
 });
@@ -46,6 +48,7 @@ export const bookingFields = {
   pickup: nullable(Place),
   drop: nullable(Place),
   stops: listOf(Place),
+  passenger: described(nullable(object({ name: string, phone: string })), 'Who rides, if not the rider'),
   taggedBy: nullable(oneOf(['plate', 'qr'])),
   tagConfirmed: boolean,
   placesHidden: described(boolean, 'Tagged by plate and not yet confirmed by the driver'),
@@ -64,6 +67,7 @@ export const bookingFields = {
   estimateHigh: nullable(paise),
   searchExpiresAt: nullable(instant),
   driversAsked: integer,
+  reservedDriver: described(nullable(object(driverFields)), 'Who has promised a ride booked ahead'),
   offerId: nullable(string),
   driverId: nullable(string),
   driver: nullable(object(driverFields)),
@@ -73,6 +77,8 @@ export const bookingFields = {
   promoCode: nullable(string),
   promo: nullable(object({ code: string, discountPct: integer, maxDiscount: paise })),
   isBusiness: boolean,
+  payer,
+  takesQr: described(boolean, 'The cab has a payment code that can be scanned'),
   meter: nullable(object({ distanceM: integer, durationS: integer })),
   finalFare: described(nullable(paise), 'Paise, before the discount'),
   fareLines: nullable(listOf(FareLine)),
@@ -80,15 +86,24 @@ export const bookingFields = {
   amountDue: described(nullable(paise), 'Paise, after the discount. It stays once paid'),
   stillDue: described(paise, 'Paise owed for a completed trip; 0 once paid'),
   paymentStatus: nullable(oneOf(['unpaid', 'pending', 'paid'])),
-  cancelledBy: nullable(oneOf(['rider', 'driver'])),
+  cancelledBy: nullable(oneOf(['rider', 'driver', 'operator'])),
+  closeReason: described(nullable(string), 'Why the operator ended it'),
   rating: nullable(object(ratingFields)),
   createdAt: instant,
   assignedAt: nullable(instant),
+  promisedAt: described(nullable(instant), 'When the driver is due at the pickup'),
+  arrivedAt: described(nullable(instant), 'When the driver reported arriving'),
   startedAt: nullable(instant),
+  leftAt: described(nullable(instant), 'When the rider said that the trip was over, ahead of its meter'),
   endedAt: nullable(instant),
 };
 
-export const Booking = object(bookingFields);
+/** Left out of what dispatch is sent. */
+export const riderOnlyFields = {
+  startPin: described(nullable(string), 'The rider’s alone: they tell it to the driver, to start the trip'),
+};
+
+export const Booking = object(bookingFields, riderOnlyFields);
 
 /** What a rider chooses as they book. */
 export const choices = {
@@ -96,5 +111,6 @@ export const choices = {
   walletId: id,
   promoCode: text(LIMITS.promoCode),
   isBusiness: boolean,
+  payer: described(payer, 'Who pays for a business trip'),
   expectedAmountDue: described(paise, 'The amount shown to the rider; FARE_CHANGED if the server’s differs'),
 };

@@ -11,9 +11,18 @@ const HIDDEN_PLACES = {
   fares: [],
 };
 
-export const dispatchView = (booking) => ({ ...booking, internal: undefined });
+const RIDER_ONLY = { startPin: undefined, autoAccept: undefined, autoAcceptRefusal: undefined };
 
-export const riderView = (booking) => dispatchView(booking.placesHidden ? { ...booking, ...HIDDEN_PLACES } : booking);
+const viewOf = (booking, hidden) => ({
+  ...booking,
+  ...hidden,
+  takesQr: Boolean(booking.internal.merchantId),
+  internal: undefined,
+});
+
+export const dispatchView = (booking) => viewOf(booking, RIDER_ONLY);
+
+export const riderView = (booking) => viewOf(booking, booking.placesHidden ? HIDDEN_PLACES : null);
 
 export const requestView = (booking, presence) => ({
   rideRequestId: booking.id,

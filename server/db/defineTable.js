@@ -1,7 +1,7 @@
 import { isoTime } from '../stamps.js';
 import { defineWrite } from './defineQuery.js';
 
-// How a record's field is kept. A null field is always a null column.
+// How a record's field is kept. A null field is always a null column. `{...plain, column}` names the column.
 const same = (value) => value;
 export const plain = { toColumn: same, toField: same };
 export const flag = { toColumn: Number, toField: (value) => value === 1 };
@@ -19,7 +19,7 @@ const snakeCase = (name) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLo
 
 function mappingOf(fields, prefix) {
   const parts = Object.entries(fields).map(([name, kind]) => {
-    const column = prefix + snakeCase(name);
+    const column = kind.column ?? prefix + snakeCase(name);
     if (!kind.fields) {
       const read = (row) => (row[column] === null ? null : kind.toField(row[column]));
       return { name, read, leaves: [{ column, kind, pick: (record) => record?.[name] ?? null }] };

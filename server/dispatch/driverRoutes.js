@@ -1,6 +1,6 @@
 import { LIMITS } from '../../core/limits.js';
 import { saveDriver } from '../drivers/saveDriver.js';
-import { Driver } from '../drivers/schemas.js';
+import { Driver, priorRecord } from '../drivers/schemas.js';
 import * as t from '../http/schemaTypes.js';
 import { carClass } from '../pricing/schemas.js';
 import { recordLocations } from '../trips/recordLocations.js';
@@ -29,6 +29,8 @@ export const driverRoutes = [
         photoUrl: t.text(2000),
         phoneMasked: t.described(t.text(40), 'The number that riders call. Never the driver’s own'),
         merchantId: t.described(t.text(255), 'The UPI address of the cab’s payment code'),
+        checksPin: t.described(t.boolean, 'This driver’s tool asks for the rider’s start PIN'),
+        priorRecord,
       },
     ),
     answer: Driver,

@@ -1,26 +1,36 @@
 import { parsePlate } from '../../core/plate.js';
 import { refuse } from '../Refusal.js';
 import { newSecret } from '../stamps.js';
-import { insertDriverIfNew, lockDriver, updateDriver } from './queries.js';
+import { drivers, findSticker, insertDriverIfNew, insertStickerIfNone, lockDriver } from './queries.js';
+import { operatorView } from './views.js';
 
-const rowOf = (driver) => ({ ...driver, data: JSON.stringify(driver) });
+const NO_RECORD = { trips: 0, cancelled: 0, late: 0 };
 
-export const saveDriver = (_, { params: { id }, body, write }) =>
+export const saveDriver = (_, { params: { id }, body: { checksPin, priorRecord, ...details }, write }) =>
   write(async (tx) => {
-    const plate = parsePlate(body.plate) ?? refuse('INVALID_PLATE', { field: 'plate' });
-    const fresh = {
+    const plate = parsePlate(details.plate) ?? refuse('INVALID_PLATE', { field: 'plate' });
+    if (priorRecord?.late > priorRecord?.trips)
+      refuse('INVALID_INPUT', {
+        field: 'priorRecord',
+        message: 'A driver cannot be late for more trips than they made.',
+      });
+    const given = {
       photoUrl: null,
       phoneMasked: null,
       merchantId: null,
-      ...body,
+      ...details,
       id,
       plate,
-      tagQr: `citycab:${newSecret()}`,
+      checksPin: checksPin ?? false,
+      removedAt: null,
+      // Sent once, it is kept: a tool that only renews the rating does not wipe a driver's past.
+      ...(priorRecord && { priorRecord }),
     };
-    insertDriverIfNew(tx, rowOf(fresh));
-    const known = await lockDriver(tx, { id });
-    // The sticker is on the cab, so it lasts as long as the plate does.
-    const driver = known.plate === plate ? { ...fresh, tagQr: known.tagQr } : fresh;
-    updateDriver(tx, rowOf(driver));
-    return driver;
+    insertDriverIfNew(tx, drivers.rowOf({ priorRecord: NO_RECORD, ownRecord: NO_RECORD, ...given }));
+    // The sticker is on the cab, so all who drive that plate share it.
+    insertStickerIfNone(tx, { plate, tagQr: `citycab:${newSecret()}` });
+    const [known, tagQr] = await Promise.all([lockDriver(tx, { id }), findSticker(tx, { plate })]);
+    const driver = { ...known, ...given };
+    drivers.update(tx, known, driver);
+    return operatorView({ driver, tagQr });
   });

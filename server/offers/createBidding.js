@@ -1,7 +1,8 @@
 import { fareOfClass } from '../../core/fares.js';
 import { formatMoney } from '../../core/money.js';
-import { listBookingsWithIds, listBusyDriverIds } from '../bookings/queries.js';
+import { listBusyDriverIds, listSearchesWithIds } from '../bookings/queries.js';
 import { lockDrivers } from '../drivers/queries.js';
+import { recordOf } from '../drivers/views.js';
 import { Refusal } from '../Refusal.js';
 import { isoTime, newId } from '../stamps.js';
 import { announceOfferEnded } from './expireOffers.js';
@@ -12,8 +13,8 @@ const slotOf = (bookingId, driverId) => `${bookingId} ${driverId}`;
 
 function refusalOf({ fare }, { booking, driver, isBusy, now }) {
   if (!booking) return new Refusal('NOT_FOUND', { field: 'rideRequestId' });
-  if (!driver) return new Refusal('NOT_FOUND', { field: 'driverId' });
-  if (booking.status !== 'searching' || now >= Date.parse(booking.searchExpiresAt)) return new Refusal('INVALID_STATE');
+  if (!driver || driver.removedAt) return new Refusal('NOT_FOUND', { field: 'driverId' });
+  if (booking.status !== 'searching' || now >= booking.endsAt) return new Refusal('INVALID_STATE');
   if (isBusy) return new Refusal('DRIVER_UNAVAILABLE');
   const band = fareOfClass(booking, driver.carClass);
   if (!band) return new Refusal('CLASS_NOT_REQUESTED');
@@ -32,6 +33,7 @@ const offerOf = ({ rideRequestId, fare, etaMin }, driver, createdAt, expiresAt) 
   carClass: driver.carClass,
   plate: driver.plate,
   driverRating: driver.rating,
+  driverRecord: recordOf(driver),
   fare,
   etaMin,
   createdAt,
@@ -46,7 +48,7 @@ async function placeOffers({ clock, settings }, tx, bids) {
     lockDrivers(tx, ofDrivers).then(byId),
     listBusyDriverIds(tx, ofDrivers),
     listOffersOfDrivers(tx, ofDrivers),
-    listBookingsWithIds(tx, { ids: bids.map(({ rideRequestId }) => rideRequestId) }).then(byId),
+    listSearchesWithIds(tx, { ids: bids.map(({ rideRequestId }) => rideRequestId) }).then(byId),
   ]);
   const now = clock.now();
   const createdAt = isoTime(now);
@@ -58,7 +60,7 @@ async function placeOffers({ clock, settings }, tx, bids) {
     const refusal = refusalOf(bid, { booking, driver, isBusy: busyIds.has(bid.driverId), now });
     if (refusal) return refusal;
 
-    const expiresAt = Math.min(now + settings.offerTtlS * 1000, Date.parse(booking.searchExpiresAt));
+    const expiresAt = Math.min(now + settings.offerTtlS * 1000, booking.endsAt);
     const offer = offerOf(bid, driver, createdAt, expiresAt);
     const slot = slotOf(booking.id, driver.id);
     if (slots.has(slot)) announceOfferEnded(tx, slots.get(slot), 'replaced');
@@ -69,6 +71,8 @@ async function placeOffers({ clock, settings }, tx, bids) {
       driver_id: driver.id,
       user_id: booking.userId,
       expiresAt,
+      fare: offer.fare,
+      etaMin: offer.etaMin,
       data,
     });
     changedSlots.add(slot);

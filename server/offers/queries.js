@@ -14,12 +14,16 @@ export const storeOffer = defineWrite((db, p) =>
       driver_id: p.driver_id,
       user_id: p.user_id,
       expires_at: p.expiresAt,
+      fare: p.fare,
+      eta_min: p.etaMin,
       data: p.data,
     })
     .onConflict((conflict) =>
       conflict.columns(['booking_id', 'driver_id']).doUpdateSet({
         id: sql`excluded.id`,
         expires_at: sql`excluded.expires_at`,
+        fare: sql`excluded.fare`,
+        eta_min: sql`excluded.eta_min`,
         data: sql`excluded.data`,
       }),
     ),

@@ -1,3 +1,4 @@
+import { driverRecord } from '../drivers/schemas.js';
 import { instant, integer, nullable, number, object, paise, string } from '../http/schemaTypes.js';
 import { carClass } from '../pricing/schemas.js';
 
@@ -11,6 +12,7 @@ export const DriverOffer = object({
   carClass,
   plate: string,
   driverRating: number,
+  driverRecord,
   fare: paise,
   etaMin: integer,
   createdAt: instant,

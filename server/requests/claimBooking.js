@@ -12,5 +12,5 @@ export async function claimBooking({ clock }, tx, booking, { driverId }) {
 
   const { driver } = await takeDriver(tx, driverId, booking.id);
   if (driver.carClass !== booking.carClass) refuse('CLASS_NOT_REQUESTED');
-  return changeBooking(tx, booking, withDriver(booking.internal, driver, now));
+  return changeBooking(tx, booking, withDriver(booking.internal, driver, now, booking.scheduledAt));
 }

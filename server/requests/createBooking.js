@@ -2,9 +2,8 @@ import { CAR_CLASSES } from '../../core/carClasses.js';
 import { fareOfClass } from '../../core/fares.js';
 import { LIMITS } from '../../core/limits.js';
 import { lockRider } from '../accounts/users.js';
-import { withMeansToPay } from '../accounts/withMeansToPay.js';
 import { agreeTerms } from '../bookings/agreeTerms.js';
-import { countUpcoming } from '../bookings/queries.js';
+import { countUnsettled } from '../bookings/queries.js';
 import { addBooking, draftBooking } from '../bookings/records.js';
 import { riderView } from '../bookings/views.js';
 import { checkTrip, tripFrom } from '../pricing/checkTrip.js';
@@ -41,17 +40,12 @@ async function bookAhead(services, draft, { rider, body, write }) {
   const fareMode = body.fareMode ?? refuseMissing('fareMode');
   if ((body.expectedFare ?? fare.estimate) !== fare.estimate) refuse('FARE_CHANGED');
   const quotedFare = fareMode === 'exact' ? fare.estimate : null;
-  const payer = await withMeansToPay(services.db, rider, body);
-  const booking = {
-    ...draft,
-    fareMode,
-    ...(fareMode === 'estimate' && { estimateLow: fare.low, estimateHigh: fare.high }),
-    ...agreeTerms(services, { booking: draft, rider: payer, fare, quotedFare, choices: body }),
-  };
+  const range = fareMode === 'estimate' && { estimateLow: fare.low, estimateHigh: fare.high };
   return write(async (tx) => {
-    const [, upcoming] = await Promise.all([lockRider(tx, rider), countUpcoming(tx, { userId: rider.id })]);
+    const [, { upcoming }] = await Promise.all([lockRider(tx, rider), countUnsettled(tx, { userId: rider.id })]);
     if (upcoming >= LIMITS.upcomingRides) refuse('TOO_MANY_UPCOMING');
-    return addBooking(tx, booking);
+    const terms = await agreeTerms(services, tx, { booking: draft, rider, fare, quotedFare, choices: body });
+    return addBooking(tx, { ...draft, fareMode, ...range, ...terms });
   });
 }
 

@@ -25,7 +25,7 @@ serverSuite('accepting an offer', (server) => {
       stillDue: 0,
       offerId: offer.id,
       driverId: id,
-      driver: { id, name, photoUrl, rating, phoneMasked, carModel, carClass, plate },
+      driver: { id, name, photoUrl, rating, phoneMasked, carModel, carClass, plate, driverRecord: null },
       etaMin: 5,
       paymentMethod: 'cash',
       assignedAt: server.clock.iso(),

@@ -111,7 +111,7 @@ serverSuite('a trip', (server) => {
     has(await reload(ride.rider, ride.booking), { rating: null });
   });
 
-  test('Trips lists open, unpaid and past bookings, newest first', async () => {
+  test('Trips lists open, unpaid and past bookings, by the latest date shown', async () => {
     const { rider, booking: paid } = await rideAt(server, 'completed');
     await pay(rider, paid, 'cash');
     const { booking: unpaid } = await rideAt(server, 'completed', { rider });
@@ -119,14 +119,14 @@ serverSuite('a trip', (server) => {
     const upcoming = await schedule(server, rider);
     const live = await search(rider);
     for (const [query, expected] of [
-      [{}, [live, upcoming, cancelled, unpaid, paid]],
-      [{ scope: 'open' }, [live, upcoming]],
+      [{}, [upcoming, live, cancelled, unpaid, paid]],
+      [{ scope: 'open' }, [upcoming, live]],
       [{ scope: 'unpaid' }, [unpaid]],
       [{ scope: 'past' }, [cancelled, unpaid, paid]],
     ]) {
       assert.deepEqual(idsOf(await rider.get('/bookings', query)), idsOf(expected));
     }
-    assert.deepEqual(await rider.get('/bookings', { limit: 1 }), [live]);
+    assert.deepEqual(await rider.get('/bookings', { limit: 1 }), [upcoming]);
   });
 
   test('paging gives each booking once, even those made in one millisecond', async () => {

@@ -1,10 +1,9 @@
 import { listDriversWithTrips } from '../bookings/queries.js';
 import { reportedTime } from '../stamps.js';
 
-function tripOf({ trip }) {
-  if (trip === null) return null;
-  const { id, userId, placesHidden } = JSON.parse(trip);
-  return { id, followerId: placesHidden ? null : userId };
+function tripOf({ trip_id: id, user_id, places_hidden, left_at }) {
+  if (id === null) return null;
+  return { id, followerId: places_hidden || left_at !== null ? null : user_id };
 }
 
 export async function recordLocations({ db, bus, clock }, { body: { pings } }) {
