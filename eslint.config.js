@@ -96,6 +96,23 @@ export default [
       'react-hooks/exhaustive-deps': 'error',
     },
   },
+  {
+    files: ['app/src/{navigation,screens,components,hooks}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: ['axios', 'socket.io-client'],
+          patterns: [
+            {
+              group: ['**/services/api', '**/services/realtime', '**/lib/queryClient'],
+              message: 'Server calls and their keys belong to a module of store/resources.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: ['app/**/*.web.js', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
 ];

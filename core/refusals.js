@@ -8,6 +8,7 @@ export const REFUSALS = {
   WRONG_CODE: [400, 'That code is wrong or has expired. Check it, or ask for a new one.'],
   UNAUTHORIZED: [401, 'Please sign in again.'],
   NOT_FOUND: [404, 'We could not find that.'],
+  NOT_DONE: [409, 'That did not go through, and nothing has changed. Please try again.'],
   TOO_LARGE: [413, 'That is too much to send at once.'],
   RATE_LIMITED: [429, 'Too many tries. Please wait a little and try again.'],
 

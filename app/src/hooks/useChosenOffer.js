@@ -1,7 +1,7 @@
 import { nearestEqual } from '@citycab/core/offerOrder.js';
 import { useShallow } from 'zustand/react/shallow';
 import { findOffer, offersIn, useOffersStore } from '../store/offersStore';
-import { useHasPassed } from './useHasPassed';
+import { useHasPassed } from './clock';
 
 function whyLost({ gone }, { timeIsUp, replaced }) {
   if (gone === 'expired' || (timeIsUp && !gone)) return 'expired';

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDraftStore } from '../store/draftStore';
-import { currentPosition, useLocationStore } from '../store/locationStore';
+import { currentPosition, useRiderPosition } from '../store/locationStore';
+import { useOpenBookings } from '../store/resources/bookings';
+import { useCities, useCityAt } from '../store/resources/service';
 import { setupScreenFor } from '../utils/setupScreenFor';
-import { useCities } from './useCities';
-import { useCityAt } from './useCityAt';
-import { useOpenBookings } from './useOpenBookings';
 import { useRiderPickup } from './useRiderPickup';
 
 function whereaboutsOf({ city, point, cities, status }) {
@@ -18,7 +17,7 @@ function whereaboutsOf({ city, point, cities, status }) {
 export function useHome() {
   const navigation = useNavigation();
   const { pickup, tripType, change, reset, setMode, setPlace } = useDraftStore();
-  const location = useLocationStore();
+  const location = useRiderPosition();
   const cities = useCities();
   const point = pickup ?? currentPosition(location);
   const city = useCityAt(point);

@@ -1,19 +1,15 @@
 import { useState } from 'react';
-import { refreshBooking } from '../store/bookingCache';
+import { useChange } from '../store/changes';
+import { payTrip } from '../store/resources/payments';
 import { CASH, choiceOf, optionFor } from '../utils/paymentChoices';
 import { settlementOf } from '../utils/settlementOf';
-import { useAction } from './useAction';
 import { usePaymentOptions } from './usePaymentOptions';
 
 /** Paying for a completed trip: where it stands, the ways to pay, and `pay.run(choice, qr?)`. */
 export function usePayment(booking) {
   const { options } = usePaymentOptions();
-  const refresh = () => refreshBooking(booking.id);
-  const pay = useAction(
-    (send, { paymentMethod, walletId }, qr) =>
-      send.post('/payments', { bookingId: booking.id, method: paymentMethod, walletId: walletId ?? undefined, qr }),
-    { onSuccess: refresh, onError: refresh },
-  );
+  const change = useChange(payTrip, { subject: booking.id });
+  const pay = { ...change, run: (choice, qr) => change.run({ bookingId: booking.id, ...choice, qr }) };
   const { status, payment } = settlementOf(booking, pay.result);
   const failed = payment?.status === 'failed' ? payment : null;
 

@@ -1,8 +1,6 @@
+import { usePaymentAccount, usePaymentMethods, useWallets } from '../store/resources/payments';
+import { useConfig } from '../store/resources/service';
 import { paymentOptions } from '../utils/paymentChoices';
-import { useConfig } from './useConfig';
-import { usePaymentAccount } from './usePaymentAccount';
-import { usePaymentMethods } from './usePaymentMethods';
-import { useWallets } from './useWallets';
 
 /** How this rider can pay. Until `isComplete`, an option that is missing may yet turn up. */
 export function usePaymentOptions() {

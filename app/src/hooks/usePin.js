@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useDraftStore } from '../store/draftStore';
-import { useLocationStore } from '../store/locationStore';
-import { useCities } from './useCities';
-import { useCityAt } from './useCityAt';
-import { usePlaceAt } from './usePlaceAt';
+import { useRiderPosition } from '../store/locationStore';
+import { usePlaceAt } from '../store/resources/places';
+import { useCities, useCityAt } from '../store/resources/service';
 
 function knownPoint(field) {
   const draft = useDraftStore.getState();
-  return draft[field] ?? draft.pickup ?? useLocationStore.getState().position ?? draft.drop;
+  return draft[field] ?? draft.pickup ?? useRiderPosition.getState().position ?? draft.drop;
 }
 
 /** A pin that the rider moves the map under. It starts at the nearest thing we know of, or else in a served city. */

@@ -1,5 +1,6 @@
 import { parseEmail } from '@citycab/core/email.js';
-import { setUser, useSessionStore } from '../store/sessionStore';
+import { saveProfile } from '../store/resources/account';
+import { useSessionStore } from '../store/sessionStore';
 import { profileRules } from '../utils/formRules';
 import { useSavingForm } from './useSavingForm';
 
@@ -8,7 +9,7 @@ export function useProfileForm() {
   return useSavingForm({
     initialValues: { name: user?.name ?? '', email: user?.email ?? '' },
     rules: profileRules,
-    submit: (send, { name, email }) => send.put('/me', { name: name.trim(), email: parseEmail(email) }),
-    onSaved: setUser,
+    change: saveProfile,
+    toVariables: ({ name, email }) => ({ name: name.trim(), email: parseEmail(email) }),
   });
 }

@@ -1,6 +1,5 @@
 import { normalizeCode } from '@citycab/core/typedText.js';
-import { useQuery } from '@tanstack/react-query';
-import { api } from '../services/api';
+import { usePromo } from '../store/resources/promos';
 import { useDebounced } from './useDebounced';
 
 const PAUSE_MS = 400;
@@ -9,14 +8,7 @@ const PAUSE_MS = 400;
 export function usePromoCheck(typed, cityId) {
   const code = normalizeCode(typed);
   const asked = useDebounced(code, PAUSE_MS);
-  const query = useQuery({
-    queryKey: ['promo', asked, cityId],
-    queryFn: ({ signal }) => api.get(`/promos/${encodeURIComponent(asked)}`, { params: { cityId }, signal }),
-    enabled: asked !== '',
-    // A discount that went away unasked would change the amount under the rider's finger.
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: ({ state }) => state.status === 'error',
-  });
+  const query = usePromo(asked, cityId);
 
   const checking = code !== '' && (code !== asked || query.isFetching || query.isPending);
   const answered = code !== '' && !checking;

@@ -1,14 +1,27 @@
-import { setUser, useSessionStore } from '../store/sessionStore';
-import { useAction } from './useAction';
-import { useConfig } from './useConfig';
+import { useChange } from '../store/changes';
+import { saveProfile } from '../store/resources/account';
+import { mailReceipt } from '../store/resources/payments';
+import { useConfig } from '../store/resources/service';
+import { useSessionStore } from '../store/sessionStore';
 
 /** A completed trip's receipt. `send.run(email?)` mails it, first saving the address if one is given. */
 export function useReceipt(booking) {
   const email = useSessionStore((state) => state.user?.email);
-  const send = useAction(async (server, newEmail) => {
-    if (newEmail) setUser(await server.put('/me', { email: newEmail }));
-    return server.post(`/bookings/${booking.id}/receipt`);
-  });
+  const save = useChange(saveProfile);
+  const mail = useChange(mailReceipt, { subject: booking.id });
+
+  async function run(newEmail) {
+    save.reset();
+    if (!newEmail || (await save.run({ email: newEmail }))) await mail.run(booking.id);
+  }
+
+  const send = {
+    run,
+    retry: () => run(save.error && save.variables.email),
+    busy: save.busy || mail.busy,
+    error: save.error ?? mail.error,
+    result: mail.result,
+  };
 
   return {
     canMail: useConfig().data?.mail === true,

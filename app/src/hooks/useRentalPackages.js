@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api } from '../services/api';
 import { useDraftStore } from '../store/draftStore';
+import { useCityPackages } from '../store/resources/pricing';
 
 const isSameOffering = (a, b) => a.kind === b.kind && a.hours === b.hours;
 
@@ -11,11 +10,7 @@ const isSameOffering = (a, b) => a.kind === b.kind && a.hours === b.hours;
  */
 export function useRentalPackages(city) {
   const packageId = useDraftStore((draft) => draft.packageId);
-  const query = useQuery({
-    queryKey: ['rentalPackages', city?.id],
-    queryFn: ({ signal }) => api.get('/rental-packages', { params: { cityId: city.id }, signal }),
-    enabled: Boolean(city),
-  });
+  const query = useCityPackages(city?.id);
 
   const all = query.data ?? [];
   const offerings = all

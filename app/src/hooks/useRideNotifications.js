@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Notifier } from '../services/notifier/Notifier';
-import { onBookingChange } from '../store/bookingCache';
+import { onBookingChange } from '../store/resources/bookings';
 import { onSignOut } from '../store/riderData';
 import { isRideInView } from '../utils/isRideInView';
 import { rideNotification } from '../utils/rideNotification';

@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDraftStore } from '../store/draftStore';
-import { currentPosition, useLocationStore } from '../store/locationStore';
-import { useCityAt } from './useCityAt';
-import { usePlaceAt } from './usePlaceAt';
+import { currentPosition, useRiderPosition } from '../store/locationStore';
+import { usePlaceAt } from '../store/resources/places';
+import { useCityAt } from '../store/resources/service';
 
 /** Keeps the draft's pickup where the rider is, but only while this screen is on top: a quoted trip must not drift. */
 export function useRiderPickup() {
   const isFocused = useIsFocused();
   const isFollowing = useDraftStore((draft) => draft.pickupFollowsRider) && isFocused;
-  const position = useLocationStore((location) => (isFollowing ? currentPosition(location) : null));
+  const position = useRiderPosition((location) => (isFollowing ? currentPosition(location) : null));
   const city = useCityAt(position);
   const here = usePlaceAt(city && position).data;
   const isOutside = Boolean(position && !city);

@@ -1,14 +1,24 @@
 import { useFormik } from 'formik';
-import { useAction } from './useAction';
+import { useRef } from 'react';
+import { useChange } from '../store/changes';
 
-/** A Formik `form`, and the action `save` that hands its values to `submit(send, values)` once they pass `rules`. */
-export function useSavingForm({ initialValues, rules, submit, onSaved }) {
-  const save = useAction(submit, {
-    onSuccess(result, values) {
-      form.resetForm({ values });
-      return onSaved(result);
+/** A Formik `form`, and `save`, the `change` that is run with `toVariables(values)` once they pass `rules`. */
+export function useSavingForm({ initialValues, rules, change, subject, toVariables, onSaved }) {
+  const sent = useRef(null);
+  const save = useChange(change, {
+    subject,
+    onSuccess(answer, variables) {
+      form.resetForm({ values: sent.current });
+      onSaved?.(answer, variables);
     },
   });
-  const form = useFormik({ initialValues, validationSchema: rules, onSubmit: (values) => save.run(values) });
+  const form = useFormik({
+    initialValues,
+    validationSchema: rules,
+    onSubmit(values) {
+      if (!save.busy) sent.current = values;
+      return save.run(toVariables(values));
+    },
+  });
   return { form, save };
 }

@@ -2,12 +2,12 @@ import { fareOfClass } from '@citycab/core/fares.js';
 import { canReturn } from '@citycab/core/schedule.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useOnline } from '../store/connectionStore';
 import { tripOf, useDraftStore } from '../store/draftStore';
+import { useQuote } from '../store/resources/pricing';
+import { useCityAt } from '../store/resources/service';
 import { nearestIn, suggestedPickup } from '../utils/pickerWindow';
-import { useCityAt } from './useCityAt';
-import { useOnline } from './useOnline';
-import { usePickupWindow } from './usePickupWindow';
-import { useQuote } from './useQuote';
+import { usePickupWindow } from './clock';
 
 /** The time and the fare of a ride for later. */
 export function useSchedule() {

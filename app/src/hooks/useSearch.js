@@ -1,6 +1,6 @@
 import { hasEnded } from '@citycab/core/bookingStates.js';
-import { useBooking } from './useBooking';
-import { useHasPassed } from './useHasPassed';
+import { useBooking } from '../store/resources/bookings';
+import { useHasPassed } from './clock';
 
 function phaseOf({ status, driverId }, timeIsUp) {
   if (status === 'searching') return timeIsUp ? 'over' : 'open';

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useCancelBooking } from './useCancelBooking';
+import { useChange } from '../store/changes';
+import { cancelBooking } from '../store/resources/bookings';
 
 /** Turns every way of going back from an open search into a question, and leaves once the search is cancelled. */
 export function useSearchGuard(bookingId, isOpen) {
@@ -8,7 +9,7 @@ export function useSearchGuard(bookingId, isOpen) {
   const [exit, setExit] = useState(null);
   const [step, setStep] = useState('staying');
   const leave = () => setStep('closing');
-  const cancel = useCancelBooking({ onSuccess: leave });
+  const cancel = useChange(cancelBooking, { subject: bookingId, onSuccess: leave });
 
   usePreventRemove(isOpen && step !== 'leaving', ({ data }) => {
     cancel.reset();

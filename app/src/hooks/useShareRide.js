@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { shareText } from '../services/shareText';
 import { usePingStore } from '../store/pingStore';
+import { useCity } from '../store/resources/service';
 import { shareMessage } from '../utils/tripMessages';
-import { useCity } from './useCity';
 
 /** `outcome` is null until `share()` has ended, then "offered", "copied" or "failed". */
 export function useShareRide(booking) {

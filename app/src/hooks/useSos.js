@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { composeSms } from '../services/composeSms';
 import { serverNow } from '../services/serverClock';
-import { useLocationStore } from '../store/locationStore';
+import { useRiderPosition } from '../store/locationStore';
 import { usePingStore } from '../store/pingStore';
+import { useCity } from '../store/resources/service';
 import { useSessionStore } from '../store/sessionStore';
 import { queueSosEvent } from '../store/sosOutbox';
 import { sosMessage } from '../utils/tripMessages';
-import { useCity } from './useCity';
 
 // India's single emergency number, for a phone that has not yet loaded its city.
 const NATIONAL_HOTLINE = '112';
@@ -20,7 +20,7 @@ export function useSos(booking) {
   const [outcome, setOutcome] = useState(null);
 
   async function alert(contacts) {
-    const { position } = useLocationStore.getState();
+    const { position } = useRiderPosition.getState();
     const ping = usePingStore.getState()[booking.id];
     const { id: riderId, name: riderName } = useSessionStore.getState().user;
     const sentTo = contacts.map(({ phone }) => phone);

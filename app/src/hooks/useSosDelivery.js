@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { useOnline } from '../store/connectionStore';
 import { useSessionStore } from '../store/sessionStore';
 import { deliverSosEvent, useSosOutbox } from '../store/sosOutbox';
-import { useOnline } from './useOnline';
 
 const RETRY_MS = 5000;
 

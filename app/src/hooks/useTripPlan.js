@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useOnline } from '../store/connectionStore';
 import { tripOf, useDraftStore } from '../store/draftStore';
-import { useCityAt } from './useCityAt';
-import { useOnline } from './useOnline';
-import { useQuote } from './useQuote';
+import { useQuote } from '../store/resources/pricing';
+import { useCityAt } from '../store/resources/service';
 import { useStartSearch } from './useStartSearch';
 
 /** What the three set-up screens share: the draft's quote, its chosen classes, and the step to offers or to a time. */

@@ -1,19 +1,16 @@
 /** A call that the server refused, or that got no answer (code NO_ANSWER, status null). */
 export class Refusal extends Error {
-  constructor({ code, message = code, field = null, status = null }) {
+  constructor({ code, message = code, field = null, status = null, ...details }) {
     super(message);
-    this.name = 'Refusal';
-    this.code = code;
-    this.field = field;
-    this.status = status;
+    Object.assign(this, details, { name: 'Refusal', code, field, status });
   }
 
   /** The server may or may not have acted on the call. */
   get outcomeUnknown() {
-    return this.status === null || this.status >= 500;
+    return ['NO_ANSWER', 'UNAVAILABLE', 'INTERNAL'].includes(this.code);
   }
 
   get retryable() {
-    return this.outcomeUnknown || this.status === 429;
+    return this.status === null || this.status >= 500 || this.status === 429 || this.code === 'NOT_DONE';
   }
 }

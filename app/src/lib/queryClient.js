@@ -17,6 +17,18 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Fetches again, dropping any answer on its way: that one may predate what we are after. */
+export async function refresh(queryKey, refetchType = 'active') {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey, refetchType });
+}
+
+/** Writes what a change's answer told us into a query, where no older answer can then undo it. */
+export async function amend(queryKey, update) {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, update);
+}
+
 /** Loads the kept answers, and from then on saves them as they change. */
 export async function keepQueriesOnPhone(key) {
   const [, restored] = persistQueryClient({

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { useBooking } from '../hooks/useBooking';
-import { useKeepPastTrips } from '../hooks/useKeepPastTrips';
-import { useOpenBookings } from '../hooks/useOpenBookings';
-import { api } from '../services/api';
+import { useProfile } from '../store/resources/account';
+import { useBooking, useOpenBookings } from '../store/resources/bookings';
+import { useKeepPastTrips } from '../store/resources/trips';
 import { setUser } from '../store/sessionStore';
 import { screenForBooking } from '../utils/screenForBooking';
 
@@ -30,7 +28,7 @@ export function RideKeeper() {
     if (live && navigation.getCurrentRoute()?.name === 'Home') navigation.navigate(...screenForBooking(live));
   }, [heardFromServer, live, navigation]);
 
-  const { data: profile } = useQuery({ queryKey: ['profile'], queryFn: () => api.get('/me') });
+  const { data: profile } = useProfile();
   useEffect(() => {
     if (profile) setUser(profile);
   }, [profile]);

@@ -2,14 +2,11 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../constants/colors';
-import { useConfig } from '../hooks/useConfig';
+import { useConfig } from '../store/resources/service';
 import { useSessionStore } from '../store/sessionStore';
-import { accountScreens, profileSetupScreens, signInScreens } from './accountScreens';
-import { bookingScreens } from './bookingScreens';
-import { paymentScreens } from './paymentScreens';
-import { planningScreens } from './planningScreens';
 import { RideAlerts } from './RideAlerts';
 import { RideKeeper } from './RideKeeper';
+import { STAGES } from './screens';
 import { useBrowser } from './useBrowser';
 
 const Stack = createStackNavigator();
@@ -20,13 +17,6 @@ const THEME = {
 };
 // Without the flex, a long screen on the web would scroll the page and take its bottom bar along.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-
-// The first screen of a stage is where it starts.
-const STAGES = {
-  signIn: signInScreens,
-  profileSetup: profileSetupScreens,
-  riding: { Home: planningScreens.Home, ...planningScreens, ...bookingScreens, ...accountScreens, ...paymentScreens },
-};
 
 function stageOf({ token, user }) {
   if (!token) return 'signIn';

@@ -29,6 +29,7 @@ async function request({ headers, ...options }) {
       timeout: TIMEOUT_MS,
       headers: sender ? { ...headers, Authorization: `Bearer ${sender.token}` } : headers,
       ...options,
+      data: options.method === 'post' ? (options.data ?? {}) : options.data,
     });
     // An answer that outlives its rider's session must not reach the next rider's screens.
     if (sender && sender !== session) throw new Refusal({ code: 'UNAUTHORIZED', status: 401 });
@@ -46,8 +47,7 @@ async function request({ headers, ...options }) {
 
 /** Each call resolves to the answer's body, or rejects with a Refusal. */
 export const api = {
+  request,
   get: (url, options) => request({ url, ...options }),
-  post: (url, data = {}, options) => request({ method: 'post', url, data, ...options }),
-  put: (url, data) => request({ method: 'put', url, data }),
-  delete: (url) => request({ method: 'delete', url }),
+  post: (url, data, options) => request({ method: 'post', url, data, ...options }),
 };

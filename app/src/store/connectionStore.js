@@ -6,6 +6,23 @@ import { serverUrl } from '../lib/serverUrl';
 
 export const useConnectionStore = create(() => ({ online: true, socketConnected: false }));
 
+export const useOnline = () => useConnectionStore((state) => state.online);
+
+/** Resolves when the network or the socket comes back, or after `ms` at the latest. */
+export function untilReconnected(ms) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finish, ms);
+    const stop = useConnectionStore.subscribe((now, before) => {
+      if (now.online > before.online || now.socketConnected > before.socketConnected) finish();
+    });
+    function finish() {
+      clearTimeout(timer);
+      stop();
+      resolve();
+    }
+  });
+}
+
 export function setSocketConnected(socketConnected) {
   useConnectionStore.setState({ socketConnected });
   // The socket is often the first to know that the server has gone or come back.

@@ -4,7 +4,7 @@ import { createRiderStore } from './riderData';
 let stopWatching = null;
 
 /** `position` is the last known `{lat, lng, at}`, however old. It is where the rider is only while `status` is "found". */
-export const useLocationStore = createRiderStore(
+export const useRiderPosition = createRiderStore(
   (set, get) => ({
     position: null,
     status: 'locating',

@@ -10,10 +10,15 @@ const savedStores = [];
 
 export const onSignOut = (step) => signOutSteps.push(step);
 
-function createSavedStore(initializer, options) {
+/** `upgrades[n](state)` turns what version n saved into today's. Any other version is refused: the store starts afresh. */
+function createSavedStore(initializer, { upgrades = {}, ...options }) {
+  function migrate(saved, version) {
+    if (upgrades[version]) return upgrades[version](saved);
+    console.warn(`Version ${version} of ${options.name} is not known to this app, and was not loaded.`);
+    return {};
+  }
   const storage = createJSONStorage(() => AsyncStorage);
-  // A state of another version is kept as it is, unless the store has a `migrate` of its own.
-  const store = create(persist(initializer, { storage, skipHydration: true, migrate: (saved) => saved, ...options }));
+  const store = create(persist(initializer, { storage, skipHydration: true, migrate, ...options }));
   savedStores.push(store);
   return store;
 }
@@ -22,7 +27,7 @@ function createSavedStore(initializer, options) {
 export const createDeviceStore = (initializer, saving) =>
   createSavedStore(initializer, { ...saving, name: `device.${saving.name}` });
 
-/** A store that is emptied at sign-out. Given `saving`, `{name, version}`, it is also kept on the phone. */
+/** A store that is emptied at sign-out. Given `saving`, `{name, version, upgrades?}`, it is also kept on the phone. */
 export function createRiderStore(initializer, saving) {
   const store = saving
     ? createSavedStore(initializer, { ...saving, name: RIDER_PREFIX + saving.name })

@@ -1,10 +1,11 @@
 import { tokenVault } from '../lib/tokenVault';
 import { api, setApiSession } from '../services/api';
 import { closeRealtime, openRealtime } from '../services/realtime';
-import { hearBooking, refreshBooking, refreshBookingLists } from './bookingCache';
+import { resumeChanges } from './changes';
 import { setSocketConnected } from './connectionStore';
 import { endOffer, rememberOffer } from './offersStore';
 import { rememberPing } from './pingStore';
+import { hearBooking, refreshBooking, refreshBookingLists } from './resources/bookings';
 import { createRiderStore, loadSavedData, wipeRiderData } from './riderData';
 
 export const useSessionStore = createRiderStore(() => ({ token: null, user: null }), {
@@ -52,6 +53,7 @@ export async function restoreSession() {
   closeRealtime();
   if (token && user) beginSession(token, user);
   else if (token || user) await endSession();
+  resumeChanges();
 }
 
 export async function signIn({ token, user }) {

@@ -2,7 +2,7 @@ import { formatPhone, parsePhone } from '@citycab/core/phone.js';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { useSavingForm } from '../../hooks/useSavingForm';
-import { rememberContact } from '../../store/contactsCache';
+import { saveContact } from '../../store/resources/safety';
 import { useSessionStore } from '../../store/sessionStore';
 import { contactRules } from '../../utils/formRules';
 import { Button } from '../common/Button';
@@ -17,9 +17,10 @@ export function ContactForm({ slot, contact, otherPhones, onDone }) {
   const { form, save } = useSavingForm({
     initialValues: { name: contact?.name ?? '', phone: contact ? formatPhone(contact.phone).replace('+91 ', '') : '' },
     rules: contactRules({ ownPhone, otherPhones }),
-    submit: (send, { name, phone }) =>
-      send.put(`/me/contacts/${slot}`, { name: name.trim(), phone: parsePhone(phone) }),
-    onSaved: (saved) => rememberContact(slot, saved).then(onDone),
+    change: saveContact,
+    subject: slot,
+    toVariables: ({ name, phone }) => ({ slot, name: name.trim(), phone: parsePhone(phone) }),
+    onSaved: () => onDone(),
   });
 
   return (

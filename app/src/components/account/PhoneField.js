@@ -6,7 +6,7 @@ import PhoneInput from 'react-native-phone-number-input';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { textStyles } from '../../constants/typography';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/screenRoom';
 import { AppText } from '../common/AppText';
 import { fieldStyles } from '../common/fieldStyles';
 import { Row } from '../common/Row';

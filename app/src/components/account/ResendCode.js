@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/colors';
-import { useSecondsLeft } from '../../hooks/useSecondsLeft';
+import { useSecondsLeft } from '../../hooks/clock';
 import { formatCountdown } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

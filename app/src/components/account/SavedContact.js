@@ -2,9 +2,8 @@ import { formatPhone } from '@citycab/core/phone.js';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { useAfterClose } from '../../hooks/useAfterClose';
-import { rememberContact } from '../../store/contactsCache';
+import { useChange } from '../../store/changes';
+import { removeContact } from '../../store/resources/safety';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { ListRow } from '../common/ListRow';
@@ -13,10 +12,7 @@ import { Row } from '../common/Row';
 export function SavedContact({ contact: { slot, name, phone }, disabled, onEdit }) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
-  const { closeThen, onClosed } = useAfterClose(() => setAsking(false));
-  const remove = useAction((send) => send.delete(`/me/contacts/${slot}`), {
-    onSuccess: () => closeThen(() => rememberContact(slot, null)),
-  });
+  const remove = useChange(removeContact, { subject: slot });
 
   function askToRemove() {
     remove.reset();
@@ -52,9 +48,8 @@ export function SavedContact({ contact: { slot, name, phone }, disabled, onEdit 
         danger
         busy={remove.busy}
         error={remove.error}
-        onConfirm={remove.run}
-        onCancel={() => !remove.busy && setAsking(false)}
-        onClosed={onClosed}
+        onConfirm={() => remove.run(slot)}
+        onCancel={() => setAsking(false)}
       />
     </>
   );

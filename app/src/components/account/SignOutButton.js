@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAfterClose } from '../../hooks/useAfterClose';
-import { useOpenBookings } from '../../hooks/useOpenBookings';
+import { useOpenBookings } from '../../store/resources/bookings';
 import { signOut } from '../../store/sessionStore';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';

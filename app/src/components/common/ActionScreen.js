@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/layout';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/screenRoom';
 import { Screen } from './Screen';
 
 /** A Screen with several `actions` in its bottom bar. Large text would let them fill the screen, so they then scroll. */

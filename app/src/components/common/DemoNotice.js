@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
-import { useConfig } from '../../hooks/useConfig';
+import { useConfig } from '../../store/resources/service';
 import { Tag } from './Tag';
 
 export function DemoNotice({ style }) {

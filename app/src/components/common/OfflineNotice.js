@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/layout';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../store/connectionStore';
 import { Notice } from './Notice';
 
 export function OfflineNotice({ style = styles.banner }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import { useTranslation } from 'react-i18next';
-import { useBusinessProfile } from '../../hooks/useBusinessProfile';
+import { useBusinessProfile } from '../../store/resources/account';
 import { Notice } from '../common/Notice';
 import { SwitchRow } from '../common/SwitchRow';
 

@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { useCity } from '../../hooks/useCity';
+import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { formatMoney } from '../../utils/format';
 import { DetailTable } from '../common/DetailTable';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, size, space } from '../../constants/layout';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/screenRoom';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { RouteDot } from '../places/RouteBox';

@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { colors } from '../../constants/colors';
-import { useCities } from '../../hooks/useCities';
+import { useCities } from '../../store/resources/service';
 import { MapLine } from './MapCanvas';
 import { MapFrame } from './MapFrame';
 import { PlacePin } from './PlacePin';

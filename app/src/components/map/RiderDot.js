@@ -1,10 +1,10 @@
 import Svg, { Circle } from 'react-native-svg';
 import { colors } from '../../constants/colors';
-import { currentPosition, useLocationStore } from '../../store/locationStore';
+import { currentPosition, useRiderPosition } from '../../store/locationStore';
 import { MapMarker } from './MapCanvas';
 
 export function RiderDot() {
-  const position = useLocationStore(currentPosition);
+  const position = useRiderPosition(currentPosition);
   if (!position) return null;
   return (
     <MapMarker point={position} layer={1} testID="rider-dot">

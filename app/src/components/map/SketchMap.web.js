@@ -2,7 +2,7 @@ import L from 'leaflet';
 import { useMemo } from 'react';
 import { mapColors } from '../../constants/mapColors';
 import { useLandOutlines } from '../../hooks/useLandOutlines';
-import { useMapLabels } from '../../hooks/useMapLabels';
+import { useMapLabels } from '../../store/resources/places';
 import { districtsAround } from '../../utils/districtsAround';
 import { labelsThatFit } from '../../utils/mapLabels';
 import { CityNames } from './CityNames';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, selectedStyle, space } from '../../constants/layout';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/screenRoom';
 import { formatMoney } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
-import { useSecondsLeft } from '../../hooks/useSecondsLeft';
+import { useSecondsLeft } from '../../hooks/clock';
 import { AppText } from '../common/AppText';
 
 const HURRY_S = 8;

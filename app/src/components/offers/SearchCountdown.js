@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
-import { useSecondsLeft } from '../../hooks/useSecondsLeft';
+import { useSecondsLeft } from '../../hooks/clock';
 import { formatCountdown } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../hooks/useOnline';
 import { useStartSearch } from '../../hooks/useStartSearch';
+import { useOnline } from '../../store/connectionStore';
 import { tripOf, useDraftStore } from '../../store/draftStore';
 import { setupScreenFor } from '../../utils/setupScreenFor';
 import { Button } from '../common/Button';

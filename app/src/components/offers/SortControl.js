@@ -2,7 +2,7 @@ import { OFFER_SORTS } from '@citycab/core/offerOrder.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/screenRoom';
 import { setOfferSort, usePreferencesStore } from '../../store/preferencesStore';
 import { formatDuration, formatMoney, formatRating } from '../../utils/format';
 import { Segmented } from '../common/Segmented';

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../hooks/useOnline';
-import { useSetDefaultPayment } from '../../hooks/useWalletActions';
+import { useChange } from '../../store/changes';
+import { useOnline } from '../../store/connectionStore';
+import { saveProfile } from '../../store/resources/account';
 import { useSessionStore } from '../../store/sessionStore';
 import { choiceOf, paymentOptions } from '../../utils/paymentChoices';
 import { RefusalNotice } from '../common/RefusalNotice';
-import { PaymentOptionList } from './PaymentOptionList';
 import { Section } from '../common/Section';
+import { PaymentOptionList } from './PaymentOptionList';
 
 export function DefaultPayment({ wallets }) {
   const { t } = useTranslation();
   const online = useOnline();
   const user = useSessionStore((state) => state.user);
-  const save = useSetDefaultPayment();
+  const save = useChange(saveProfile);
 
   return (
     <Section title={t('wallets.defaultMode')}>
@@ -20,7 +21,9 @@ export function DefaultPayment({ wallets }) {
         options={paymentOptions({ methods: ['cash', 'wallet'], wallets })}
         value={choiceOf(user?.defaultPayment, user?.defaultWalletId)}
         disabled={!online}
-        onChange={save.run}
+        onChange={({ paymentMethod, walletId }) =>
+          save.run({ defaultPayment: paymentMethod, defaultWalletId: walletId })
+        }
       />
       <RefusalNotice error={save.error} onRetry={save.retry} />
     </Section>

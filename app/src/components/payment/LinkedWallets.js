@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../constants/colors';
-import { useOnline } from '../../hooks/useOnline';
-import { useUnlinkWallet } from '../../hooks/useWalletActions';
+import { useChange } from '../../store/changes';
+import { useOnline } from '../../store/connectionStore';
+import { unlinkWallet } from '../../store/resources/payments';
 import { availableText } from '../../utils/paymentText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { LinkWalletSheet } from './LinkWalletSheet';
 import { Section } from '../common/Section';
+import { LinkWalletSheet } from './LinkWalletSheet';
 import { WalletRow } from './WalletRow';
 
 export function LinkedWallets({ wallets }) {
@@ -20,7 +21,7 @@ export function LinkedWallets({ wallets }) {
   // Apart from `sheet`, so that the question keeps its name while it slides away.
   const [leaving, setLeaving] = useState(null);
   const close = () => setSheet(null);
-  const unlink = useUnlinkWallet({ onSuccess: close });
+  const unlink = useChange(unlinkWallet, { onSuccess: close });
 
   function renderRow(wallet) {
     const { id, provider, balance } = wallet;

@@ -1,7 +1,7 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../store/connectionStore';
 import { formatMoney } from '../../utils/format';
 import { choiceOf, optionFor } from '../../utils/paymentChoices';
 import { Button } from '../common/Button';

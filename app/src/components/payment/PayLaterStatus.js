@@ -1,12 +1,12 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
-import { usePaymentAccount } from '../../hooks/usePaymentAccount';
+import { usePaymentAccount } from '../../store/resources/payments';
 import { formatMoney } from '../../utils/format';
 import { payLaterLeft } from '../../utils/paymentChoices';
 import { ListRow } from '../common/ListRow';
 import { QueryState } from '../common/QueryState';
-import { Skeleton } from '../common/Skeleton';
 import { Section } from '../common/Section';
+import { Skeleton } from '../common/Skeleton';
 
 export function PayLaterStatus() {
   const { t } = useTranslation();

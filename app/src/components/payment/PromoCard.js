@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
-import { useCities } from '../../hooks/useCities';
+import { useCities } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { formatMoney } from '../../utils/format';
 import { AppText } from '../common/AppText';

@@ -1,8 +1,8 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../hooks/useOnline';
 import { useReceipt } from '../../hooks/useReceipt';
+import { useOnline } from '../../store/connectionStore';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { RefusalNotice } from '../common/RefusalNotice';

@@ -1,6 +1,6 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/screenRoom';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 

@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../constants/colors';
-import { usePaymentAccount } from '../../hooks/usePaymentAccount';
-import { useLinkWallet } from '../../hooks/useWalletActions';
-import { useWallets } from '../../hooks/useWallets';
+import { useChange } from '../../store/changes';
+import { linkWallet, usePaymentAccount, useWallets } from '../../store/resources/payments';
 import { AppText } from '../common/AppText';
 import { QueryState } from '../common/QueryState';
 import { RefusalNotice } from '../common/RefusalNotice';
@@ -15,19 +13,15 @@ export function WalletsToLink({ onLinked }) {
   const { t } = useTranslation();
   const account = usePaymentAccount();
   const linked = useWallets().data ?? [];
-  const link = useLinkWallet({ onSuccess: onLinked });
-  const [chosen, setChosen] = useState(null);
+  const link = useChange(linkWallet, { onSuccess: onLinked });
 
   function renderRow(provider) {
     const action = {
       title: t('wallets.link'),
       label: t('wallets.linkNamed', { provider }),
-      busy: link.busy && provider === chosen,
+      busy: link.busy && provider === link.variables,
       disabled: link.busy,
-      onPress() {
-        setChosen(provider);
-        link.run(provider);
-      },
+      onPress: () => link.run(provider),
     };
     return <WalletRow key={provider} title={provider} action={action} />;
   }

@@ -1,14 +1,14 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
-import { usePlaceAt } from '../../hooks/usePlaceAt';
 import { refusalText } from '../../i18n/refusalText';
-import { currentPosition, useLocationStore } from '../../store/locationStore';
+import { currentPosition, useRiderPosition } from '../../store/locationStore';
+import { usePlaceAt } from '../../store/resources/places';
 import { ListRow } from '../common/ListRow';
 
 /** Chooses where the rider is. Until that is known, a tap tries again. */
 export function CurrentLocationRow({ onChoose }) {
   const { t } = useTranslation();
-  const location = useLocationStore();
+  const location = useRiderPosition();
   const here = usePlaceAt(currentPosition(location));
 
   function describe() {

@@ -1,7 +1,7 @@
 import { metresBetween } from '@citycab/core/geo.js';
 import { colors } from '../../constants/colors';
 import { iconOfPlace } from '../../constants/placeIcons';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/screenRoom';
 import { formatDistance } from '../../utils/format';
 import { matchedParts } from '../../utils/matchedParts';
 import { AppText } from '../common/AppText';

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
 import { radius, shadow, size, space } from '../../constants/layout';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/screenRoom';
 import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
 import { IconButton } from '../common/IconButton';

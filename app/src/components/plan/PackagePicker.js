@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../../constants/layout';
-import { useNarrowScreen } from '../../hooks/useNarrowScreen';
+import { useNarrowScreen } from '../../hooks/screenRoom';
 import { Chip } from '../common/Chip';
 import { Row } from '../common/Row';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useOpenBookings } from '../../hooks/useOpenBookings';
+import { useOpenBookings } from '../../store/resources/bookings';
 import { formatDistance, formatDuration } from '../../utils/format';
 import { screenForBooking } from '../../utils/screenForBooking';
 import { Button } from '../common/Button';

@@ -1,8 +1,8 @@
 import { cityAt } from '@citycab/core/geo.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCityAt } from '../../hooks/useCityAt';
 import { useDraftStore } from '../../store/draftStore';
+import { useCityAt } from '../../store/resources/service';
 import { setupScreenFor } from '../../utils/setupScreenFor';
 import { RefusalNotice } from '../common/RefusalNotice';
 

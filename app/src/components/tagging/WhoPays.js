@@ -1,8 +1,7 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePaymentMethods } from '../../hooks/usePaymentMethods';
-import { useWallets } from '../../hooks/useWallets';
+import { usePaymentMethods, useWallets } from '../../store/resources/payments';
 import { useSessionStore } from '../../store/sessionStore';
 import { Notice } from '../common/Notice';
 import { LinkWalletSheet } from '../payment/LinkWalletSheet';

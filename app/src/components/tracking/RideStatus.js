@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../constants/colors';
-import { useSecondsLeft } from '../../hooks/useSecondsLeft';
+import { useSecondsLeft } from '../../hooks/clock';
 import { AppText } from '../common/AppText';
 
 const Detail = ({ children }) => <AppText color={colors.textMuted}>{children}</AppText>;

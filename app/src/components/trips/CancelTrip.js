@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCancelBooking } from '../../hooks/useCancelBooking';
-import { useOnline } from '../../hooks/useOnline';
+import { useChange } from '../../store/changes';
+import { useOnline } from '../../store/connectionStore';
+import { cancelBooking } from '../../store/resources/bookings';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
@@ -10,7 +11,7 @@ export function CancelTrip({ booking, when }) {
   const { t } = useTranslation();
   const online = useOnline();
   const [isAsking, setAsking] = useState(false);
-  const cancel = useCancelBooking({ onSuccess: () => setAsking(false) });
+  const cancel = useChange(cancelBooking, { subject: booking.id, onSuccess: () => setAsking(false) });
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { hasEnded } from '@citycab/core/bookingStates.js';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/colors';
-import { useCity } from '../../hooks/useCity';
+import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { meterText, tripFareText, tripKindText } from '../../utils/tripText';
 import { AppText } from '../common/AppText';

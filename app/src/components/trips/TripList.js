@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { isLive } from '@citycab/core/bookingStates.js';
+import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/layout';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../store/connectionStore';
 import { screenForBooking } from '../../utils/screenForBooking';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';

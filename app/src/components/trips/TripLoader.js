@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useTrip } from '../../hooks/useTrip';
+import { useTrip } from '../../store/resources/trips';
 import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
 

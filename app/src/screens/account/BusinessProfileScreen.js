@@ -1,6 +1,5 @@
 import { parseEmail } from '@citycab/core/email.js';
 import { gstinChecksOut, parseGstin } from '@citycab/core/gstin.js';
-import { useQueryClient } from '@tanstack/react-query';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../components/account/DiscardGuard';
@@ -12,27 +11,25 @@ import { Notice } from '../../components/common/Notice';
 import { QueryState } from '../../components/common/QueryState';
 import { Screen } from '../../components/common/Screen';
 import { colors } from '../../constants/colors';
-import { BUSINESS_KEY, useBusinessProfile } from '../../hooks/useBusinessProfile';
 import { useSavingForm } from '../../hooks/useSavingForm';
+import { saveBusinessProfile, useBusinessProfile } from '../../store/resources/account';
 import { businessRules } from '../../utils/formRules';
 
 const NO_PROFILE = { company: '', gstin: '', billingEmail: '' };
 
-const saveProfile = (send, { company, gstin, billingEmail }) =>
-  send.put('/me/business', {
-    company: company.trim(),
-    gstin: parseGstin(gstin),
-    billingEmail: parseEmail(billingEmail),
-  });
+const tidied = ({ company, gstin, billingEmail }) => ({
+  company: company.trim(),
+  gstin: parseGstin(gstin),
+  billingEmail: parseEmail(billingEmail),
+});
 
 function BusinessForm({ profile: { company, gstin, billingEmail } }) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const { form, save } = useSavingForm({
     initialValues: { company, gstin, billingEmail },
     rules: businessRules,
-    submit: saveProfile,
-    onSaved: (saved) => queryClient.setQueryData(BUSINESS_KEY, saved),
+    change: saveBusinessProfile,
+    toVariables: tidied,
   });
   const typedGstin = parseGstin(form.values.gstin);
 

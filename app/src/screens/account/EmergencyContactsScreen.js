@@ -10,7 +10,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { QueryState } from '../../components/common/QueryState';
 import { Screen } from '../../components/common/Screen';
 import { colors } from '../../constants/colors';
-import { useEmergencyContacts } from '../../hooks/useEmergencyContacts';
+import { useEmergencyContacts } from '../../store/resources/safety';
 
 const SLOTS = Array.from({ length: LIMITS.contacts }, (_, index) => index + 1);
 

@@ -9,16 +9,17 @@ import { BookingRefusal } from '../../components/confirm/BookingRefusal';
 import { Checkout } from '../../components/confirm/Checkout';
 import { ChosenOffer } from '../../components/confirm/ChosenOffer';
 import { ConfirmFrame } from '../../components/confirm/ConfirmFrame';
-import { Proposal } from '../../components/confirm/Proposal';
 import { ConfirmPart } from '../../components/confirm/ConfirmPart';
+import { Proposal } from '../../components/confirm/Proposal';
 import { TripDetails } from '../../components/confirm/TripDetails';
 import { OfferCountdown } from '../../components/offers/OfferCountdown';
-import { useAcceptOffer } from '../../hooks/useAcceptOffer';
+import { useLargeText } from '../../hooks/screenRoom';
 import { useChoices } from '../../hooks/useChoices';
 import { useChosenOffer } from '../../hooks/useChosenOffer';
-import { useLargeText } from '../../hooks/useLargeText';
-import { useOnline } from '../../hooks/useOnline';
 import { useSearch } from '../../hooks/useSearch';
+import { useChange } from '../../store/changes';
+import { useOnline } from '../../store/connectionStore';
+import { acceptOffer, isOfferLost } from '../../store/resources/requests';
 import { compareWithEstimate } from '../../utils/describeOffer';
 import { describePrice } from '../../utils/describePrice';
 
@@ -28,7 +29,11 @@ function Terms({ booking, phase, offer, lost, proposal }) {
   const online = useOnline();
   const largeText = useLargeText();
   const choices = useChoices(booking.cityId);
-  const accept = useAcceptOffer({ onPromoRefused: choices.promoCheck.recheck });
+  const accept = useChange(acceptOffer, {
+    subject: booking.id,
+    onError: ({ code }) =>
+      choices.promo && ['PROMO_INVALID', 'FARE_CHANGED'].includes(code) && choices.promoCheck.recheck(),
+  });
 
   const { promo } = choices;
   const classFare = fareOfClass(booking, offer.carClass);
@@ -38,7 +43,8 @@ function Terms({ booking, phase, offer, lost, proposal }) {
   const price = describePrice({ low: offer.fare }, promo);
   const busy = accept.busy || phase === 'booked';
   const loss = busy ? null : phase === 'over' ? 'searchOver' : lost;
-  const confirm = () => accept.run(offer, { ...choices.body, expectedAmountDue: payableOn(offer.fare, promo) });
+  const confirm = () =>
+    accept.run({ offer, choices: { ...choices.body, expectedAmountDue: payableOn(offer.fare, promo) } });
 
   function take({ id }) {
     accept.reset();
@@ -49,7 +55,7 @@ function Terms({ booking, phase, offer, lost, proposal }) {
     if (!loss) {
       return (
         <>
-          <BookingRefusal action={accept} onRetry={confirm} />
+          {!isOfferLost(accept.error) && <BookingRefusal action={accept} onRetry={confirm} />}
           <OfferCountdown wide offer={offer} t={t} />
         </>
       );

@@ -15,12 +15,13 @@ import { ConfirmFrame } from '../../components/confirm/ConfirmFrame';
 import { ConfirmPart } from '../../components/confirm/ConfirmPart';
 import { TripDetails } from '../../components/confirm/TripDetails';
 import { useChoices } from '../../hooks/useChoices';
-import { useCity } from '../../hooks/useCity';
-import { useOnline } from '../../hooks/useOnline';
-import { useOpenBookings } from '../../hooks/useOpenBookings';
-import { useQuote } from '../../hooks/useQuote';
-import { useScheduleRide } from '../../hooks/useScheduleRide';
+import { useChange } from '../../store/changes';
+import { useOnline } from '../../store/connectionStore';
 import { tripOf, useDraftStore } from '../../store/draftStore';
+import { useOpenBookings } from '../../store/resources/bookings';
+import { useQuote } from '../../store/resources/pricing';
+import { scheduleRide } from '../../store/resources/requests';
+import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { describePrice } from '../../utils/describePrice';
 import { finishBooking } from './finishBooking';
@@ -33,9 +34,10 @@ function Terms({ draft, quote, fare }) {
   const choices = useChoices(quote.data.cityId);
   const { upcoming } = useOpenBookings();
   const showTrips = () => finishBooking(navigation, 'Trips');
-  const schedule = useScheduleRide({
+  const schedule = useChange(scheduleRide, {
     onSuccess: showTrips,
-    onPriceRefused() {
+    onError({ code }) {
+      if (code !== 'FARE_CHANGED' && code !== 'PROMO_INVALID') return;
       quote.refetch();
       if (choices.promo) choices.promoCheck.recheck();
     },
@@ -46,11 +48,9 @@ function Terms({ draft, quote, fare }) {
   const isExact = fareMode === 'exact';
   const price = describePrice(isExact ? { low: fare.estimate } : fare, choices.promo);
   const busy = schedule.busy || Boolean(schedule.result);
-  // Until it is known whether the first try booked, only that same request may be sent, or it could book twice.
-  const inDoubt = Boolean(schedule.error?.outcomeUnknown);
   const hasTwin = !busy && upcoming.some((other) => Date.parse(other.scheduledAt) === Date.parse(scheduledAt));
 
-  const book = () =>
+  const confirm = () =>
     schedule.run({
       ...trip,
       ...choices.body,
@@ -60,7 +60,6 @@ function Terms({ draft, quote, fare }) {
       expectedFare: fare.estimate,
       expectedAmountDue: isExact ? payableOn(fare.estimate, choices.promo) : undefined,
     });
-  const confirm = inDoubt ? schedule.retry : book;
 
   return (
     <ConfirmFrame
@@ -98,12 +97,7 @@ function Terms({ draft, quote, fare }) {
       <ConfirmPart>
         <TripDetails trip={trip} route={quote.data} tariff={fare.tariff} />
       </ConfirmPart>
-      <Checkout
-        choices={choices}
-        price={price}
-        promise={tripType === 'rental' ? 'rental' : fareMode}
-        locked={busy || inDoubt}
-      />
+      <Checkout choices={choices} price={price} promise={tripType === 'rental' ? 'rental' : fareMode} locked={busy} />
     </ConfirmFrame>
   );
 }

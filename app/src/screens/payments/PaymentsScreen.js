@@ -7,8 +7,8 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { DefaultPayment } from '../../components/payment/DefaultPayment';
 import { LinkedWallets } from '../../components/payment/LinkedWallets';
 import { PayLaterStatus } from '../../components/payment/PayLaterStatus';
-import { useConfig } from '../../hooks/useConfig';
-import { useWallets } from '../../hooks/useWallets';
+import { useWallets } from '../../store/resources/payments';
+import { useConfig } from '../../store/resources/service';
 
 function OnlinePayments() {
   const query = useWallets();

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -8,11 +7,11 @@ import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { PromoCard } from '../../components/payment/PromoCard';
 import { colors } from '../../constants/colors';
-import { api } from '../../services/api';
+import { usePromos } from '../../store/resources/promos';
 
 export function PromosScreen() {
   const { t } = useTranslation();
-  const query = useQuery({ queryKey: ['promos'], queryFn: ({ signal }) => api.get('/promos', { signal }) });
+  const query = usePromos();
 
   return (
     <Screen title={t('promos.title')}>

@@ -19,7 +19,7 @@ import { SideMenu } from '../../components/menu/SideMenu';
 import { MapScreen } from '../../components/plan/MapScreen';
 import { space } from '../../constants/layout';
 import { useHome } from '../../hooks/useHome';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../store/connectionStore';
 
 export function HomeScreen() {
   const { t } = useTranslation();

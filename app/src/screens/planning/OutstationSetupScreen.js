@@ -6,7 +6,7 @@ import { DraftRoute } from '../../components/places/DraftRoute';
 import { ClassPicker } from '../../components/plan/ClassPicker';
 import { PlanScreen } from '../../components/plan/PlanScreen';
 import { ReturnField } from '../../components/schedule/ReturnField';
-import { usePickupWindow } from '../../hooks/usePickupWindow';
+import { usePickupWindow } from '../../hooks/clock';
 import { useTripPlan } from '../../hooks/useTripPlan';
 import { serverNow } from '../../services/serverClock';
 import { suggestedReturn } from '../../utils/pickerWindow';

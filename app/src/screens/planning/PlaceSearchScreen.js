@@ -15,11 +15,11 @@ import { RouteBox } from '../../components/places/RouteBox';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { usePlaceChoice } from '../../hooks/usePlaceChoice';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useRiderPickup } from '../../hooks/useRiderPickup';
 import { useDraftStore } from '../../store/draftStore';
-import { useLocationStore } from '../../store/locationStore';
+import { useRiderPosition } from '../../store/locationStore';
 import { useRecentPlacesStore } from '../../store/recentPlacesStore';
+import { usePlaceSearch } from '../../store/resources/places';
 
 /** Params: the `field` to fill first, and `alone` and `next` as in usePlaceChoice. */
 export function PlaceSearchScreen({ navigation, route: { params } }) {
@@ -28,7 +28,7 @@ export function PlaceSearchScreen({ navigation, route: { params } }) {
   const draft = useDraftStore();
   const isFocused = useIsFocused();
   const recent = useRecentPlacesStore((store) => store.places);
-  const position = useLocationStore((location) => location.position);
+  const position = useRiderPosition((location) => location.position);
   const choice = usePlaceChoice(params);
   useRiderPickup();
 

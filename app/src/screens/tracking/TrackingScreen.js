@@ -8,9 +8,10 @@ import { Screen } from '../../components/common/Screen';
 import { LiveRide } from '../../components/tracking/LiveRide';
 import { RideWithoutDriver } from '../../components/tracking/RideWithoutDriver';
 import { useAfterClose } from '../../hooks/useAfterClose';
-import { useCancelBooking } from '../../hooks/useCancelBooking';
 import { useIsReconnecting } from '../../hooks/useIsReconnecting';
-import { useTrip } from '../../hooks/useTrip';
+import { useChange } from '../../store/changes';
+import { cancelBooking } from '../../store/resources/bookings';
+import { useTrip } from '../../store/resources/trips';
 
 export function TrackingScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -21,7 +22,10 @@ export function TrackingScreen({ navigation, route }) {
 
   const [isAsking, setAsking] = useState(false);
   const { closeThen, onClosed } = useAfterClose(() => setAsking(false));
-  const cancel = useCancelBooking({ onSuccess: () => closeThen(() => navigation.popToTop()) });
+  const cancel = useChange(cancelBooking, {
+    subject: bookingId,
+    onSuccess: () => closeThen(() => navigation.popToTop()),
+  });
 
   const isFocused = useIsFocused();
   // All that is left to learn of a tag undone while the phone was not listening.

@@ -18,7 +18,7 @@ import { TripLoader } from '../../components/trips/TripLoader';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { useSavingForm } from '../../hooks/useSavingForm';
-import { refreshBooking } from '../../store/bookingCache';
+import { rateTrip } from '../../store/resources/trips';
 import { tagsFor } from '../../utils/ratingTags';
 
 const RULES = object({
@@ -31,9 +31,14 @@ function RatingForm({ booking: { id, driver }, navigation }) {
   const { form, save } = useSavingForm({
     initialValues: { stars: 0, tags: [], comment: '' },
     rules: RULES,
-    submit: (send, { stars, tags, comment }) =>
-      send.post(`/bookings/${id}/rating`, { stars, comment, tags: tags.filter((tag) => tagsFor(stars).includes(tag)) }),
-    onSaved: () => refreshBooking(id),
+    change: rateTrip,
+    subject: id,
+    toVariables: ({ stars, tags, comment }) => ({
+      bookingId: id,
+      stars,
+      comment,
+      tags: tags.filter((tag) => tagsFor(stars).includes(tag)),
+    }),
   });
   const { values, errors, setFieldValue, submitForm } = form;
   // In an effect, so that the guard has already stood down.

@@ -7,9 +7,9 @@ import { RouteSummary } from '../../components/ride/RouteSummary';
 import { TagForm } from '../../components/tagging/TagForm';
 import { WhoPays } from '../../components/tagging/WhoPays';
 import { TripDriver } from '../../components/trips/TripDriver';
-import { useAction } from '../../hooks/useAction';
-import { useBooking } from '../../hooks/useBooking';
-import { rememberBooking } from '../../store/bookingCache';
+import { useChange } from '../../store/changes';
+import { useBooking } from '../../store/resources/bookings';
+import { tagRide } from '../../store/resources/trips';
 import { screenForBooking } from '../../utils/screenForBooking';
 
 function Tagged({ tagged, navigation }) {
@@ -31,7 +31,7 @@ function Tagged({ tagged, navigation }) {
 
 export function TagRideScreen({ navigation }) {
   const { t } = useTranslation();
-  const tag = useAction(async (send, cab) => rememberBooking(await send.post('/tags', cab)));
+  const tag = useChange(tagRide);
   if (tag.result) return <Tagged tagged={tag.result} navigation={navigation} />;
 
   return (

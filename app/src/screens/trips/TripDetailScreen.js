@@ -15,7 +15,7 @@ import { TripDriver } from '../../components/trips/TripDriver';
 import { TripFacts } from '../../components/trips/TripFacts';
 import { TripLoader } from '../../components/trips/TripLoader';
 import { TripStatus } from '../../components/trips/TripStatus';
-import { useCity } from '../../hooks/useCity';
+import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { formatMoney } from '../../utils/format';
 import { screenForBooking } from '../../utils/screenForBooking';

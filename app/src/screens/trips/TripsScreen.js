@@ -6,8 +6,8 @@ import { Screen } from '../../components/common/Screen';
 import { Segmented } from '../../components/common/Segmented';
 import { TripList } from '../../components/trips/TripList';
 import { space } from '../../constants/layout';
-import { useOpenBookings } from '../../hooks/useOpenBookings';
-import { usePastTrips } from '../../hooks/usePastTrips';
+import { useOpenBookings } from '../../store/resources/bookings';
+import { usePastTrips } from '../../store/resources/trips';
 
 const TABS = ['upcoming', 'past'];
 

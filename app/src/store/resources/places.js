@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { api } from '../services/api';
+import { api } from '../../services/api';
 
 const PAUSE_MS = 150;
 
@@ -30,4 +30,31 @@ export function usePlaceSearch(text, { near, preferTowns }) {
     placeholderData: (places, query) =>
       places?.length > 0 && continues(query.queryKey[1].q, text) ? places : undefined,
   });
+}
+
+// To about a metre, so that a phone lying still asks once.
+const rounded = (degrees) => Number(degrees.toFixed(5));
+
+/** The Place at a point: the server's name for it, at exactly that point. */
+export function usePlaceAt(point) {
+  const params = point && { lat: rounded(point.lat), lng: rounded(point.lng) };
+  return useQuery({
+    queryKey: ['placeAt', params],
+    queryFn: async ({ signal }) => ({ ...(await api.get('/places/reverse', { params, signal })), ...params }),
+    enabled: Boolean(point),
+    staleTime: Infinity,
+  });
+}
+
+const NONE = [];
+
+/** A city's best-known places. Without them the map is plainer, but still right. */
+export function useMapLabels(cityId) {
+  const { data = NONE } = useQuery({
+    queryKey: ['mapLabels', cityId],
+    queryFn: ({ signal }) => api.get('/places/labels', { params: { cityId }, signal }),
+    enabled: Boolean(cityId),
+    staleTime: Infinity,
+  });
+  return data;
 }

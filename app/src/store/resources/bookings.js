@@ -1,9 +1,15 @@
-import { hasEnded } from '@citycab/core/bookingStates.js';
+import { hasEnded, isLive } from '@citycab/core/bookingStates.js';
 import { LIMITS } from '@citycab/core/limits.js';
-import { KEPT_ON_PHONE, queryClient } from '../lib/queryClient';
-import { api } from '../services/api';
-import { knownOffers, reconcileOffers } from './offersStore';
-import { rememberPing } from './pingStore';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { KEPT_ON_PHONE, queryClient, refresh } from '../../lib/queryClient';
+import { api } from '../../services/api';
+import { watchBooking } from '../../services/realtime';
+import { serverNow } from '../../services/serverClock';
+import { defineChange } from '../changes';
+import { useConnectionStore } from '../connectionStore';
+import { knownOffers, reconcileOffers } from '../offersStore';
+import { rememberPing } from '../pingStore';
 
 const OPEN_KEY = ['bookings', 'open'];
 // Room for rides that are live beside the most that can be booked ahead.
@@ -19,13 +25,7 @@ export function onBookingChange(listener) {
   return () => listeners.delete(listener);
 }
 
-export async function refreshBookingLists() {
-  const lists = { queryKey: ['bookings'] };
-  // A list's first fetch is never restarted, and its answer may predate what we are after.
-  const isFirstFetch = queryClient.isFetching({ ...lists, predicate: ({ state }) => state.data === undefined }) > 0;
-  await queryClient.invalidateQueries(lists);
-  if (isFirstFetch) await queryClient.invalidateQueries(lists);
-}
+export const refreshBookingLists = () => refresh(['bookings']);
 
 function withBooking(open, booking) {
   if (hasEnded(booking.status)) return open.filter(({ id }) => id !== booking.id);
@@ -61,7 +61,7 @@ export const wasFetchedWhole = (booking) => booking.payments !== undefined;
 /** A search that has just begun is whole as it stands: it has no offers or payments to wait for. */
 export const rememberNewSearch = (booking) => rememberBooking({ ...booking, payments: [] });
 
-export const bookingQuery = (bookingId) => ({
+const bookingQuery = (bookingId) => ({
   queryKey: keyOf(bookingId),
   // The list is kept on the phone, so a live ride can be shown after a restart with no network.
   initialData: () => knownOpen().find(({ id }) => id === bookingId),
@@ -74,9 +74,8 @@ export const bookingQuery = (bookingId) => ({
   },
 });
 
-/** Asks the server again, even if it is being asked now: that answer may predate what we are after. */
 export async function refreshBooking(bookingId) {
-  await queryClient.cancelQueries({ queryKey: keyOf(bookingId) }, { revert: false, silent: true });
+  await refresh(keyOf(bookingId), 'none');
   await queryClient.prefetchQuery(bookingQuery(bookingId));
 }
 
@@ -102,3 +101,51 @@ export function hearBooking(booking) {
     refreshBookingLists();
   }
 }
+
+const SAFETY_INTERVAL_MS = 15_000;
+const WITHOUT_SOCKET_MS = 3000;
+const PAST_DEADLINE_MS = 1000;
+
+// The socket carries every change, but an event can be lost with a server.
+function nextCheck({ state: { data: booking, error } }, intervalMs) {
+  if (!booking || error?.status === 404) return false;
+  const untilDeadline = booking.status === 'searching' ? Date.parse(booking.searchExpiresAt) - serverNow() : Infinity;
+  if (untilDeadline < intervalMs) return Math.max(0, untilDeadline) + PAST_DEADLINE_MS;
+  return isLive(booking.status) || booking.paymentStatus === 'pending' ? intervalMs : false;
+}
+
+/** The query of one booking, kept current while the component is mounted. */
+export function useBooking(bookingId) {
+  useEffect(() => (bookingId ? watchBooking(bookingId) : undefined), [bookingId]);
+  // Some networks let calls through and block sockets.
+  const deaf = useConnectionStore(({ online, socketConnected }) => online && !socketConnected);
+  return useQuery({
+    ...bookingQuery(bookingId),
+    enabled: Boolean(bookingId),
+    refetchInterval: (query) => nextCheck(query, deaf ? WITHOUT_SOCKET_MS : SAFETY_INTERVAL_MS),
+  });
+}
+
+/** The ride that is happening now, if any, and those booked for later, soonest first. */
+export function useOpenBookings() {
+  const query = useQuery(openBookingsQuery);
+  const { data } = query;
+  const groups = useMemo(() => {
+    const open = data ?? [];
+    const live = open.filter(({ status }) => isLive(status));
+    return {
+      live: live.find(({ status }) => status === 'on_trip') ?? live[0] ?? null,
+      upcoming: open
+        .filter(({ status }) => !isLive(status))
+        .sort((a, b) => Date.parse(a.scheduledAt) - Date.parse(b.scheduledAt)),
+    };
+  }, [data]);
+  return { ...groups, query };
+}
+
+export const cancelBooking = defineChange({
+  name: 'cancelBooking',
+  call: (bookingId) => ({ url: `/bookings/${bookingId}/cancel` }),
+  onAnswer: rememberBooking,
+  onRefusal: (_, bookingId) => refreshBooking(bookingId),
+});

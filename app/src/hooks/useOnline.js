@@ -1,3 +1,0 @@
-import { useConnectionStore } from '../store/connectionStore';
-
-export const useOnline = () => useConnectionStore((state) => state.online);

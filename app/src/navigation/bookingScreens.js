@@ -1,4 +1,0 @@
-import { ConfirmScreen } from '../screens/booking/ConfirmScreen';
-import { OffersScreen } from '../screens/booking/OffersScreen';
-
-export const bookingScreens = { Offers: OffersScreen, Confirm: ConfirmScreen };

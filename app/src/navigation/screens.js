@@ -1,0 +1,51 @@
+import { BusinessProfileScreen } from '../screens/account/BusinessProfileScreen';
+import { EmergencyContactsScreen } from '../screens/account/EmergencyContactsScreen';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { ConfirmScreen } from '../screens/booking/ConfirmScreen';
+import { OffersScreen } from '../screens/booking/OffersScreen';
+import { PaymentScreen } from '../screens/payments/PaymentScreen';
+import { PaymentsScreen } from '../screens/payments/PaymentsScreen';
+import { PromosScreen } from '../screens/payments/PromosScreen';
+import { ChooseClassScreen } from '../screens/planning/ChooseClassScreen';
+import { HomeScreen } from '../screens/planning/HomeScreen';
+import { OutstationSetupScreen } from '../screens/planning/OutstationSetupScreen';
+import { PickOnMapScreen } from '../screens/planning/PickOnMapScreen';
+import { PlaceSearchScreen } from '../screens/planning/PlaceSearchScreen';
+import { RentalSetupScreen } from '../screens/planning/RentalSetupScreen';
+import { ScheduleScreen } from '../screens/planning/ScheduleScreen';
+import { CodeScreen } from '../screens/signIn/CodeScreen';
+import { ProfileSetupScreen } from '../screens/signIn/ProfileSetupScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { TrackingScreen } from '../screens/tracking/TrackingScreen';
+import { RateTripScreen } from '../screens/trips/RateTripScreen';
+import { TagRideScreen } from '../screens/trips/TagRideScreen';
+import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
+import { TripsScreen } from '../screens/trips/TripsScreen';
+
+/** Every screen, by the stage of a rider's session. The first screen of a stage is where it starts. */
+export const STAGES = {
+  signIn: { SignIn: SignInScreen, Code: CodeScreen },
+  profileSetup: { ProfileSetup: ProfileSetupScreen },
+  riding: {
+    Home: HomeScreen,
+    PlaceSearch: PlaceSearchScreen,
+    PickOnMap: PickOnMapScreen,
+    ChooseClass: ChooseClassScreen,
+    RentalSetup: RentalSetupScreen,
+    OutstationSetup: OutstationSetupScreen,
+    Schedule: ScheduleScreen,
+    Offers: OffersScreen,
+    Confirm: ConfirmScreen,
+    Tracking: TrackingScreen,
+    Payment: PaymentScreen,
+    RateTrip: RateTripScreen,
+    Trips: TripsScreen,
+    TripDetail: TripDetailScreen,
+    TagRide: TagRideScreen,
+    Payments: PaymentsScreen,
+    Promos: PromosScreen,
+    Profile: ProfileScreen,
+    BusinessProfile: BusinessProfileScreen,
+    EmergencyContacts: EmergencyContactsScreen,
+  },
+};
