@@ -41,7 +41,7 @@ describe('Profile', () => {
     await fill('Name', 'Asha Verma');
     await whileOffline(async () => {
       await tap('Save');
-      await screen.findByText(/No answer from the server/);
+      await screen.findByText(/We cannot tell yet/);
     });
     await tap('Save');
     await screen.findByText('Profile saved.');
