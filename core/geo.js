@@ -10,7 +10,7 @@ export function metresBetween(a, b) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
 
-function encloses(corners, { lat, lng }) {
+export function encloses(corners, { lat, lng }) {
   let inside = false;
   let previous = corners[corners.length - 1];
   for (const corner of corners) {
@@ -23,6 +23,13 @@ function encloses(corners, { lat, lng }) {
   return inside;
 }
 
-/** The active city whose service area holds the point, or null. */
+/** The sides of an outline, as [from, to]. */
+export const sidesOf = (corners) => corners.map((corner, at) => [corner, corners[(at + 1) % corners.length]]);
+
+const sizeOf = ({ serviceArea }) =>
+  Math.abs(sidesOf(serviceArea).reduce((sum, [from, to]) => sum + from.lng * to.lat - to.lng * from.lat, 0));
+
+/** The active city whose service area holds the point, or null. Where areas overlap, it is the smallest. */
 export const cityAt = (cities, point) =>
-  cities.find((city) => city.active && encloses(city.serviceArea, point)) ?? null;
+  cities.filter((city) => city.active && encloses(city.serviceArea, point)).sort((a, b) => sizeOf(a) - sizeOf(b))[0] ??
+  null;

@@ -122,7 +122,7 @@ browserTest(
     await button(page, 'Choose a time').click();
 
     await pickTime(page, PICKUP, { Date: 'Fri, 7 Mar', Hour: '6 pm', Minute: ':00' });
-    await page.getByRole('group', { name: RETURN }).getByText('The return must be after the trip starts').waitFor();
+    await page.getByRole('group', { name: RETURN }).getByText('The return must be after').waitFor();
     assert.ok(await button(page, 'Continue').isDisabled());
     await saveScreenshot(page, 'state return too early');
 

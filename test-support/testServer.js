@@ -7,10 +7,16 @@ import { freePort } from './freePort.js';
 import { movableClock } from './movableClock.js';
 import { withSamplePromos } from './samples.js';
 
+const withSteadyPace = (operator) => ({
+  ...operator,
+  cities: operator.cities.map((city) => ({ ...city, paceByHour: city.paceByHour.map(() => 1) })),
+});
+
 /**
  * The real server, in this process, on a loopback port that it keeps across restarts.
  * It makes a deployment of its own from `database` and `env`, unless it is given one to share.
  * `editOperator` changes the loaded operator's data; `prepare(app)` may add hooks before it listens.
+ * Every hour has the same pace unless `rushHours` is set, so that no test's prices depend on when it is run.
  */
 export async function startTestServer({ database, env, clock = movableClock(), webRoot, prepare, ...options } = {}) {
   const deployment = options.deployment ?? (await createDeployment({ database, env }));
@@ -19,7 +25,8 @@ export async function startTestServer({ database, env, clock = movableClock(), w
 
   async function start({ env: changes, editOperator = options.editOperator ?? withSamplePromos } = {}) {
     const settings = readSettings(deployment.envWith({ PORT, ...env, ...changes }));
-    const operator = editOperator(structuredClone(await loadOperator(settings.operatorFile)));
+    const loaded = structuredClone(await loadOperator(settings.operatorFile));
+    const operator = editOperator(options.rushHours ? loaded : withSteadyPace(loaded));
     app = await buildServer({ settings, operator, clock, webRoot });
     await prepare?.(app);
     await app.listen({ host: settings.host, port: settings.port });

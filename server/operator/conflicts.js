@@ -1,6 +1,7 @@
 // Mistakes that lie between fields which are each well formed.
 import { CAR_CLASSES } from '../../core/carClasses.js';
-import { cityAt } from '../../core/geo.js';
+import { encloses, sidesOf } from '../../core/geo.js';
+import { classesPricedIn } from './toRecords.js';
 
 function* repeats(entries, path, keyOf, message) {
   const seen = new Set();
@@ -10,8 +11,27 @@ function* repeats(entries, path, keyOf, message) {
   }
 }
 
+const turn = (a, b, c) => Math.sign((b.lng - a.lng) * (c.lat - a.lat) - (b.lat - a.lat) * (c.lng - a.lng));
+const straddles = ([a, b], [c, d]) => turn(a, b, c) * turn(a, b, d) < 0;
+
+function* crossingSides(corners, path) {
+  const sides = sidesOf(corners);
+  for (const [at, side] of sides.entries()) {
+    const crossed = sides.findIndex((other) => straddles(side, other) && straddles(other, side));
+    if (crossed < 0) continue;
+    const which = `the side from corner ${at + 1} crosses the one from corner ${crossed + 1}`;
+    return yield { path, message: `must go round the area in order, but ${which}` };
+  }
+}
+
+function* withoutPrices(prices, path) {
+  if (classesPricedIn([prices]).length === 0)
+    yield { path, message: `needs prices for one of ${CAR_CLASSES.join(', ')}` };
+}
+
 function* conflictsInCity(city, path) {
-  const outside = (point) => !cityAt([{ ...city, active: true }], point);
+  yield* crossingSides(city.serviceArea, [...path, 'serviceArea']);
+  const outside = (point) => !encloses(city.serviceArea, point);
   if (outside(city.center)) yield { path: [...path, 'center'], message: 'is outside the serviceArea' };
   for (const [index, { at }] of city.pickupPoints.entries()) {
     if (outside(at)) yield { path: [...path, 'pickupPoints', index, 'at'], message: 'is outside the serviceArea' };
@@ -20,10 +40,9 @@ function* conflictsInCity(city, path) {
   const packagesPath = [...path, 'rentalPackages'];
   const kindAndHours = ({ kind, hours }) => `${kind} ${hours}`;
   yield* repeats(city.rentalPackages, packagesPath, kindAndHours, 'has the kind and hours of an earlier package');
-  for (const [index, rental] of city.rentalPackages.entries()) {
-    if (CAR_CLASSES.some((carClass) => rental[carClass])) continue;
-    yield { path: [...packagesPath, index], message: `needs prices for one of ${CAR_CLASSES.join(', ')}` };
-  }
+  for (const [index, rental] of city.rentalPackages.entries()) yield* withoutPrices(rental, [...packagesPath, index]);
+  for (const [tripType, prices] of Object.entries(city.fares))
+    yield* withoutPrices(prices, [...path, 'fares', tripType]);
 }
 
 /** Yields {path, message} for each conflict in a file that has passed its schema. */

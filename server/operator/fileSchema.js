@@ -14,6 +14,7 @@ import {
   point,
   positivePrice,
   price,
+  stateCode,
   typed,
   webAddress,
   whole,
@@ -38,7 +39,13 @@ const cityId = matching(/^[a-z][a-z0-9-]{0,39}$/i, 'letters, digits and hyphens,
 const note = words(400);
 const meterPrices = { baseFare: price, perKm: price, perMin: price, minFare: positivePrice };
 const dailyPrices = { minKmPerDay: v.nullish(whole(0, 1000), '250'), allowancePerDay: v.nullish(price, '300') };
-const tariffs = (prices) => fields(forEachClass(fields(prices)));
+const tariffs = (prices) => fields(forEachClass(v.nullish(fields(prices))));
+const inEnglishAndHindi = fields({ en: note, hi: v.nullish(note) });
+const inEnglish = v.pipe(
+  note,
+  v.transform((en) => ({ en })),
+);
+const pickupNote = v.lazy((value) => (value?.constructor === Object ? inEnglishAndHindi : inEnglish));
 
 const company = fields({
   name: v.nullish(words(LIMITS.company), null),
@@ -64,6 +71,7 @@ const city = fields({
   name: words(LIMITS.name),
   active: v.optional(yesOrNo, 'true'),
   policeHotline: matching(/^\+?\d{3,15}$/, 'a number to dial, with no spaces, such as 112'),
+  gstStateCode: v.nullish(stateCode, null),
   center: point,
   minutesPer10Km: decimal(5, 120),
   paceByHour: v.nullish(v.pipe(listOf(decimal(0.1, 5)), v.length(24, 'needs 24 numbers, the first for midnight'))),
@@ -73,8 +81,10 @@ const city = fields({
   driverMaxFactor: decimal(1, 5),
   fares: fields({ local: tariffs(meterPrices), outstation: tariffs({ ...meterPrices, ...dailyPrices }) }),
   rentalPackages: optionalListOf(rentalPackage),
-  pickupNotes: v.nullish(fields({ airport: v.nullish(note, null), station: v.nullish(note, null) }), {}),
-  pickupPoints: optionalListOf(fields({ name: words(LIMITS.placeLabel), at: point, radiusM: whole(1, 20_000), note })),
+  pickupNotes: v.nullish(fields({ airport: v.nullish(pickupNote), station: v.nullish(pickupNote) }), {}),
+  pickupPoints: optionalListOf(
+    fields({ name: words(LIMITS.placeLabel), at: point, radiusM: whole(1, 20_000), note: pickupNote }),
+  ),
 });
 
 const promo = fields({

@@ -5,6 +5,7 @@ import { safeParse } from 'valibot';
 import { SetupError } from '../SetupError.js';
 import { conflictsIn } from './conflicts.js';
 import { fileSchema } from './fileSchema.js';
+import { textsCutShort } from './textsCutShort.js';
 import { toRecords } from './toRecords.js';
 
 export const BUILT_IN_FILE = fileURLToPath(new URL('operator.yaml', import.meta.url));
@@ -13,19 +14,11 @@ const MISTAKES_SHOWN = 10;
 // Numbers and dates stay as typed: YAML's own reading would drop a leading zero and round a price.
 const AS_TYPED = yaml.FAILSAFE_SCHEMA.extend({ implicit: [yaml.types.null, yaml.types.merge] });
 
-// YAML would take the end of "Wait at pillar #5" for a comment, and drop it without a word.
-const TEXT_CUT_BY_HASH = /^[ -]*(name|note|airport|station|title|terms): +[^"'#\s].* #\S/;
-
-function parse(source) {
-  const line = source.split('\n').findIndex((text) => TEXT_CUT_BY_HASH.test(text)) + 1;
-  if (line > 0) throw new Error(`the text on line ${line} has a # in it, so it needs "double quotes" around it`);
-  // A no-break space, pasted from a web page, looks like a space and is not one to YAML.
-  return yaml.load(source.replaceAll('\u00a0', ' '), { schema: AS_TYPED });
-}
-
 async function readTree(file) {
   try {
-    return parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)));
+    // A no-break space, pasted from a web page, looks like a space and is not one to YAML.
+    const source = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file)).replaceAll('\u00a0', ' ');
+    return { source, tree: yaml.load(source, { schema: AS_TYPED }) };
   } catch (error) {
     const cause = error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA' ? 'save it as UTF-8 text' : error.message;
     throw new SetupError(`OPERATOR_FILE ${file} cannot be read: ${cause}`);
@@ -53,9 +46,9 @@ function asMistake({ path: steps = [], message, input, type }) {
 
 /** The operator's company, cities, fare rules, rental packages and promos, with money in paise. */
 export async function loadOperator(file) {
-  const tree = await readTree(file ?? BUILT_IN_FILE);
+  const { source, tree } = await readTree(file ?? BUILT_IN_FILE);
   const { issues, output } = safeParse(fileSchema, tree);
-  const mistakes = issues?.map(asMistake) ?? [...conflictsIn(output)];
+  const mistakes = [...textsCutShort(tree, source), ...(issues?.map(asMistake) ?? conflictsIn(output))];
   if (mistakes.length === 0) return toRecords(output);
 
   const lines = mistakes.slice(0, MISTAKES_SHOWN).map((mistake) => describe(mistake, tree));

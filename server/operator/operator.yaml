@@ -25,6 +25,7 @@ cities:
     name: Mumbai
     active: true # false stops new bookings here. Prefer it to deleting a city.
     policeHotline: 112
+    gstStateCode: 27 # The state of your pickups here, for tax invoices.
     center: 19.076, 72.8777
     minutesPer10Km: 29 # Driving pace, from which trip times are estimated.
     # Once you have trips, `citycab check` prints this city's paceByHour and detourFactor, to paste here.
@@ -45,6 +46,7 @@ cities:
     driverMinFactor: 0.8
     driverMaxFactor: 1.2
     # The estimate is baseFare + perKm x km + perMin x minutes, and never less than minFare.
+    # Leave out a class that you do not run.
     fares:
       local:
         hatchback: { baseFare: 50, perKm: 14, perMin: 1, minFare: 100 }
@@ -84,24 +86,34 @@ cities:
         sedan: { price: 1500, extraKm: 12, extraHour: 140 }
         suv: { price: 2000, extraKm: 18, extraHour: 200 }
     # Shown to a rider who is picked up at any airport or railway station. Say where your cabs and counters are.
+    # A note is one text, or en and hi for English and Hindi.
     pickupNotes:
-      airport: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
-      station: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+      airport:
+        en: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
+        hi: आगमन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
+      station:
+        en: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+        hi: स्टेशन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें, और कॉल करके निकास तय कर लें।
     # A pickup within radiusM metres of one of these shows its note instead.
     pickupPoints:
       - name: Mumbai airport, Terminal 1
         at: 19.0919, 72.8543
         radiusM: 400
-        note: At Mumbai airport, Terminal 1, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+        note:
+          en: At Mumbai airport, Terminal 1, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+          hi: मुंबई एयरपोर्ट के टर्मिनल 1 पर आगमन से कैब पिकअप के संकेतों के साथ चलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
       - name: Mumbai airport, Terminal 2
         at: 19.0974, 72.8745
         radiusM: 500
-        note: At Mumbai airport, Terminal 2, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+        note:
+          en: At Mumbai airport, Terminal 2, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+          hi: मुंबई एयरपोर्ट के टर्मिनल 2 पर आगमन से कैब पिकअप के संकेतों के साथ चलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
 
   - id: delhi
     name: Delhi
     active: true
     policeHotline: 112
+    gstStateCode: 07
     center: 28.6315, 77.2167
     minutesPer10Km: 23
     # Takes in Gurugram, Faridabad, Ghaziabad, Noida, Greater Noida and the airport at Jewar.
@@ -156,18 +168,25 @@ cities:
         sedan: { price: 1500, extraKm: 12, extraHour: 140 }
         suv: { price: 2000, extraKm: 18, extraHour: 200 }
     pickupNotes:
-      airport: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
-      station: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+      airport:
+        en: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
+        hi: आगमन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
+      station:
+        en: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+        hi: स्टेशन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें, और कॉल करके निकास तय कर लें।
     pickupPoints:
       - name: Delhi airport, Terminal 3
         at: 28.5555, 77.0844
         radiusM: 700
-        note: At Delhi airport, Terminal 3, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+        note:
+          en: At Delhi airport, Terminal 3, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+          hi: दिल्ली एयरपोर्ट के टर्मिनल 3 पर आगमन से कैब पिकअप के संकेतों के साथ चलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
 
   - id: bengaluru
     name: Bengaluru
     active: true
     policeHotline: 112
+    gstStateCode: 29
     center: 12.9716, 77.5946
     minutesPer10Km: 34
     # Takes in the airport and Devanahalli, Hoskote, Whitefield, Electronic City, Bidadi and Nelamangala.
@@ -220,18 +239,25 @@ cities:
         sedan: { price: 1500, extraKm: 12, extraHour: 140 }
         suv: { price: 2000, extraKm: 18, extraHour: 200 }
     pickupNotes:
-      airport: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
-      station: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+      airport:
+        en: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
+        hi: आगमन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
+      station:
+        en: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+        hi: स्टेशन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें, और कॉल करके निकास तय कर लें।
     pickupPoints:
       - name: Bengaluru airport
         at: 13.1989, 77.7069
         radiusM: 1000
-        note: At Bengaluru airport, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+        note:
+          en: At Bengaluru airport, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+          hi: बेंगलुरु एयरपोर्ट पर आगमन से कैब पिकअप के संकेतों के साथ चलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
 
   - id: hyderabad
     name: Hyderabad
     active: true
     policeHotline: 112
+    gstStateCode: 36
     center: 17.4065, 78.4772
     minutesPer10Km: 32
     # Takes in Secunderabad, the airport at Shamshabad, Patancheru, Medchal and Ghatkesar.
@@ -281,18 +307,25 @@ cities:
         sedan: { price: 1500, extraKm: 12, extraHour: 140 }
         suv: { price: 2000, extraKm: 18, extraHour: 200 }
     pickupNotes:
-      airport: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
-      station: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+      airport:
+        en: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
+        hi: आगमन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
+      station:
+        en: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+        hi: स्टेशन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें, और कॉल करके निकास तय कर लें।
     pickupPoints:
       - name: Hyderabad airport
         at: 17.2362, 78.4295
         radiusM: 800
-        note: At Hyderabad airport, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+        note:
+          en: At Hyderabad airport, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+          hi: हैदराबाद एयरपोर्ट पर आगमन से कैब पिकअप के संकेतों के साथ चलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
 
   - id: chennai
     name: Chennai
     active: true
     policeHotline: 112
+    gstStateCode: 33
     center: 13.0604, 80.2496
     minutesPer10Km: 30
     # Takes in the airport, Tambaram, Maraimalai Nagar, Kelambakkam, Avadi and Minjur.
@@ -343,18 +376,25 @@ cities:
         sedan: { price: 1500, extraKm: 12, extraHour: 140 }
         suv: { price: 2000, extraKm: 18, extraHour: 200 }
     pickupNotes:
-      airport: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
-      station: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+      airport:
+        en: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
+        hi: आगमन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
+      station:
+        en: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+        hi: स्टेशन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें, और कॉल करके निकास तय कर लें।
     pickupPoints:
       - name: Chennai airport
         at: 12.9822, 80.1637
         radiusM: 300
-        note: At Chennai airport, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+        note:
+          en: At Chennai airport, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+          hi: चेन्नई एयरपोर्ट पर आगमन से कैब पिकअप के संकेतों के साथ चलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
 
   - id: kolkata
     name: Kolkata
     active: true
     policeHotline: 112
+    gstStateCode: 19
     center: 22.5646, 88.3517
     minutesPer10Km: 35
     # Takes in Howrah, the airport, Salt Lake, New Town, Barasat, Baruipur and the Hooghly banks up to Kalyani.
@@ -405,13 +445,19 @@ cities:
         sedan: { price: 1500, extraKm: 12, extraHour: 140 }
         suv: { price: 2000, extraKm: 18, extraHour: 200 }
     pickupNotes:
-      airport: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
-      station: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+      airport:
+        en: Meet your driver at the cab pickup area outside arrivals. If you see our counter, its staff can help.
+        hi: आगमन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
+      station:
+        en: Meet your driver at the cab pickup area outside the station, and call to agree on the exit.
+        hi: स्टेशन के बाहर कैब पिकअप क्षेत्र में अपने ड्राइवर से मिलें, और कॉल करके निकास तय कर लें।
     pickupPoints:
       - name: Kolkata airport
         at: 22.6453, 88.4388
         radiusM: 500
-        note: At Kolkata airport, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+        note:
+          en: At Kolkata airport, follow the signs from arrivals to cab pickup. If you see our counter, its staff can help.
+          hi: कोलकाता एयरपोर्ट पर आगमन से कैब पिकअप के संकेतों के साथ चलें। हमारा काउंटर दिखे तो वहाँ के कर्मचारी मदद कर सकते हैं।
 
 # To offer a promo, remove the "# " that starts each line of the example.
 promos:

@@ -7,6 +7,9 @@ const USUAL_PACE_BY_HOUR = [
 ].map((minutes) => minutes / 34);
 const USUAL_DETOUR = 1.35;
 
+export const classesPricedIn = (priceLists) =>
+  CAR_CLASSES.filter((carClass) => priceLists.some((prices) => prices[carClass]));
+
 const cityRecord = (city) => ({
   id: city.id,
   name: city.name,
@@ -18,14 +21,23 @@ const cityRecord = (city) => ({
   minutesPer10Km: city.minutesPer10Km,
   paceByHour: city.paceByHour ?? USUAL_PACE_BY_HOUR,
   detourFactor: city.detourFactor ?? USUAL_DETOUR,
-  pickupPoints: city.pickupPoints.map(({ at, ...point }) => ({ ...point, ...at })),
-  pickupNotes: city.pickupNotes,
+  gstStateCode: city.gstStateCode,
+  carClasses: {
+    local: classesPricedIn([city.fares.local]),
+    rental: classesPricedIn(city.rentalPackages),
+    outstation: classesPricedIn([city.fares.outstation]),
+  },
+  pickupPoints: city.pickupPoints.map(({ at, note, ...point }) => ({ ...point, ...at, note: note.en })),
+  pickupNotes: { airport: city.pickupNotes.airport?.en ?? null, station: city.pickupNotes.station?.en ?? null },
+  translatedNotes: [...Object.values(city.pickupNotes), ...city.pickupPoints.map(({ note }) => note)].filter(
+    (note) => note?.hi,
+  ),
 });
 
 // An id says what the package is, so reordering or repricing packages keeps it.
 const packagesOf = (city) =>
   city.rentalPackages.flatMap(({ kind, hours, includedKm, ...prices }) =>
-    CAR_CLASSES.filter((carClass) => prices[carClass]).map((carClass) => ({
+    classesPricedIn([prices]).map((carClass) => ({
       id: `${city.id}-${kind}-${hours}h-${carClass}`,
       cityId: city.id,
       carClass,
@@ -38,7 +50,7 @@ const packagesOf = (city) =>
 
 const meteredRulesOf = ({ id, fares, driverMinFactor, driverMaxFactor }) =>
   Object.entries(fares).flatMap(([tripType, tariffs]) =>
-    CAR_CLASSES.map((carClass) => ({
+    classesPricedIn([tariffs]).map((carClass) => ({
       cityId: id,
       tripType,
       carClass,

@@ -3,13 +3,15 @@ import * as v from 'valibot';
 import { parseGstin } from '../../core/gstin.js';
 import { parseRupees } from '../../core/money.js';
 import { parsePhone } from '../../core/phone.js';
-import { withLatinDigits } from '../../core/typedText.js';
+import { withLatinDigits, withoutMarks } from '../../core/typedText.js';
 
 export const INDIA_TIME = { timezone: 'Asia/Kolkata', utcOffset: '+05:30' };
 
 const MAX_PRICE = 1_000_000_00;
 const DECIMAL = /^\d+(\.\d+)?$/;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.|$)/;
+// 1.200 is twelve hundred in some spreadsheets, and a little over one in others.
+const THREE_DECIMALS = /\.\d{3}/;
 const DAY_AND_TIME = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[+-]\d\d:\d\d)?)?$/;
 const SWITCH = new Map(Object.entries({ true: true, yes: true, false: false, no: false }));
 
@@ -33,6 +35,7 @@ function readDecimal(text) {
 
 function readPaise(text) {
   const amount = withLatinDigits(text).replace(/^(₹|Rs\.?|INR) ?/i, '');
+  if (THREE_DECIMALS.test(amount)) return null;
   return parseRupees(GROUPED_DIGITS.test(amount) ? amount.replaceAll(',', '') : amount);
 }
 
@@ -47,7 +50,10 @@ function readInstant(text) {
   return day && new Date(day).toJSON()?.startsWith(day) ? new Date(`${day}T${time}${offset}`).toJSON() : null;
 }
 
-export const words = (max) => typed(`text of 1 to ${max} characters`, (text) => within(text.length, 1, max) && text);
+export const words = (max) =>
+  typed(`text of 1 to ${max} characters`, (text) =>
+    withoutMarks(text).trim() && text.length <= max && !text.includes('\0') ? text : null,
+  );
 
 /** An id or a number, in whatever case it was typed. */
 export const matching = (pattern, expected) =>
@@ -62,7 +68,7 @@ export const decimal = (min, max) =>
 export const whole = (min, max) =>
   typed(`a whole number from ${min} to ${max}`, (text) => {
     const number = readDecimal(text);
-    return Number.isInteger(number) ? within(number, min, max) : null;
+    return Number.isInteger(number) && !THREE_DECIMALS.test(withLatinDigits(text)) ? within(number, min, max) : null;
   });
 
 export const price = typed('rupees such as 12 or 12.50, up to 10 lakh', (text) =>
@@ -76,6 +82,10 @@ export const yesOrNo = typed('true or false', (text) => SWITCH.get(text.toLowerC
 export const instant = typed('a day such as 2030-03-31, or a day and a time such as 2030-03-31 18:00', readInstant);
 
 export const gstin = typed('a GSTIN of 15 digits and letters', parseGstin);
+
+export const stateCode = typed('a GST state code of two digits, such as 27', (text) =>
+  /^\d\d?$/.test(text) ? text.padStart(2, '0') : null,
+);
 
 export const mobileNumber = typed('an Indian mobile number, which can receive texts', parsePhone);
 

@@ -1,27 +1,36 @@
+import { isDeepStrictEqual } from 'node:util';
 import { CAR_CLASSES } from '../../core/carClasses.js';
+import { daysTouched } from '../../core/cityClock.js';
 import { estimateFare, fareBand, fareOfClass, shareOf } from '../../core/fares.js';
 import { metresBetween } from '../../core/geo.js';
 import { refuse } from '../Refusal.js';
+import { isoTime } from '../stamps.js';
 import { checkPlaces } from './checkTrip.js';
 
+const MINUTE_MS = 60_000;
+const QUOTE_HOLDS_MS = 15 * MINUTE_MS;
+// Servers that share a database never agree on the time exactly.
+const CLOCK_DRIFT_MS = MINUTE_MS;
 const NO_ROUTE = { distanceM: 0, durationS: 0, routeLine: null };
 
-async function routeOf(geography, city, { tripType, pickup, stops, drop, outstationKind }) {
+/** A trip's whole route, and the seconds of its way out alone. */
+async function routeOf(geography, city, { tripType, pickup, stops, drop, outstationKind }, startsAt) {
   const points = drop ? [pickup, ...stops, drop] : [pickup, ...stops];
-  if (points.length === 1) return NO_ROUTE;
-  const options = { city, intercity: tripType === 'outstation' };
-  const out = await geography.route(points, options);
-  if (outstationKind !== 'return') return out;
-  const back = await geography.route([drop, pickup], options);
-  return { ...out, distanceM: out.distanceM + back.distanceM, durationS: out.durationS + back.durationS };
+  const options = { city, intercity: tripType === 'outstation', startsAt };
+  const out = points.length === 1 ? NO_ROUTE : await geography.route(points, options);
+  const back = outstationKind === 'return' ? await geography.route([drop, pickup], options) : NO_ROUTE;
+  return {
+    route: { ...out, distanceM: out.distanceM + back.distanceM, durationS: out.durationS + back.durationS },
+    outwardS: out.durationS,
+  };
 }
 
-function meteredFares({ fareRules }, city, { tripType }, route) {
+function meteredFares({ fareRules }, city, { tripType }, route, days) {
   return fareRules
     .filter((rule) => rule.cityId === city.id && rule.tripType === tripType)
     .map((rule) => {
-      const { carClass, baseFare, perKm, perMin, minFare } = rule;
-      const tariff = { baseFare, perKm, perMin, minFare };
+      const { carClass, baseFare, perKm, perMin, minFare, minKmPerDay, allowancePerDay } = rule;
+      const tariff = { baseFare, perKm, perMin, minFare, ...(days > 1 && { days, minKmPerDay, allowancePerDay }) };
       const estimate = estimateFare(tariff, route);
       return { carClass, estimate, ...fareBand(estimate, rule), tariff };
     });
@@ -52,18 +61,52 @@ function pickupNoteAt(city, pickup) {
   return nearest?.note ?? city.pickupNotes[pickup.kind] ?? null;
 }
 
-export async function quoteTrip({ operator, geography }, city, trip) {
-  const route = await routeOf(geography, city, trip);
+function refuseEarlyReturn(city, earliestReturnAt) {
+  const style = { timeZone: city.timezone, dateStyle: 'medium', timeStyle: 'short' };
+  const time = new Date(earliestReturnAt).toLocaleString('en-IN', style);
+  const message = `The cab cannot have arrived by then. The earliest return is ${time}.`;
+  refuse('RETURN_TOO_EARLY', { field: 'returnAt', earliestReturnAt, message });
+}
+
+async function quoteAsOf(pricedAt, { operator, geography }, city, trip) {
+  const startsAt = trip.scheduledAt ? Date.parse(trip.scheduledAt) : pricedAt;
+  const { route, outwardS } = await routeOf(geography, city, trip, startsAt);
+  const days = trip.returnAt ? daysTouched(city, startsAt, Date.parse(trip.returnAt)) : 1;
   const fares =
-    trip.tripType === 'rental' ? rentalFares(operator, city, trip) : meteredFares(operator, city, trip, route);
+    trip.tripType === 'rental' ? rentalFares(operator, city, trip) : meteredFares(operator, city, trip, route, days);
+  const arrivesAt = Math.ceil((startsAt + outwardS * 1000) / MINUTE_MS) * MINUTE_MS;
   return {
     cityId: city.id,
-    distanceM: route.distanceM,
-    durationS: route.durationS,
-    routeLine: route.routeLine,
+    ...route,
+    pricedAt: isoTime(pricedAt),
+    earliestReturnAt: trip.outstationKind === 'return' ? isoTime(arrivesAt) : null,
     pickupNote: pickupNoteAt(city, trip.pickup),
     fares: CAR_CLASSES.flatMap((carClass) => fareOfClass({ fares }, carClass) ?? []),
   };
+}
+
+/** With the `pricedAt` of an earlier quote, it gives that quote's prices while they hold, and never others unannounced. */
+export async function quoteTrip(services, city, trip) {
+  const now = services.clock.now();
+  const shownAt = trip.pricedAt ? Date.parse(trip.pricedAt) : now;
+  const holds = shownAt >= now - QUOTE_HOLDS_MS && shownAt <= now + CLOCK_DRIFT_MS;
+  const quote = await quoteAsOf(holds ? shownAt : now, services, city, trip);
+  if (trip.returnAt && Date.parse(trip.returnAt) < Date.parse(quote.earliestReturnAt)) {
+    refuseEarlyReturn(city, quote.earliestReturnAt);
+  }
+  if (!holds && !isDeepStrictEqual((await quoteAsOf(shownAt, services, city, trip)).fares, quote.fares)) {
+    refuse('FARE_CHANGED');
+  }
+  return quote;
+}
+
+/** A quote's fares for those of `carClasses` that it prices. It must price one. */
+export function faresOfClasses(quote, carClasses, tripType) {
+  const fares = quote.fares.filter(({ carClass }) => carClasses.includes(carClass));
+  if (fares.length > 0) return fares;
+  return tripType === 'rental'
+    ? refuse('PACKAGE_UNAVAILABLE', { field: 'packageId' })
+    : refuse('CLASS_UNAVAILABLE', { field: 'carClass' });
 }
 
 /**
@@ -74,7 +117,8 @@ export async function quoteChangedRoute({ operator, geography }, booking, { drop
   const city = operator.cities.find(({ id }) => id === booking.cityId) ?? refuse('NOT_SERVICED');
   const trip = { ...booking, drop: drop ?? null, stops: stops ?? [] };
   checkPlaces(city, trip);
-  const route = await routeOf(geography, city, trip);
+  // The hour that was priced, so that only the change of route changes the fare.
+  const { route } = await routeOf(geography, city, trip, Date.parse(booking.scheduledAt ?? booking.createdAt));
   const [fare] = booking.fares;
   const estimate = estimateFare(fare.tariff, route);
   const rescaled = (amount) => (amount === null ? null : shareOf(amount, estimate, fare.estimate));

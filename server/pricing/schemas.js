@@ -21,6 +21,10 @@ export const TRIP_FIELDS = {
     outstationKind,
     returnAt: t.instant,
     scheduledAt: t.instant,
+    pricedAt: t.described(
+      t.instant,
+      'That of the quote shown. Its prices hold for 15 minutes; then FARE_CHANGED if they differ',
+    ),
   },
 };
 
@@ -62,6 +66,14 @@ export const City = t.object({
   utcOffset: t.string,
   policeHotline: t.string,
   active: t.boolean,
+  carClasses: t.described(
+    t.object(Object.fromEntries(TRIP_TYPES.map((type) => [type, t.listOf(carClass)]))),
+    'The classes sold, by trip type',
+  ),
+  translatedNotes: t.described(
+    t.listOf(t.object({ en: t.string, hi: t.string })),
+    'Pickup notes that have a Hindi text',
+  ),
 });
 
 export const FareRule = t.object(
@@ -104,6 +116,11 @@ export const Quote = t.object({
   distanceM: t.integer,
   durationS: t.integer,
   routeLine,
+  pricedAt: t.instant,
+  earliestReturnAt: t.described(
+    t.nullable(t.instant),
+    'When the cab can have arrived; null unless it is a return trip',
+  ),
   pickupNote: t.nullable(t.string),
   fares: t.listOf(Fare),
 });

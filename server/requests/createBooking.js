@@ -1,5 +1,3 @@
-import { CAR_CLASSES } from '../../core/carClasses.js';
-import { fareOfClass } from '../../core/fares.js';
 import { LIMITS } from '../../core/limits.js';
 import { lockRider } from '../accounts/users.js';
 import { agreeTerms } from '../bookings/agreeTerms.js';
@@ -7,18 +5,16 @@ import { countUnsettled } from '../bookings/queries.js';
 import { addBooking, draftBooking } from '../bookings/records.js';
 import { riderView } from '../bookings/views.js';
 import { checkTrip, tripFrom } from '../pricing/checkTrip.js';
-import { quoteTrip } from '../pricing/quoteTrip.js';
+import { faresOfClasses, quoteTrip } from '../pricing/quoteTrip.js';
 import { refuse, refuseMissing } from '../Refusal.js';
 import { isoTime } from '../stamps.js';
 import { withNearbyDrivers } from './inviteNearbyDrivers.js';
 import { meetDeadlines } from './meetDeadlines.js';
 
-function faresAsked(quote, { mode, carClass, carClasses }) {
+function faresAsked(quote, { mode, tripType, carClass, carClasses }) {
   const asked =
     mode === 'now' && carClasses ? carClasses : [carClass ?? refuseMissing(mode === 'now' ? 'carClasses' : 'carClass')];
-  return CAR_CLASSES.filter((name) => asked.includes(name)).map(
-    (name) => fareOfClass(quote, name) ?? refuse('PACKAGE_UNAVAILABLE', { field: 'packageId' }),
-  );
+  return faresOfClasses(quote, asked, tripType);
 }
 
 async function startSearch(services, draft, { write }) {

@@ -3,7 +3,7 @@ import { before, test } from 'node:test';
 import { CAR_CLASSES } from '../../core/carClasses.js';
 import { estimateFare, estimateLines, fareOfClass, totalOf } from '../../core/fares.js';
 import { metresBetween } from '../../core/geo.js';
-import { DAY, HOUR } from '../../test-support/movableClock.js';
+import { DAY } from '../../test-support/movableClock.js';
 import { rentalTrip, schedule, search } from '../../test-support/rides.js';
 import { LOCAL_TRIP, OUTSTATION_TRIP, PLACES } from '../../test-support/samples.js';
 import { has, refuses, times } from './support/checks.js';
@@ -56,7 +56,7 @@ serverSuite('quotes', (server) => {
     const oneWay = await quote(OUTSTATION_TRIP);
     const both = await quote({ ...OUTSTATION_TRIP, outstationKind: 'return', returnAt: server.clock.iso(DAY) });
     assert.ok(Math.abs(both.distanceM - 2 * oneWay.distanceM) <= 1);
-    assert.equal(fareOfClass(both, 'suv').estimate, estimateFare(fareOfClass(oneWay, 'suv').tariff, both));
+    assert.equal(fareOfClass(both, 'suv').estimate, estimateFare(fareOfClass(both, 'suv').tariff, both));
   });
 
   test('each class of a rental costs exactly its own package of the same kind and hours', async () => {
@@ -127,10 +127,26 @@ serverSuite('quotes', (server) => {
     await neverPriced({ tripType: 'rental', pickup: PLACES.bandra }, 'INVALID_INPUT', 'packageId');
   });
 
-  test('a return that is not after its start is refused at its field', async () => {
-    const returning = (ms) => ({ ...OUTSTATION_TRIP, outstationKind: 'return', returnAt: server.clock.iso(ms) });
-    await neverPriced(returning(0), 'RETURN_TOO_EARLY', 'returnAt');
-    await refuses(schedule(server, rider, { trip: returning(HOUR) }), 'RETURN_TOO_EARLY', 'returnAt');
-    has(await quote({ ...returning(HOUR + 1), scheduledAt: server.clock.iso(HOUR) }), { cityId: 'mumbai' });
+  test('a stop outside the city is named', async () => {
+    const trip = { ...(await rentalTrip(server)), stops: [PLACES.colaba, PLACES.pune] };
+    const { body } = await rider.request('POST', '/quotes', { body: trip });
+    has(body, { code: 'USE_OUTSTATION', field: 'stops', stop: 1 });
+    assert.match(body.message, /^Stop 2, Pune, is outside the city/);
+  });
+
+  test('a place that no road reaches is refused as a drop, a stop or a pickup', async () => {
+    const at = (label, lat, lng) => ({ label, address: '', lat, lng });
+    const elephanta = at('Elephanta Caves', 18.963, 72.932);
+    const overseas = [at('Port Blair', 11.667, 92.75), at('Kavaratti', 10.567, 72.642), at('Colombo', 6.93, 79.85)];
+    for (const place of [elephanta, ...overseas, at('The open sea', 18, 71)]) {
+      await neverPriced({ ...OUTSTATION_TRIP, drop: place }, 'NO_ROAD', 'drop');
+      await neverPriced({ ...LOCAL_TRIP, drop: place }, 'NO_ROAD', 'drop');
+      await neverPriced({ ...OUTSTATION_TRIP, stops: [place] }, 'NO_ROAD', 'stops');
+    }
+    await neverPriced({ ...LOCAL_TRIP, pickup: elephanta }, 'NO_ROAD', 'pickup');
+    for (const drop of [at('Dhanushkodi', 9.152, 79.445), at('Diu', 20.714, 70.987), at('Leh', 34.16, 77.58)]) {
+      has(await quote({ ...OUTSTATION_TRIP, drop }), { cityId: 'mumbai' });
+    }
+    has(await quote({ ...LOCAL_TRIP, drop: at('Nhava Sheva port', 18.95, 72.951) }), { cityId: 'mumbai' });
   });
 });

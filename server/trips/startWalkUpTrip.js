@@ -1,10 +1,9 @@
-import { fareOfClass } from '../../core/fares.js';
 import { requirePhone, userWithPhone } from '../accounts/users.js';
 import { addBooking, draftBooking } from '../bookings/records.js';
 import { dispatchView } from '../bookings/views.js';
 import { takeDriver, withDriver } from '../offers/takeDriver.js';
 import { isInside, servingCity, tripFrom } from '../pricing/checkTrip.js';
-import { quoteTrip } from '../pricing/quoteTrip.js';
+import { faresOfClasses, quoteTrip } from '../pricing/quoteTrip.js';
 import { isoTime } from '../stamps.js';
 
 export const SOURCE_BY_ORIGIN = { street: 'tagged_street', airport: 'tagged_airport', counter: 'counter' };
@@ -22,8 +21,8 @@ export async function startWalkUpTrip(services, { body, write }) {
     const now = services.clock.now();
     const rider = phone && (await userWithPhone(tx, phone, now));
     const { driver } = await takeDriver(tx, driverId, null);
-    const fare = fareOfClass(quote, driver.carClass);
-    const draft = draftBooking({ rider, city, trip, quote, fares: [fare], now });
+    const fares = faresOfClasses(quote, [driver.carClass], tripType);
+    const draft = draftBooking({ rider, city, trip, quote, fares, now });
     const booking = addBooking(tx, {
       ...draft,
       ...withDriver(draft.internal, driver, now),

@@ -77,6 +77,9 @@ describe('a file as editors save it gives the same records', () => {
     'JSON indented with tabs': JSON.stringify(yaml.load(source), null, '\t'),
     'points in brackets': source.replace(/- (\d+\.\d+, \d+\.\d+)/g, '- [$1]'),
     'no-break spaces': source.replaceAll(': ', ':\u00a0'),
+    'remarks after a city’s name and after a sentence': source
+      .replace('name: Mumbai\n', 'name: Mumbai # our first\n')
+      .replace('on the exit.', 'on the exit. # ask the railways'),
     'an id with a capital': source.replace('id: mumbai', 'id: Mumbai'),
     'Yes and capitals': source.replace('active: true', 'active: Yes').replace('kind: hourly', 'kind: Hourly'),
   };
@@ -89,6 +92,37 @@ test('rupees become paise exactly, however they are written', async () => {
   const PRICES = { 19.99: 1999, 1.15: 115, '8.20': 820, '"₹1,23,456.5"': 12345650, 'Rs. 45': 4500, '१२': 1200 };
   for (const [typed, paise] of Object.entries(PRICES)) {
     assert.equal(mumbaiSedan(await load(source.replace('perKm: 16', `perKm: ${typed}`))).perKm, paise, typed);
+  }
+});
+
+test('the company’s details and a promo’s limits are read, and are optional', async () => {
+  const { company, promos } = await load(
+    withExamples.replace('address: 1 Example Road, Mumbai 400001', 'address: "#1, MG Road"'),
+  );
+  assert.deepEqual([company.address, company.sosPhone, company.gstPct], ['#1, MG Road', '+919000000000', 5]);
+  assert.deepEqual([promos[0].usesPerRider, promos[0].listed], [1, true]);
+  assert.deepEqual([builtIn.company.name, builtIn.company.gstPct], [null, 5]);
+  const [plain] = (await load(withExamples.replace(/ +(usesPerRider|listed):.*/g, ''))).promos;
+  assert.deepEqual([plain.usesPerRider, plain.listed], [null, true]);
+});
+
+test('a pickup note may be one text, with no translation', async () => {
+  const [mumbai] = (await load(source.replace(/ station:\n.*\n.*/, ' station: At the east exit'))).cities;
+  assert.equal(mumbai.pickupNotes.station, 'At the east exit');
+  assert.equal(mumbai.translatedNotes.length, builtIn.cities[0].translatedNotes.length - 1);
+});
+
+test('a city that lies inside another serves its own pickups, wherever it stands in the file', async () => {
+  const file = yaml.load(source);
+  const serviceArea = ['19.15, 72.95', '19.3, 72.95', '19.3, 73.05', '19.15, 73.05', '19.15, 72.95'];
+  const thane = { ...file.cities[0], id: 'thane', center: '19.2, 73.0', serviceArea, pickupPoints: [] };
+  for (const listed of [
+    [...file.cities, thane],
+    [thane, ...file.cities],
+  ]) {
+    const { cities } = await load(JSON.stringify({ cities: listed }));
+    assert.equal(cityAt(cities, { lat: 19.2, lng: 72.98 }).id, 'thane');
+    assert.equal(cityAt(cities, { lat: 19.06, lng: 72.83 }).id, 'mumbai');
   }
 });
 
@@ -111,7 +145,23 @@ describe('a mistake is named', () => {
     ['validTo: 2030-03-31', 'validTo: 01/02/2030', 'promos[WELCOME20].validTo must be a day such as'],
     ['    name: Mumbai', '\tname: Mumbai', 'tab characters must not be used'],
     ['    name: Mumbai', '    name: Mumbai\n    name: Bombay', 'duplicated mapping key'],
-    ['agree on the exit.', 'meet at pillar #5.', 'has a # in it, so it needs "double quotes"'],
+    ['agree on the exit.', 'meet at pillar #5.', 'cities[mumbai].pickupNotes.station.en has a # in it'],
+    ['agree on the exit.', 'meet at\n          pillar # B.', 'cities[mumbai].pickupNotes.station.en has a #'],
+    ['title: 20% off', 'title: Cab # 1 gives 20% off', 'promos[WELCOME20].title has a # in it'],
+    ['airport, Terminal 1\n', 'airport, gate # 5\n', 'cities[mumbai].pickupPoints[1].name has a #'],
+    ['address: 1 Example', 'address: #1, Example', 'company.address has a # in it'],
+    ['maxDiscount: 100', 'maxDiscount: 1.200', 'promos[WELCOME20].maxDiscount must be rupees'],
+    ['radiusM: 400', 'radiusM: 1.000', 'pickupPoints[1].radiusM must be a whole number'],
+    [
+      '- 19.54, 72.70\n      - 19.54, 72.92',
+      '- 19.54, 72.92\n      - 19.54, 72.70',
+      'cities[mumbai].serviceArea must go round the area in order, but the side from corner 2 crosses the one from corner 4',
+    ],
+    [/local:\n(.*\n){3}/, 'local: {}\n', 'cities[mumbai].fares.local needs prices for one of'],
+    ['minutesPer10Km: 23', 'minutesPer10Km: 23\n    paceByHour: [1, 1]', 'cities[delhi].paceByHour needs 24 numbers'],
+    [/name: Example.*/, '', 'company.name is missing, and a tax invoice needs it'],
+    ['sosPhone: 90000 00000', 'sosPhone: 022 4000 0000', 'company.sosPhone must be an Indian mobile number'],
+    ['https://example.com/terms', 'javascript:alert(1)', 'company.termsUrl must be a web address'],
     [/[^]*/, '', 'the file must hold the fields company, cities, promos'],
   ];
   const naming = (text) => (error) => error instanceof SetupError && error.message.includes(text);

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { cityAt, metresBetween } from '../../../core/geo.js';
-import { cities, cityNamed, geographyFor, labelsOf } from './support.js';
+import { cities, geographyFor, labelsOf } from './support.js';
 
 const geography = await geographyFor({ after });
-const mumbai = cityNamed('mumbai');
 
 describe('naming a pin', () => {
   test('keeps the pin’s own point, and names the landmark beside it', () => {
@@ -38,24 +37,6 @@ test('each city’s map labels start with its airport, lie in it, and end with t
     assert.ok(labels.every((place) => (cityAt(cities, place) === city) === (place.kind !== 'town')));
   }
   assert.deepEqual(geography.labels('nowhere'), []);
-});
-
-describe('the distance model', () => {
-  const north = (km) => ({ lat: 19 + km / 111.195, lng: 72.85 });
-
-  test('10 km in a straight line is 13.5 km of road, at the city’s pace', () => {
-    const route = geography.route([north(0), north(10)], { city: mumbai, intercity: false });
-    assert.deepEqual(route, { distanceM: 13_500, durationS: 2_349, routeLine: null });
-  });
-
-  test('stops add their legs', () => {
-    assert.equal(geography.route([north(0), north(10), north(0)], { city: mumbai }).distanceM, 27_000);
-  });
-
-  test('between cities, 100 km is 122 km of road: 15 at the city’s pace and the rest at 55 km/h', () => {
-    const route = geography.route([north(0), north(100)], { city: mumbai, intercity: true });
-    assert.deepEqual([route.distanceM, route.durationS], [122_000, Math.round(1.5 * 29 * 60 + (107 / 55) * 3600)]);
-  });
 });
 
 describe('an operator’s own city, with no gazetteer', async () => {

@@ -34,7 +34,11 @@ testExtract(
       { lat: 12.925, lng: 77.5815 },
       { lat: 12.9303, lng: 77.5895 },
     ];
-    const { distanceM, routeLine } = await route(points, { city: cityNamed('bengaluru'), intercity: false });
+    const { distanceM, routeLine } = await route(points, {
+      city: cityNamed('bengaluru'),
+      intercity: false,
+      startsAt: 0,
+    });
     assert.ok(Math.abs(distanceM - 1_490) < 50, `${distanceM} m`);
     assert.ok(routeLine.length > 3);
   },

@@ -7,7 +7,7 @@ import { findValhalla, VALHALLA_PACKAGE } from '../osm/valhalla.js';
 import { BEND_END, EAST, importSample, NORTH_EAST, NORTH_WEST, ROUND_THE_SQUARE_M, WEST } from './sampleMap.js';
 import { cityNamed, geographyFor, skipWithoutEngine } from './support.js';
 
-const trip = { city: cityNamed('bengaluru'), intercity: false };
+const trip = { city: cityNamed('bengaluru'), intercity: false, startsAt: Date.parse('2030-01-01T18:30+05:30') };
 const OFF_MAP = { lat: 12.9, lng: 77.55 };
 
 const assertAbout = (actual, expected) =>
@@ -24,11 +24,11 @@ describe('routing on an imported map', { skip: skipWithoutEngine }, async () => 
   await rename(mapDir, `${mapDir}-moved`);
   const { route } = await geographyFor({ after }, { mapDir: `${mapDir}-moved` });
 
-  test('the distance and the line follow the road, and the time follows the city’s pace', async () => {
+  test('the distance and the line follow the road, and the time follows the city’s pace at that hour', async () => {
     assert.equal(summary.roads, true);
     const { distanceM, durationS, routeLine } = await route([WEST, EAST], trip);
     assertAbout(distanceM, ROUND_THE_SQUARE_M);
-    assertAbout(durationS, (ROUND_THE_SQUARE_M / 10_000) * 34 * 60);
+    assertAbout(durationS, (ROUND_THE_SQUARE_M / 10_000) * 36 * 60);
     assert.ok([WEST, NORTH_WEST, NORTH_EAST, EAST].every((point) => passes(routeLine, point)));
   });
 

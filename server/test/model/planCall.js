@@ -6,7 +6,7 @@ import * as model from './referenceModel.js';
 
 const CLASS_SETS = [CAR_CLASSES, CAR_CLASSES, ['hatchback', 'sedan'], ...CAR_CLASSES.map((name) => [name])];
 const METERS = [
-  { distanceM: 900, durationS: 200 },
+  { distanceM: 5000, durationS: 600 },
   { distanceM: 12_345, durationS: 2222 },
 ];
 
