@@ -6,6 +6,8 @@ export const REFUSALS = {
   INVALID_GSTIN: [400, 'A GSTIN is 15 digits and letters.'],
   INVALID_PLATE: [400, 'Enter the cab number as on its plate, like MH 01 AB 1234.'],
   WRONG_CODE: [400, 'That code is wrong or has expired. Check it, or ask for a new one.'],
+  ACCOUNT_IN_USE: [409, 'Finish your ride and pay for your trips first. You can then delete your account.'],
+  TOO_MANY_PLACES: [409, 'You have saved as many places as you can. Remove one to save another.'],
   UNAUTHORIZED: [401, 'Please sign in again.'],
   NOT_FOUND: [404, 'We could not find that.'],
   NOT_DONE: [409, 'That did not go through, and nothing has changed. Please try again.'],
@@ -26,6 +28,8 @@ export const REFUSALS = {
   ACTIVE_BOOKING_EXISTS: [409, 'You already have a ride in progress.'],
   TOO_MANY_UPCOMING: [409, 'You have too many rides booked ahead. Cancel one to book another.'],
   INVALID_STATE: [409, 'This trip has moved on, so that is no longer possible.'],
+  WRONG_PIN: [422, 'That is not the rider’s start PIN.'],
+  METER_IMPLAUSIBLE: [422, 'Those meter readings cannot be right. Send metres and seconds.'],
 
   OFFER_EXPIRED: [409, 'Offer expired. Please pick another.'],
   DRIVER_UNAVAILABLE: [409, 'That driver has just taken another trip.'],

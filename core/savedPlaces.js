@@ -8,3 +8,9 @@ export const savedPlaceKey = (name) => withoutMarks(name).normalize('NFKC').trim
 
 /** The name under which a place is kept: as typed, but "Home" is `home`. */
 export const savedPlaceName = (name) => USUAL_PLACES.find((usual) => usual === savedPlaceKey(name)) ?? name.trim();
+
+const rankOf = ({ name }) => (USUAL_PLACES.includes(name) ? USUAL_PLACES.indexOf(name) : USUAL_PLACES.length);
+
+/** Home and work first, then the others by name. */
+export const sortSavedPlaces = (places) =>
+  [...places].sort((a, b) => rankOf(a) - rankOf(b) || (savedPlaceKey(a.name) < savedPlaceKey(b.name) ? -1 : 1));

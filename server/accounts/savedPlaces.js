@@ -1,5 +1,5 @@
 import { LIMITS } from '../../core/limits.js';
-import { savedPlaceKey, savedPlaceName, USUAL_PLACES } from '../../core/savedPlaces.js';
+import { savedPlaceKey, savedPlaceName, sortSavedPlaces } from '../../core/savedPlaces.js';
 import { defineQuery, defineWrite } from '../db/defineQuery.js';
 import { defineTable, group, plain } from '../db/defineTable.js';
 import { refuse } from '../Refusal.js';
@@ -15,8 +15,6 @@ const savedPlaces = defineTable(
   ['user_id', 'name'],
 );
 
-const rankOf = ({ name }) => (USUAL_PLACES.includes(name) ? USUAL_PLACES.indexOf(name) : USUAL_PLACES.length);
-const homeAndWorkFirst = (a, b) => rankOf(a) - rankOf(b) || a.name.localeCompare(b.name, 'en');
 const withoutNulls = (saved) => ({
   ...saved,
   place: Object.fromEntries(Object.entries(saved.place).filter(([, value]) => value !== null)),
@@ -24,7 +22,7 @@ const withoutNulls = (saved) => ({
 
 export const listSavedPlaces = defineQuery(
   (db, p) => db.selectFrom('saved_places').select(savedPlaces.columns).where('user_id', '=', p.userId),
-  (rows) => savedPlaces.all(rows).map(withoutNulls).sort(homeAndWorkFirst),
+  (rows) => sortSavedPlaces(savedPlaces.all(rows).map(withoutNulls)),
 );
 
 const deletePlace = defineWrite((db, p) =>

@@ -1,0 +1,28 @@
+import { savedPlaceKey, sortSavedPlaces } from '@citycab/core/savedPlaces.js';
+import { useQuery } from '@tanstack/react-query';
+import { amend, KEPT_ON_PHONE } from '../../lib/queryClient';
+import { api } from '../../services/api';
+import { defineChange } from '../changes';
+
+const KEY = ['savedPlaces'];
+
+const urlOf = (name) => `/me/places/${encodeURIComponent(name)}`;
+const replace = (name, replacements) =>
+  amend(KEY, (places = []) =>
+    sortSavedPlaces([...places.filter((saved) => savedPlaceKey(saved.name) !== savedPlaceKey(name)), ...replacements]),
+  );
+
+/** The query of the rider's `{name, place}`s, home and work first. */
+export const useSavedPlaces = () => useQuery({ ...KEPT_ON_PHONE, queryKey: KEY, queryFn: () => api.get('/me/places') });
+
+export const savePlace = defineChange({
+  name: 'savePlace',
+  call: ({ name, place }) => ({ method: 'put', url: urlOf(name), data: place }),
+  onAnswer: (saved) => replace(saved.name, [saved]),
+});
+
+export const removePlace = defineChange({
+  name: 'removePlace',
+  call: (name) => ({ method: 'delete', url: urlOf(name) }),
+  onAnswer: (_, name) => replace(name, []),
+});
