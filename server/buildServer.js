@@ -24,6 +24,7 @@ import { safetyRoutes } from './safety/routes.js';
 import { serviceRoutes } from './serviceRoutes.js';
 import { startSweeping, sweepOnce } from './startSweeping.js';
 import { textJob } from './texts/textJob.js';
+import { serveFollowPage } from './trips/follow/serveFollowPage.js';
 import { tripRoutes } from './trips/routes.js';
 
 const ROUTES = {
@@ -53,6 +54,7 @@ export async function buildServer({ settings, operator, clock = Date, webRoot })
   await serveDocs(app);
   app.decorateRequest('session', null);
   for (const [tag, routes] of Object.entries(ROUTES)) routes.forEach((route) => addRoute(app, services, tag, route));
+  await serveFollowPage(app, services);
   if (webRoot) await serveWebApp(app, webRoot);
   const leaveOtherServers = await serveSockets(app, services);
 

@@ -3,7 +3,7 @@ import { announceAgain } from '../bookings/records.js';
 import { Booking } from '../bookings/schemas.js';
 import { dispatchView } from '../bookings/views.js';
 import * as t from '../http/schemaTypes.js';
-import { refuse } from '../Refusal.js';
+import { Refusal, refuse } from '../Refusal.js';
 
 export const paging = t.paging(1000, 1000);
 
@@ -14,6 +14,7 @@ const changeForDispatch =
     write(async (tx) => {
       const before = (await lockBooking(tx, params)) ?? refuse('NOT_FOUND');
       const booking = await change(services, tx, before, body);
+      if (booking instanceof Refusal) return booking;
       return dispatchView(booking === before ? announceAgain(tx, booking) : booking);
     });
 

@@ -1,3 +1,5 @@
+import { EXTRA_KINDS } from '../../core/fares.js';
+import { LIMITS } from '../../core/limits.js';
 import { findBooking, listAllBookings, listLiveTrips } from '../bookings/queries.js';
 import { Booking } from '../bookings/schemas.js';
 import { dispatchView } from '../bookings/views.js';
@@ -5,11 +7,16 @@ import * as t from '../http/schemaTypes.js';
 import { Place } from '../places/schemas.js';
 import { refuse } from '../Refusal.js';
 import { answerTag } from '../trips/answerTag.js';
+import { closeBooking } from '../trips/closeBooking.js';
+import { listOpenProblems, listProblems } from '../trips/problems/queries.js';
+import { resolveProblem } from '../trips/problems/resolveProblem.js';
 import { REPORTED_STATUSES, reportStatus } from '../trips/reportStatus.js';
-import { BookingInFull } from '../trips/schemas.js';
+import { BookingInFull, Problem, ProblemWithRider } from '../trips/schemas.js';
 import { detailsOf } from '../trips/showBooking.js';
 import { SOURCE_BY_ORIGIN, startWalkUpTrip } from '../trips/startWalkUpTrip.js';
 import { bookingChange, paging } from './routeParts.js';
+
+const Extra = t.object({ kind: t.oneOf(EXTRA_KINDS), amount: t.paise });
 
 export const tripRoutes = [
   {
@@ -45,14 +52,44 @@ export const tripRoutes = [
     'Move a trip on; completed needs both meter readings',
     t.input(
       { driverId: t.id, status: t.oneOf(REPORTED_STATUSES) },
-      { distanceM: t.between(0, 10_000_000), durationS: t.between(0, 90 * 24 * 3600), routeChanged: t.boolean },
+      {
+        pin: t.described(t.text(20), 'The rider’s start PIN, for on_trip by a driver with checksPin'),
+        distanceM: t.between(0, 10_000_000),
+        durationS: t.between(0, 90 * 24 * 3600),
+        routeChanged: t.boolean,
+        extras: t.described(t.listOf(Extra, { maxItems: 100 }), 'Paid on the way, and added after the discount'),
+      },
     ),
     reportStatus,
   ),
   bookingChange(
     'tag',
-    'Confirm that the tagger is the passenger, or undo the tag',
-    t.input({ confirmed: t.boolean }),
+    'Say whether a walk-up trip’s rider is the passenger; if not, the trip leaves their account',
+    t.input({ confirmed: t.boolean }, { userId: t.described(t.id, 'The rider whom the driver was asked about') }),
     answerTag,
   ),
+  bookingChange(
+    'close',
+    'End any booking: cancelled before on_trip, and otherwise completed at this fare',
+    t.input(
+      { reason: t.described(t.filledText(LIMITS.comment), 'The rider sees it') },
+      { fare: t.described(t.paise, 'Paise, before any discount. Needed once the trip has begun, and may be 0') },
+    ),
+    closeBooking,
+  ),
+  {
+    call: 'GET /dispatch/problems',
+    summary: 'Riders’ reports, newest first; with open=1, those with no reply',
+    query: t.object({}, { open: t.wholeBetween(0, 1), ...paging }),
+    answer: t.listOf(ProblemWithRider),
+    act: ({ db }, { query }) => (query.open ? listOpenProblems : listProblems)(db, query),
+  },
+  {
+    call: 'POST /dispatch/problems/:id/resolve',
+    summary: 'Answer a report. The rider sees the reply',
+    params: t.byId,
+    body: t.input({ reply: t.filledText(LIMITS.problemText) }),
+    answer: Problem,
+    act: resolveProblem,
+  },
 ];

@@ -21,5 +21,6 @@ export function serveDispatchSockets(namespace, { bus, doors, presence, log }) {
     else if (wasRequested) tell('request:closed', { rideRequestId: id, version, status });
   });
   bus.on('payment', (payment) => tell('payment', payment));
+  bus.on('problem', (problem) => tell('problem', problem));
   bus.on('sos', (event) => tell('sos', event));
 }

@@ -15,7 +15,7 @@ async function noteRoutes(app) {
     .matchAll(/^(.*?)── (\S+) \((.*)\)$/gm)) {
     stems.splice(Math.floor(indent.length / 4), Infinity, part);
     const path = stems.join('').replace(/:(\w+)/g, '{$1}');
-    if (!path.startsWith('/docs')) for (const method of methods.split(', ')) served.add(`${method} ${path}`);
+    if (!/^\/(docs|follow)/.test(path)) for (const method of methods.split(', ')) served.add(`${method} ${path}`);
   }
 }
 

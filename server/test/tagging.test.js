@@ -19,7 +19,9 @@ function showsNoPlace(seen) {
 serverSuite('trips that start without the app', (server) => {
   const byPlate = (rider, { plate }) => rider.post('/tags', { plate });
   const bySticker = (rider, { tagQr }) => rider.post('/tags', { qr: tagQr });
-  const answerTag = ({ id }, confirmed) => server.dispatch.post(`/dispatch/bookings/${id}/tag`, { confirmed });
+  const answerTag = ({ id }, confirmed, more) =>
+    server.dispatch.post(`/dispatch/bookings/${id}/tag`, { confirmed, ...more });
+  const giveUp = (rider, { id }) => rider.delete(`/tags/${id}`);
 
   function ping(driver, heading) {
     server.clock.advance(SECOND);
@@ -36,42 +38,131 @@ serverSuite('trips that start without the app', (server) => {
     assert.deepEqual(await rider.get('/bookings'), [tagged]);
     await dispatch.event('booking:status', { id: booking.id, taggedBy: 'plate', tagConfirmed: false });
 
+    await answerTag(booking, true);
     await driveTo(server, booking, 'completed');
     const amount = estimateFare(fareOfClass(await rider.post('/quotes', LOCAL_TRIP), 'suv').tariff, METER);
     has(await whenPayment(rider, booking, 'paid'), { finalFare: amount });
     has(chargesTo(server, rider)[0], { amount });
   });
 
-  test('an airport pickup tagged by sticker shows its places and pings at once', async () => {
-    const { rider } = await riderWithWallet(server);
-    const { driver, booking } = await walkUpTrip(server, { origin: 'airport' });
-    has(await bySticker(rider, driver), { source: 'tagged_airport', placesHidden: false, pickup, drop });
-    const socket = await rider.follow(booking);
-    await ping(driver, 1);
-    await socket.event('ping', { heading: 1 });
+  for (const [way, tag] of Object.entries({ plate: byPlate, sticker: bySticker })) {
+    test(`a ${way} alone shows no place and no ping, and shares nothing, until the driver confirms`, async () => {
+      const rider = await server.signIn();
+      const { driver, booking } = await walkUpTrip(server, { origin: 'airport' });
+      await ping(driver, 1);
+      const tagged = await tag(rider, driver);
+      const socket = await rider.follow(booking);
+      await ping(driver, 2);
+      has(await reload(rider, booking), { ...HIDDEN, source: 'tagged_airport', fares: [], lastPing: null });
+      showsNoPlace([
+        tagged,
+        await bySticker(rider, driver),
+        await reload(rider, booking),
+        await rider.get('/bookings'),
+      ]);
+      for (const call of ['share', 'route/quote', 'route']) {
+        await refuses(rider.post(`/bookings/${booking.id}/${call}`, { drop: PLACES.colaba }), 'INVALID_STATE');
+      }
+
+      has(await answerTag(booking, true), { tagConfirmed: true });
+      has(await socket.event('booking:status', { placesHidden: false }), { pickup, drop });
+      await ping(driver, 3);
+      await socket.event('ping', { heading: 3 });
+      assert.equal(socket.received('ping').length, 1);
+      has(await tag(rider, driver), { placesHidden: false, tagConfirmed: true });
+      await refuses(giveUp(rider, booking), 'INVALID_STATE');
+    });
+
+    test(`a ${way} alone is not charged, until the driver confirms it after the trip`, async () => {
+      const [{ rider }, { driver, booking }] = [await riderWithWallet(server), await walkUpTrip(server)];
+      await tag(rider, driver);
+      has(await driveTo(server, booking, 'completed'), { paymentStatus: 'unpaid' });
+      await server.sweep();
+      assert.deepEqual(chargesTo(server, rider), []);
+      await answerTag(booking, true);
+      has(await whenPayment(rider, booking, 'paid'), { pickup, drop });
+      await answerTag(booking, true);
+      assert.equal(chargesTo(server, rider).length, 1);
+    });
+  }
+
+  test('a mistyped plate is given up, during the trip or after it, which frees the rider and drops the debt', async () => {
+    for (const status of ['on_trip', 'completed']) {
+      const [{ rider }, { driver, booking }] = [await riderWithWallet(server), await walkUpTrip(server)];
+      await byPlate(rider, driver);
+      await driveTo(server, booking, status);
+      const socket = await rider.follow(booking);
+      await giveUp(rider, booking);
+      await socket.event('booking:status', { detached: 'given_up', stillDue: 0 });
+      await refuses(giveUp(rider, booking), 'NOT_FOUND');
+      assert.deepEqual(await rider.get('/bookings'), []);
+      has(await server.dispatch.get(`/dispatch/bookings/${booking.id}`), { status, userId: null, paymentStatus: null });
+      has(await search(rider), { status: 'searching' });
+    }
   });
 
-  test('a plate alone shows no place and no ping until the driver confirms', async () => {
-    const rider = await server.signIn();
-    const { driver, booking } = await walkUpTrip(server, { origin: 'airport' });
-    await ping(driver, 1);
-    const tagged = await byPlate(rider, driver);
-    const socket = await rider.follow(booking);
-    await ping(driver, 2);
-    has(await reload(rider, booking), { ...HIDDEN, fares: [], lastPing: null });
-    showsNoPlace([tagged, await byPlate(rider, driver), await reload(rider, booking), await rider.get('/bookings')]);
-
-    has(await answerTag(booking, true), { tagConfirmed: true });
-    has(await socket.event('booking:status', { placesHidden: false }), { pickup, drop });
-    await ping(driver, 3);
-    await socket.event('ping', { heading: 3 });
-    assert.equal(socket.received('ping').length, 1);
+  test('a trip that was booked in the app, or paid for, cannot be given up', async () => {
+    const { rider, booking: booked } = await rideAt(server, 'completed');
+    await refuses(giveUp(rider, booked), 'INVALID_STATE');
+    const { booking } = await walkUpTrip(server, { origin: 'counter', phone: rider.phone });
+    await driveTo(server, booking, 'completed');
+    await pay(rider, booking, 'cash');
+    await refuses(giveUp(rider, booking), 'INVALID_STATE');
   });
 
-  test('scanning the sticker after typing the plate shows the places', async () => {
-    const [rider, { driver }] = [await server.signIn(), await walkUpTrip(server)];
-    await byPlate(rider, driver);
-    has(await bySticker(rider, driver), { placesHidden: false, pickup });
+  test('a sticker displaces an unconfirmed plate tag and nothing else, and the driver’s late answer harms nobody', async () => {
+    const [typist, passenger, third] = await Promise.all(times(3, () => server.signIn()));
+    const { driver, booking } = await walkUpTrip(server);
+    await byPlate(typist, driver);
+    const socket = await typist.follow(booking);
+    has(await bySticker(passenger, driver), { userId: passenger.user.id, taggedBy: 'qr', placesHidden: true });
+    await socket.event('booking:status', { detached: 'displaced' });
+    await refuses(reload(typist, booking), 'NOT_FOUND');
+    await refuses(bySticker(third, driver), 'ALREADY_TAGGED');
+
+    const ofTypist = { userId: typist.user.id };
+    await refuses(answerTag(booking, true, ofTypist), 'INVALID_STATE');
+    has(await answerTag(booking, false, ofTypist), { userId: passenger.user.id, tagConfirmed: false });
+
+    const other = await walkUpTrip(server);
+    await byPlate(typist, other.driver);
+    await answerTag(other.booking, true);
+    await refuses(bySticker(third, other.driver), 'ALREADY_TAGGED');
+  });
+
+  test('a counter’s wrong number is undone by its owner or by the driver, also once the trip has ended', async () => {
+    for (const status of ['on_trip', 'completed']) {
+      for (const undo of [giveUp, (_, booking) => answerTag(booking, false)]) {
+        const stranger = await server.signIn();
+        const { booking } = await walkUpTrip(server, { origin: 'counter', phone: stranger.phone });
+        await driveTo(server, booking, status);
+        await undo(stranger, booking);
+        assert.deepEqual(await stranger.get('/bookings'), []);
+        has(await server.dispatch.get(`/dispatch/bookings/${booking.id}`), { rider: null, stillDue: 0 });
+      }
+    }
+  });
+
+  test('tagging a ride that is already yours moves it to the wallet that you choose', async () => {
+    const { rider, driver, booking } = await rideAt(server, 'on_trip');
+    await refuses(byPlate(rider, driver), 'WALLET_NOT_LINKED');
+    const { providers } = await rider.get('/payment-account');
+    await rider.post('/wallets', { provider: providers[0] });
+    const { id: walletId, provider } = await rider.post('/wallets', { provider: providers[1] });
+    await refuses(rider.post('/tags', { plate: driver.plate, walletId: 'unknown' }), 'WALLET_NOT_LINKED');
+    const moved = await rider.post('/tags', { plate: driver.plate, walletId });
+    has(moved, { paymentMethod: 'wallet', walletId, source: 'app', placesHidden: false, taggedBy: null });
+    await driveTo(server, booking, 'completed');
+    has((await whenPayment(rider, booking, 'paid')).payments[0], { walletProvider: provider });
+  });
+
+  test('a counter’s rider who tags the cab pays by wallet, once the driver confirms', async () => {
+    const { rider, wallet } = await riderWithWallet(server);
+    const { driver, booking } = await walkUpTrip(server, { origin: 'counter', phone: rider.phone });
+    has(await bySticker(rider, driver), { walletId: wallet.id, taggedBy: 'qr', tagConfirmed: false, pickup });
+    await answerTag(booking, true);
+    await driveTo(server, booking, 'completed');
+    await whenPayment(rider, booking, 'paid');
   });
 
   test('a tag that was never confirmed shows no place after the trip either, nor in its receipt', async () => {
@@ -97,12 +188,14 @@ serverSuite('trips that start without the app', (server) => {
     await byPlate(stranger.rider, driver);
     const socket = await stranger.rider.follow(booking);
     has(await answerTag(booking, false), { status: 'on_trip', userId: null, taggedBy: null });
-    await socket.event('booking:status', { status: 'cancelled', cancelledBy: 'driver' });
+    await socket.event('booking:status', { status: 'cancelled', cancelledBy: 'driver', detached: 'refused' });
     await refuses(reload(stranger.rider, booking), 'NOT_FOUND');
     assert.deepEqual(await stranger.rider.get('/bookings'), []);
 
     await refuses(byPlate(stranger.rider, driver), 'NO_TRIP_TO_TAG');
+    await refuses(bySticker(stranger.rider, driver), 'NO_TRIP_TO_TAG');
     await bySticker(passenger.rider, driver);
+    await answerTag(booking, true);
     const passengerSocket = await passenger.rider.follow(booking);
     await ping(driver, 1);
     await driveTo(server, booking, 'completed');
@@ -128,6 +221,7 @@ serverSuite('trips that start without the app', (server) => {
   test('a wallet that is linked after the tag pays for the trip', async () => {
     const [rider, { driver, booking }] = [await server.signIn(), await walkUpTrip(server)];
     await bySticker(rider, driver);
+    await answerTag(booking, true);
     await rider.post('/wallets', { provider: 'Play Wallet' });
     await driveTo(server, booking, 'completed');
     has((await whenPayment(rider, booking, 'paid')).payments[0], { walletProvider: 'Play Wallet' });

@@ -1,24 +1,26 @@
+import { isUncharged } from '../../core/tripRules.js';
 import { changeBooking } from '../bookings/records.js';
 import { refuse } from '../Refusal.js';
+import { detachRider } from './detachRider.js';
 
-export function answerTag(_, tx, trip, { confirmed }) {
-  const { taggedBy, tagConfirmed, internal } = trip;
-  const isRepeat = confirmed ? tagConfirmed : trip.userId === null;
-  if (isRepeat) return trip;
-  if (!taggedBy) refuse('INVALID_STATE', { message: 'No rider has tagged this trip.' });
-  if (confirmed) return changeBooking(tx, trip, { placesHidden: false, tagConfirmed: true });
+function confirmRider(services, tx, trip) {
+  if (trip.tagConfirmed) return trip;
+  const confirmed = changeBooking(tx, trip, { placesHidden: false, tagConfirmed: true });
+  return confirmed;
+}
 
-  // By then the tagger's wallet may have paid.
-  if (trip.status !== 'on_trip') refuse('INVALID_STATE');
-  tx.publish('untagged', { ...trip, version: trip.version + 1, status: 'cancelled', cancelledBy: 'driver' });
-  return changeBooking(tx, trip, {
-    userId: null,
-    placesHidden: false,
-    paymentMethod: 'cash',
-    walletId: null,
-    rider: null,
-    taggedBy: null,
-    tagConfirmed: false,
-    internal: { refusedTaggers: [...internal.refusedTaggers, trip.userId] },
+function refuseRider(tx, trip) {
+  if (!isUncharged(trip)) refuse('INVALID_STATE', { message: 'This trip has been paid for, or is being paid for.' });
+  return detachRider(tx, trip, 'refused', {
+    internal: { refusedTaggers: [...trip.internal.refusedTaggers, trip.userId] },
   });
+}
+
+/** The driver says whether a walk-up trip's rider is the passenger. With `userId`, it is said of that rider only. */
+export function answerTag(services, tx, trip, { confirmed, userId }) {
+  if (trip.source === 'app') refuse('INVALID_STATE', { message: 'This trip was booked in the app.' });
+  const isOnTrip = trip.userId !== null && (userId ?? trip.userId) === trip.userId;
+  if (!confirmed) return isOnTrip ? refuseRider(tx, trip) : trip;
+  if (!isOnTrip) refuse('INVALID_STATE', { message: 'That rider is not on this trip.' });
+  return confirmRider(services, tx, trip);
 }

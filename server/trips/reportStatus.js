@@ -1,29 +1,34 @@
 import { canMove } from '../../core/bookingStates.js';
-import { finalFareLines, totalOf } from '../../core/fares.js';
-import { amountsFor } from '../bookings/agreeTerms.js';
+import { billOf, finalFareLines } from '../../core/fares.js';
 import { changeBooking } from '../bookings/records.js';
 import { billTrip } from '../payments/billTrip.js';
-import { refuse, refuseMissing } from '../Refusal.js';
+import { refuse } from '../Refusal.js';
 import { endUnserved } from '../requests/endUnserved.js';
 import { openedToClaims } from '../requests/meetDeadlines.js';
 import { isoTime } from '../stamps.js';
+import { checkPin } from './checkPin.js';
+import { readMeter } from './readMeter.js';
 
-function complete(services, tx, booking, { distanceM, durationS, routeChanged }) {
-  const meter = {
-    distanceM: Math.round(distanceM ?? refuseMissing('distanceM')),
-    durationS: Math.round(durationS ?? refuseMissing('durationS')),
-  };
-  const { tariff } = booking.fares[0];
-  const fareLines = finalFareLines({ tariff, route: booking, agreedFare: booking.quotedFare, meter, routeChanged });
-  const finalFare = totalOf(fareLines);
-  return billTrip(services, tx, booking, {
-    status: 'completed',
-    endedAt: isoTime(services.clock.now()),
+async function start(services, tx, booking, { pin }) {
+  const wrongPin = await checkPin(services, tx, booking, pin);
+  const startedAt = isoTime(services.clock.now());
+  return wrongPin ?? changeBooking(tx, booking, { status: 'on_trip', startedAt, startPin: null });
+}
+
+function complete(services, tx, booking, report) {
+  const now = services.clock.now();
+  const meter = readMeter(booking, report, now);
+  const { fares, quotedFare, promo } = booking;
+  const { routeChanged, extras } = report;
+  const lines = finalFareLines({
+    tariff: fares[0].tariff,
+    route: booking,
+    agreedFare: quotedFare,
     meter,
-    fareLines,
-    finalFare,
-    ...amountsFor(finalFare, booking.promo),
+    routeChanged,
   });
+  const bill = billOf(lines, { promo, extras });
+  return billTrip(services, tx, booking, { status: 'completed', endedAt: isoTime(now), meter, ...bill });
 }
 
 function dropOut({ clock, presence }, tx, booking) {
@@ -34,9 +39,9 @@ function dropOut({ clock, presence }, tx, booking) {
 }
 
 const MOVES = {
-  arriving: (_, tx, booking) => changeBooking(tx, booking, { status: 'arriving' }),
-  on_trip: ({ clock }, tx, booking) =>
-    changeBooking(tx, booking, { status: 'on_trip', startedAt: isoTime(clock.now()) }),
+  arriving: ({ clock }, tx, booking) =>
+    changeBooking(tx, booking, { status: 'arriving', arrivedAt: isoTime(clock.now()) }),
+  on_trip: start,
   completed: complete,
   cancelled: dropOut,
 };

@@ -1,19 +1,19 @@
 import { LIMITS } from '../../core/limits.js';
-import { findOwnBooking, reloadBooking } from '../bookings/findOwnBooking.js';
+import { findOwnBooking } from '../bookings/findOwnBooking.js';
 import { RIDER_LISTS } from '../bookings/queries.js';
 import { Booking, ratingFields } from '../bookings/schemas.js';
 import { riderView } from '../bookings/views.js';
 import * as t from '../http/schemaTypes.js';
 import { rateTrip } from './rateTrip.js';
+import { rideRoutes } from './rideRoutes.js';
 import { BookingInFull } from './schemas.js';
 import { detailsOf } from './showBooking.js';
-import { tagRide } from './tagRide.js';
 
 export const tripRoutes = [
   {
     call: 'GET /bookings',
     door: 'rider',
-    summary: 'The rider’s bookings, newest first',
+    summary: 'The rider’s bookings, latest first: by start, else pickup time, else when booked',
     query: t.object({}, { scope: { ...t.oneOf(Object.keys(RIDER_LISTS)), default: 'all' }, ...t.paging(20, 200) }),
     answer: t.listOf(Booking),
     act: async ({ db }, { rider, query }) =>
@@ -22,7 +22,7 @@ export const tripRoutes = [
   {
     call: 'GET /bookings/:id',
     door: 'rider',
-    summary: 'One booking, with its live offers and its payments',
+    summary: 'One booking, with its live offers, its payments and the rider’s reports',
     params: t.byId,
     answer: BookingInFull,
     async act(services, { rider, params }) {
@@ -45,13 +45,5 @@ export const tripRoutes = [
     answer: t.object({ bookingId: t.string, ...ratingFields }),
     act: rateTrip,
   },
-  {
-    call: 'POST /tags',
-    door: 'rider',
-    summary: 'Bind a cab’s current trip to this account, by its plate or its sticker',
-    body: t.input({}, { plate: t.text(40), qr: { ...t.text(1000), pattern: '^[^\\u0000]*$' } }),
-    answer: Booking,
-    act: tagRide,
-    reload: reloadBooking,
-  },
+  ...rideRoutes,
 ];

@@ -6,6 +6,8 @@ import { pay } from './riders.js';
 const { lat, lng } = PLACES.bandra;
 const CONTACT = { name: 'Ravi', phone: '9876543210' };
 const SOS = { lat, lng, sentTo: [CONTACT.phone] };
+const NEW_ROUTE = { drop: PLACES.colaba, stops: [PLACES.dadarStation] };
+const PROBLEM = { kind: 'lost_item', text: 'A blue umbrella' };
 
 const fixed = (call) => () => call;
 const after = (setUp, call) => async (server, rider) => (await setUp(server, rider), call);
@@ -13,6 +15,7 @@ const addContact = (_, rider) => rider.put('/me/contacts/1', CONTACT);
 const addPlace = (_, rider) => rider.put('/me/places/home', PLACES.bandra);
 const addWallet = (_, rider) => rider.post('/wallets', { provider: 'Play Wallet' });
 const addSearch = (_, rider) => search(rider);
+const addProblem = async (_, rider) => rider.post(`/bookings/${(await search(rider)).id}/problems`, PROBLEM);
 
 const onRide = (status, callFor) => async (server, rider) => {
   const ride = await rideAt(server, status, { rider });
@@ -72,6 +75,14 @@ const SET_UPS = {
   'POST /bookings/{id}/cancel': onRide('arriving', () => ({ body: {} })),
   'POST /bookings/{id}/rating': onRide('completed', () => ({ body: { stars: 4, tags: ['polite'], comment: 'Good' } })),
   'POST /bookings/{id}/receipt': onRide('completed', () => ({ body: {} })),
+  'POST /bookings/{id}/route/quote': onRide('on_trip', () => ({ body: NEW_ROUTE })),
+  'POST /bookings/{id}/route': onRide('on_trip', () => ({ body: NEW_ROUTE })),
+  'POST /bookings/{id}/share': onRide('on_trip', () => ({ body: {} })),
+  'POST /bookings/{id}/problems': onRide('completed', () => ({ body: PROBLEM })),
+  async 'DELETE /tags/{bookingId}'(server, { phone }) {
+    const { booking } = await walkUpTrip(server, { origin: 'counter', phone });
+    return { params: { bookingId: booking.id }, isPrivate: true };
+  },
   'POST /tags': async (server) => ({ body: { plate: (await walkUpTrip(server)).driver.plate } }),
 
   'POST /payments': onRide('completed', ({ booking }) => ({
@@ -100,11 +111,22 @@ const SET_UPS = {
     return { params: { id }, body: { driverId: (await server.dispatch.addDriver()).id } };
   },
   'POST /dispatch/bookings/{id}/status': onRide('on_trip', ({ driver }) => ({
-    body: { driverId: driver.id, status: 'completed', ...METER, routeChanged: true },
+    body: {
+      driverId: driver.id,
+      status: 'completed',
+      ...METER,
+      routeChanged: true,
+      extras: [{ kind: 'toll', amount: 8500 }],
+    },
   })),
   async 'POST /dispatch/bookings/{id}/tag'(server, rider) {
     const { id } = await rider.post('/tags', { plate: (await walkUpTrip(server)).driver.plate });
     return { params: { id }, body: { confirmed: true } };
+  },
+  'POST /dispatch/bookings/{id}/close': onRide('on_trip', () => ({ body: { reason: 'Breakdown', fare: 10_000 } })),
+  'GET /dispatch/problems': after(addProblem, { query: { open: 1, limit: 5 } }),
+  async 'POST /dispatch/problems/{id}/resolve'(server, rider) {
+    return { params: { id: (await addProblem(server, rider)).id }, body: { reply: 'It is at our office.' } };
   },
   async 'POST /dispatch/trips'(server, { phone }) {
     const { pickup, drop } = LOCAL_TRIP;
