@@ -10,7 +10,8 @@ const preparedOn = new WeakMap();
 
 /**
  * Runs statements `{query: {name, sql}, values, rows}` in one round trip, filling each one's `rows`. Outside a
- * "begin" they are one transaction. pg's own queries each end in a sync, which costs both sides a system call.
+ * "begin" they are one transaction. pg's own `pipeline` ends each query in a sync, and ran a fifth fewer auctions.
+ * This uses pg's internals, which is why its version is pinned.
  */
 export function sendTogether(client, statements) {
   if (!preparedOn.has(client)) preparedOn.set(client, new Set());

@@ -4,6 +4,8 @@ import { createPool } from '../db/createPool.js';
 const CHANNEL = 'citycab';
 const GATHER_MS = 4;
 const GAP_NOTICE_MS = 1000;
+// The adapter's own limit is one more than PostgreSQL takes.
+const MAX_NOTIFICATION_BYTES = 7999;
 const ADVISORY_LOCK = 7_201_001;
 
 // The adapter's own scratch table, for messages too large for a notification. It holds nothing worth keeping.
@@ -53,7 +55,7 @@ export async function relayOverPostgres(io, { bus, settings, log }) {
   }
 
   const pool = { connect, query: (...query) => sending.query(...query) };
-  io.adapter(createAdapter(pool, { channelPrefix: CHANNEL, errorHandler }));
+  io.adapter(createAdapter(pool, { channelPrefix: CHANNEL, payloadThreshold: MAX_NOTIFICATION_BYTES, errorHandler }));
   await hasListened;
   io.on('relayed', (batch) => JSON.parse(batch).forEach(([topic, message]) => bus.deliver(topic, message)));
 
