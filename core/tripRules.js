@@ -1,6 +1,9 @@
 // What a rider may do with a trip: the server enforces these, and the app offers no more.
 
-import { hasDriver } from './bookingStates.js';
+import { hasDriver, hasEnded } from './bookingStates.js';
+
+/** Over for its rider: it has ended, or they have said so while its cab was silent. */
+export const isOver = ({ status, leftAt }) => hasEnded(status) || Boolean(leftAt);
 
 /** It began without the app, and the driver has not yet said that this rider is the passenger. */
 export const awaitsDriver = ({ source, tagConfirmed }) => source !== 'app' && !tagConfirmed;

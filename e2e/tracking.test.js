@@ -102,7 +102,7 @@ browserTest('Share copies the ride where the browser has no share sheet', async 
   await page.getByText('Trip details copied.').waitFor();
 
   const text = await page.evaluate(() => navigator.clipboard.readText());
-  assert.ok(text.includes(`Cab ${formatPlate(driver.plate)}, ${driver.carModel}, driver ${driver.name}.`), text);
+  assert.ok(text.includes(`Cab ${formatPlate(driver.plate)}, ${driver.carModel}, driver ${driver.name}\n`), text);
   assert.match(text, /https:\/\/maps\.google\.com/);
 });
 

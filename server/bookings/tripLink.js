@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { hasEnded } from '../../core/bookingStates.js';
+import { isOver } from '../../core/tripRules.js';
 import { defineQuery, firstRow } from '../db/defineQuery.js';
 
 // 128 bits, in few enough characters for a text message.
@@ -21,7 +21,7 @@ export const findLink = defineQuery(
   firstRow,
 );
 
-export const canBeFollowed = ({ status, leftAt, placesHidden }) => !hasEnded(status) && !leftAt && !placesHidden;
+export const canBeFollowed = (trip) => !isOver(trip) && !trip.placesHidden;
 
 /** The address of the page that follows a trip: always the same for its rider, and null if there can be none. */
 export async function tripLink({ settings }, tx, booking) {

@@ -1,5 +1,6 @@
-import { hasEnded, isLive } from '@citycab/core/bookingStates.js';
+import { isLive } from '@citycab/core/bookingStates.js';
 import { LIMITS } from '@citycab/core/limits.js';
+import { isOver } from '@citycab/core/tripRules.js';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { KEPT_ON_PHONE, queryClient, refresh } from '../../lib/queryClient';
@@ -9,7 +10,7 @@ import { serverNow } from '../../services/serverClock';
 import { defineChange } from '../changes';
 import { useConnectionStore } from '../connectionStore';
 import { knownOffers, reconcileOffers } from '../offersStore';
-import { rememberPing } from '../pingStore';
+import { followDriver, rememberPing } from '../pingStore';
 
 const OPEN_KEY = ['bookings', 'open'];
 // Room for rides that are live beside the most that can be booked ahead.
@@ -28,19 +29,21 @@ export function onBookingChange(listener) {
 export const refreshBookingLists = () => refresh(['bookings']);
 
 function withBooking(open, booking) {
-  if (hasEnded(booking.status)) return open.filter(({ id }) => id !== booking.id);
+  if (isOver(booking)) return open.filter(({ id }) => id !== booking.id);
   if (!open.some(({ id }) => id === booking.id)) return [booking, ...open];
   return open.map((other) => (other.id === booking.id ? booking : other));
 }
 
-const listedAs = (booking) => `${booking.status} ${booking.paymentStatus} ${booking.rating?.stars}`;
+const listedAs = (booking) =>
+  `${booking.status} ${booking.paymentStatus} ${booking.rating?.stars} ${booking.leftAt} ${booking.tagConfirmed}`;
 
 function absorb(incoming) {
   const previous = queryClient.getQueryData(keyOf(incoming.id));
   if (previous && previous.version > incoming.version) return previous;
 
   // Only the single booking's call has `payments`, so they are carried over.
-  const booking = queryClient.setQueryData(keyOf(incoming.id), { ...previous, ...incoming });
+  const booking = queryClient.setQueryData(keyOf(incoming.id), { ...previous, detached: null, ...incoming });
+  followDriver(booking.id, booking.driverId);
   if (previous?.version === booking.version) return booking;
 
   queryClient.setQueryData(OPEN_KEY, (open) => open && withBooking(open, booking));
@@ -51,8 +54,18 @@ function absorb(incoming) {
 
 /** Takes in a Booking from any source, unless a newer version is known. Returns the newest. */
 export function rememberBooking({ offers, lastPing, serverTime, ...booking }) {
+  const newest = absorb(booking);
   if (lastPing) rememberPing(lastPing);
-  return absorb(booking);
+  return newest;
+}
+
+/** A walk-up trip has left the account. Returns what the server's event for that would have brought, if it was known. */
+export function rememberDetached(bookingId, detached) {
+  const known = queryClient.getQueryData(keyOf(bookingId));
+  if (!known || known.source === 'app') return undefined;
+  if (known.detached) return known;
+  const ending = { status: 'cancelled', detached, paymentStatus: null, stillDue: 0 };
+  return absorb({ ...known, ...ending, version: known.version + 1 });
 }
 
 /** Whether a booking's own call has answered. Lists and events leave out its offers and payments. */
@@ -68,7 +81,9 @@ const bookingQuery = (bookingId) => ({
   initialDataUpdatedAt: 0,
   async queryFn() {
     const knownBeforeAsking = knownOffers(bookingId);
-    const answer = await api.get(`/bookings/${bookingId}`);
+    const answer = await api.get(`/bookings/${bookingId}`).catch((error) => {
+      return (error.code === 'NOT_FOUND' && rememberDetached(bookingId, 'unheard')) || Promise.reject(error);
+    });
     if (answer.status === 'searching') reconcileOffers(bookingId, answer.offers, knownBeforeAsking);
     return rememberBooking(answer);
   },
@@ -89,7 +104,7 @@ export const openBookingsQuery = {
     const madeMeanwhile = unlisted.filter(({ id }) => !knownBefore.has(id));
     // The others have ended unheard of.
     for (const { id } of unlisted) if (knownBefore.has(id)) refreshBooking(id);
-    return [...madeMeanwhile, ...answer.map(rememberBooking)].filter(({ status }) => !hasEnded(status));
+    return [...madeMeanwhile, ...answer.map(rememberBooking)].filter((booking) => !isOver(booking));
   },
 };
 
