@@ -2,7 +2,7 @@ const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
 /** Milliseconds by which clocks at an offset such as "+05:30" are ahead of UTC. */
-export const offsetMs = (utcOffset) => -Date.parse(`1970-01-01T00:00${utcOffset}`);
+export const offsetMs = (utcOffset) => -Date.parse(`1970-01-01T00:00:00${utcOffset}`);
 
 /** The hour of the day, from 0 to 23, on the city's clocks. */
 export const hourIn = ({ utcOffset }, instant) => new Date(instant + offsetMs(utcOffset)).getUTCHours();

@@ -2,7 +2,7 @@ import { metresBetween } from '@citycab/core/geo.js';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { RideMap } from '../src/components/map/RideMap';
+import { RouteMap } from '../src/components/map/RouteMap';
 import '../src/i18n';
 import { queryClient } from '../src/lib/queryClient';
 import { rememberPing, usePingStore } from '../src/store/pingStore';
@@ -42,7 +42,7 @@ function ping(second, fields) {
 
 const tree = (props) => (
   <QueryClientProvider client={queryClient}>
-    <RideMap pickup={{ ...PICKUP }} drop={{ ...DROP }} stops={[]} bookingId="ride" {...props} />
+    <RouteMap pickup={{ ...PICKUP }} drop={{ ...DROP }} stops={[]} bookingId="ride" {...props} />
   </QueryClientProvider>
 );
 

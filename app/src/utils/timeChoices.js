@@ -1,5 +1,4 @@
-import { startOfDay } from 'date-fns/startOfDay';
-import { inCity } from './cityTime';
+import { startOfCityDay } from './cityTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './pickerWindow';
 
 /**
@@ -8,7 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './pickerWindow';
  * show where the range ends.
  */
 export function timeChoices(value, { earliest, latest }, city) {
-  const midnight = (instant) => startOfDay(inCity(instant, city)).getTime();
+  const midnight = (instant) => startOfCityDay(instant, city);
 
   function series(first, count, step) {
     const within = (value - first) % step;

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../constants/colors';
-import { radius, shadow, space } from '../../constants/layout';
-import { formatDistance, formatDuration } from '../../utils/format';
-import { AppText } from '../common/AppText';
+import { radius, space } from '../../constants/layout';
 import { Screen } from '../common/Screen';
-import { RideMap } from '../map/RideMap';
+import { RouteMap } from '../map/RouteMap';
 
 const MAP_HEIGHT = 176;
 const MAP_INSETS = { top: 0, bottom: radius.xl };
 // The share of the screen that messages over the button may take before they scroll.
 const MESSAGE_SHARE = 0.5;
 
-/** The map with the trip's length, a card of `children` over it, and at the bottom the `messages` and the `button`. */
+/** The map, a card of `children` over it, and at the bottom the `messages` and the `button`. */
 export function ConfirmFrame({ trip, route, messages, button, children }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
@@ -35,12 +33,7 @@ export function ConfirmFrame({ trip, route, messages, button, children }) {
   return (
     <Screen title={t('confirm.title')} padded={false} footer={footer}>
       <View style={styles.map}>
-        <RideMap {...{ pickup, drop, stops }} routeLine={route.routeLine} cityId={route.cityId} insets={MAP_INSETS} />
-        {route.distanceM > 0 && (
-          <AppText variant="label" style={styles.length}>
-            {formatDistance(route.distanceM)} · {formatDuration(route.durationS)}
-          </AppText>
-        )}
+        <RouteMap {...{ pickup, drop, stops }} routeLine={route.routeLine} cityId={route.cityId} insets={MAP_INSETS} />
       </View>
       <View style={styles.card}>{children}</View>
     </Screen>
@@ -49,16 +42,6 @@ export function ConfirmFrame({ trip, route, messages, button, children }) {
 
 const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT },
-  length: {
-    position: 'absolute',
-    top: space.sm,
-    left: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: 6,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
-    ...shadow.raised,
-  },
   card: {
     flexGrow: 1,
     marginTop: -radius.xl,

@@ -1,10 +1,10 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { formatMoney } from '../../utils/format';
 import { DetailTable } from '../common/DetailTable';
-import { Notice } from '../common/Notice';
+import { FareTerms } from '../plan/FareTerms';
+import { PickupNote } from '../plan/PickupNote';
 import { RouteSummary } from '../ride/RouteSummary';
 
 /** Where and when, and what a rental or an outstation trip adds. `route` is the quote or the booking. */
@@ -29,7 +29,8 @@ export function TripDetails({ trip, route, tariff }) {
   return (
     <>
       <RouteSummary trip={trip} />
-      {route.pickupNote ? <Notice icon={MapPin} text={route.pickupNote} /> : null}
+      <FareTerms trip={trip} route={route} tariffs={[tariff]} />
+      <PickupNote route={route} />
       {rows.some(Boolean) && <DetailTable rows={rows} />}
     </>
   );

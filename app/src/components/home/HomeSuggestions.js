@@ -30,7 +30,7 @@ export function HomeSuggestions({ tripType, city, pickup, disabled, onChoose }) 
   return (
     <View style={styles.pitch}>
       <Row>
-        {CAR_CLASSES.map((carClass) => (
+        {(city.carClasses?.[tripType] ?? CAR_CLASSES).map((carClass) => (
           <CarArt key={carClass} carClass={carClass} width={88} />
         ))}
       </Row>

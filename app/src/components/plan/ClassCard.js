@@ -1,4 +1,5 @@
 import { SEATS } from '@citycab/core/carClasses.js';
+import { isPackage } from '@citycab/core/fares.js';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -19,7 +20,7 @@ const inRupees = (round, paise) => round(paise / 100) * 100;
 
 // Whole rupees read faster. Rounded outwards, the range still holds every offer; the details have it to the paisa.
 function priceOf({ estimate, low, high, tariff }, t) {
-  if (tariff.includedKm !== undefined) {
+  if (isPackage(tariff)) {
     const rates = { perKm: formatMoney(tariff.extraKm), perHour: formatMoney(tariff.extraHour) };
     return { amount: formatMoney(estimate), terms: t('rental.extras', rates) };
   }

@@ -1,20 +1,22 @@
 import { CAR_CLASSES } from '@citycab/core/carClasses.js';
 import { fareOfClass } from '@citycab/core/fares.js';
-import Signpost from 'lucide-react-native/icons/signpost';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
-import { Notice } from '../common/Notice';
+import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
 import { Skeleton } from '../common/Skeleton';
 import { ClassCard } from './ClassCard';
 import { FareDetails } from './FareDetails';
+import { FareTerms } from './FareTerms';
 import { ModeRow } from './ModeRow';
+import { PickupNote } from './PickupNote';
 import { QuoteRefusal } from './QuoteRefusal';
 
 /** The class cards of a `plan` (useTripPlan), or their wait, or why there are none. */
-export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } }) {
+export function ClassPicker({ plan: { draft, city, quote, carClasses, toggleClass } }) {
   const { t } = useTranslation();
   // The class outlasts `open`, so that the sheet is not empty while it slides away.
   const [details, setDetails] = useState({ open: false, carClass: null });
@@ -26,7 +28,7 @@ export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } })
       <>
         <ModeRow draft={draft} />
         <View role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
-          {CAR_CLASSES.map((carClass) => (
+          {(city?.carClasses?.[draft.tripType] ?? CAR_CLASSES).map((carClass) => (
             <Skeleton key={carClass} height={68} />
           ))}
         </View>
@@ -36,6 +38,8 @@ export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } })
 
   const single = draft.mode === 'later';
   const dearest = Math.max(...quote.data.fares.map(({ estimate }) => estimate));
+  const tariffs = quote.data.fares.map(({ tariff }) => tariff);
+  const awaitsTime = single && tariffs.some(({ perMin, days }) => perMin > 0 || days);
   const detailed = fareOfClass(quote.data, details.carClass);
   return (
     <>
@@ -53,7 +57,15 @@ export function ClassPicker({ plan: { draft, quote, carClasses, toggleClass } })
           />
         ))}
       </View>
-      {quote.data.pickupNote ? <Notice icon={Signpost} text={quote.data.pickupNote} /> : null}
+      <View>
+        <FareTerms trip={draft} route={quote.data} tariffs={tariffs} />
+        {awaitsTime && (
+          <AppText variant="caption" color={colors.textMuted}>
+            {t('plan.followsTime')}
+          </AppText>
+        )}
+      </View>
+      <PickupNote route={quote.data} />
       {detailed && (
         <Sheet
           visible={details.open}

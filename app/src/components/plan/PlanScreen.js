@@ -5,7 +5,7 @@ import { formatDistance, formatDuration } from '../../utils/format';
 import { screenForBooking } from '../../utils/screenForBooking';
 import { Button } from '../common/Button';
 import { RefusalNotice } from '../common/RefusalNotice';
-import { RideMap } from '../map/RideMap';
+import { RouteMap } from '../map/RouteMap';
 import { MapScreen } from './MapScreen';
 
 function titleOf({ draft, quote }, t) {
@@ -34,7 +34,7 @@ export function PlanScreen({ plan, children }) {
     <MapScreen
       title={titleOf(plan, t)}
       renderMap={(insets) => (
-        <RideMap
+        <RouteMap
           pickup={draft.pickup}
           stops={draft.stops}
           drop={draft.drop}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -15,7 +14,8 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
-import { RideMap } from '../map/RideMap';
+import { RouteMap } from '../map/RouteMap';
+import { PickupNote } from '../plan/PickupNote';
 import { DriverCard } from '../ride/DriverCard';
 import { RouteSummary } from '../ride/RouteSummary';
 import { SosButton } from '../safety/SosButton';
@@ -31,13 +31,13 @@ export function LiveRide({ booking, isReconnecting, onCancel }) {
   const { top } = useSafeAreaInsets();
   const largeText = useLargeText();
   const dialer = useDialer();
-  const { id, status, cityId, pickup, drop, stops, routeLine, pickupNote, placesHidden, driver } = booking;
+  const { id, status, cityId, pickup, drop, stops, routeLine, placesHidden, driver } = booking;
   const isBeforePickup = status !== 'on_trip';
 
   return (
     <View style={styles.screen}>
       <View style={[styles.map, largeText && styles.smallMap]}>
-        <RideMap
+        <RouteMap
           {...(isBeforePickup ? { pickup } : { pickup, drop, stops, routeLine })}
           bookingId={id}
           cityId={cityId}
@@ -53,7 +53,7 @@ export function LiveRide({ booking, isReconnecting, onCancel }) {
           <RideStatus booking={booking} />
           {placesHidden && <Notice icon={EyeOff} text={t('tracking.hidden')} />}
           <DriverCard driver={driver} />
-          {isBeforePickup && pickupNote ? <Notice icon={MapPin} text={pickupNote} /> : null}
+          {isBeforePickup && <PickupNote route={booking} />}
           <RideActions booking={booking} onCancel={onCancel} />
           <RideTerms booking={booking} />
           {!placesHidden && <RouteSummary trip={booking} />}

@@ -14,7 +14,7 @@ import { HomeSuggestions } from '../../components/home/HomeSuggestions';
 import { ServedCities } from '../../components/home/ServedCities';
 import { TripPrompt } from '../../components/home/TripPrompt';
 import { TripReminders } from '../../components/home/TripReminders';
-import { RideMap } from '../../components/map/RideMap';
+import { RouteMap } from '../../components/map/RouteMap';
 import { SideMenu } from '../../components/menu/SideMenu';
 import { MapScreen } from '../../components/plan/MapScreen';
 import { space } from '../../constants/layout';
@@ -36,7 +36,7 @@ export function HomeScreen() {
     <MapScreen
       title={city?.name ?? t(`home.${home.whereabouts}`)}
       button={<IconButton floating icon={Menu} label={t('home.menu')} onPress={() => setMenuOpen(true)} />}
-      renderMap={(insets) => <RideMap pickup={city && pickup} cityId={city?.id} insets={insets} />}
+      renderMap={(insets) => <RouteMap pickup={city && pickup} cityId={city?.id} insets={insets} />}
       footer={
         <Row wrap>
           {bookButton('later', 'common.bookLater', 'secondary')}

@@ -2,15 +2,17 @@ import { hashKey, useQuery } from '@tanstack/react-query';
 import { api } from '../../services/api';
 import { tripOf } from '../draftStore';
 
-const FRESH_MS = 60_000;
+const KEPT_UNSEEN_MS = 60_000;
 
 const isComplete = (trip) => Boolean(trip.pickup && (trip.tripType === 'rental' ? trip.packageId : trip.drop));
-const pricedPart = ({ returnAt, ...trip }) => hashKey([trip]);
+const withoutTimes = ({ scheduledAt, returnAt, ...trip }) => hashKey([trip]);
 
 const quoteQuery = (trip) => ({
   queryKey: ['quote', trip],
   queryFn: () => api.post('/quotes', trip),
-  staleTime: FRESH_MS,
+  // Prices follow the hour, and must not change while they are read. The server says when they no longer hold.
+  staleTime: Infinity,
+  gcTime: KEPT_UNSEEN_MS,
 });
 
 /** The server's distance, route and fares for a draft. It waits until the draft has what a quote needs. */
@@ -19,9 +21,9 @@ export function useQuote(draft) {
   return useQuery({
     ...quoteQuery(trip),
     enabled: isComplete(trip),
-    // The fares stay in view while the return time is adjusted, since it does not change them.
+    // The fares stay in view while a time is adjusted. They cannot be booked until `isPlaceholderData` ends.
     placeholderData: (quote, query) =>
-      query && pricedPart(query.queryKey[1]) === pricedPart(trip) ? quote : undefined,
+      query && withoutTimes(query.queryKey[1]) === withoutTimes(trip) ? quote : undefined,
   });
 }
 

@@ -15,7 +15,7 @@ function useSteady(value) {
 }
 
 /** A trip on the map. With a `bookingId` it follows that cab; with no places it shows the city, or all of them. */
-export function RideMap({ pickup, drop, stops, routeLine, ...frame }) {
+export function RouteMap({ pickup, drop, stops, routeLine, ...frame }) {
   const cities = useCities().data;
   const pins = useSteady([pickup, ...(stops ?? []), drop].filter(Boolean));
   const road = useSteady(routeLine);
