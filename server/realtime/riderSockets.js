@@ -14,6 +14,8 @@ const bookingRoom = (bookingId, userId) => `booking ${bookingId} ${userId}`;
 const riderRoom = (userId) => `rider ${userId}`;
 const sessionRoom = (tokenHash) => `session ${tokenHash}`;
 
+const joinsNewSearches = (socket) => socket.handshake.auth.joinsNewSearches === true;
+
 export function serveRiderSockets(namespace, { bus, db, doors, log }) {
   const { rooms } = namespace.adapter;
 
@@ -37,12 +39,26 @@ export function serveRiderSockets(namespace, { bus, db, doors, log }) {
       findOwnerOfBooking(db, { id: bookingId }),
     ]);
     if (ownerId !== rider.id) refuse('NOT_FOUND');
-    // The oldest makes way, so a client that never leaves still hears of its newest booking.
-    if (socket.rooms.size >= STANDING_ROOMS + MAX_JOINED) socket.leave([...socket.rooms][STANDING_ROOMS]);
-    socket.join(bookingRoom(bookingId, rider.id));
+    const wasJoined = socket.rooms.has(bookingRoom(bookingId, rider.id));
+    if (!wasJoined) enter(socket, bookingId);
+    return wasJoined && joinsNewSearches(socket) ? { wasJoined } : null;
   }
 
-  const leave = (socket, bookingId) => socket.leave(bookingRoom(bookingId, socket.data.rider.id));
+  function enter(socket, bookingId) {
+    // The oldest makes way, so a client that never leaves still hears of its newest booking.
+    if (socket.rooms.size >= STANDING_ROOMS + MAX_JOINED) socket.leave([...socket.rooms][STANDING_ROOMS]);
+    socket.join(bookingRoom(bookingId, socket.data.rider.id));
+  }
+
+  /** Spares the first offers a wait for the client's `join`, and the client a fetch of what it missed. */
+  function enterNewSearch({ id, userId }) {
+    for (const socketId of rooms.get(riderRoom(userId)) ?? []) {
+      const socket = namespace.sockets.get(socketId);
+      if (joinsNewSearches(socket)) enter(socket, id);
+    }
+  }
+
+  const leave = (socket, bookingId) => void socket.leave(bookingRoom(bookingId, socket.data.rider.id));
 
   function handle(socket, name, action) {
     socket.on(name, (message, acknowledge) => {
@@ -54,7 +70,7 @@ export function serveRiderSockets(namespace, { bus, db, doors, log }) {
       socket.data.turn = Promise.resolve(socket.data.turn)
         .then(() => action(socket, bookingId))
         .then(
-          () => answer({ ok: true }),
+          (more) => answer({ ok: true, ...more }),
           (error) => {
             const code = codeOf(error, log);
             answer({ ok: false, code });
@@ -77,9 +93,10 @@ export function serveRiderSockets(namespace, { bus, db, doors, log }) {
     if (rooms.has(room)) namespace.local.to(room).emit(event, data);
   }
 
-  bus.on('booking', ({ booking }) =>
-    tell(bookingRoom(booking.id, booking.userId), 'booking:status', riderView(booking)),
-  );
+  bus.on('booking', ({ booking }) => {
+    if (booking.version === 1 && booking.status === 'searching') enterNewSearch(booking);
+    else tell(bookingRoom(booking.id, booking.userId), 'booking:status', riderView(booking));
+  });
   bus.on('untagged', (booking) => tell(bookingRoom(booking.id, booking.userId), 'booking:status', riderView(booking)));
   bus.on('bookedForRider', ({ userId, bookingId }) => tell(riderRoom(userId), 'booking:added', { bookingId }));
   bus.on('offer', ({ userId, offer }) => tell(bookingRoom(offer.rideRequestId, userId), 'offer', offer));

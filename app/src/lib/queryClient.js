@@ -12,7 +12,13 @@ export const KEPT_ON_PHONE = { gcTime: Infinity, meta: { keptOnPhone: true } };
 export const queryClient = new QueryClient({
   defaultOptions: {
     // A failed read is shown at once with a retry, never left spinning until the network returns.
-    queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
+    queries: {
+      retry: false,
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      // By default only fields that were read cause a render, so one behind an `||` can stay stale for good.
+      notifyOnChangeProps: 'all',
+    },
     hydrate: { queries: { gcTime: Infinity } },
   },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useProfile } from '../store/resources/account';
-import { useBooking, useOpenBookings } from '../store/resources/bookings';
+import { useBooking, useKeepOpenBookings, useOpenBookings } from '../store/resources/bookings';
 import { useKeepPastTrips } from '../store/resources/trips';
 import { setUser } from '../store/sessionStore';
 import { screenForBooking } from '../utils/screenForBooking';
@@ -17,7 +17,8 @@ function Watched({ bookingId }) {
 /** Keeps the rider's profile and open bookings current on every screen, and returns to a live ride after a restart. */
 export function RideKeeper() {
   const navigation = useNavigation();
-  const { live, upcoming, query } = useOpenBookings();
+  const query = useKeepOpenBookings();
+  const { live, upcoming } = useOpenBookings();
   const heardFromServer = query.isFetchedAfterMount && query.isSuccess && !query.isFetching;
   const resumed = useRef(false);
   useKeepPastTrips();

@@ -2,6 +2,8 @@ import { io } from 'socket.io-client';
 import { serverOrigin } from '../lib/serverOrigin';
 
 const RETRY_MS = 2000;
+const PROBE_MS = 4000;
+const CONNECT_MS = 8000;
 
 let socket = null;
 let retryTimer = null;
@@ -9,7 +11,8 @@ let onJoined = null;
 const watcherCounts = new Map();
 
 function join(bookingId) {
-  socket.emit('join', { bookingId }, ({ ok, code }) => {
+  socket.emit('join', { bookingId }, ({ ok, code, wasJoined }) => {
+    if (wasJoined) return;
     if (ok || code === 'NOT_FOUND') onJoined(bookingId);
     else setTimeout(() => socket?.connected && watcherCounts.has(bookingId) && join(bookingId), RETRY_MS);
   });
@@ -23,7 +26,12 @@ function retryIfGivenUp() {
 /** Opens the session's one socket. `events` maps the server's event names to their handlers. */
 export function openRealtime({ token, events, onConnection, onRejected, onRoomJoined }) {
   onJoined = onRoomJoined;
-  socket = io(serverOrigin(), { auth: { token }, transports: ['websocket'], forceNew: true });
+  socket = io(serverOrigin(), {
+    auth: { token, joinsNewSearches: true },
+    timeout: CONNECT_MS,
+    transports: ['websocket'],
+    forceNew: true,
+  });
   for (const [name, handler] of Object.entries(events)) socket.on(name, handler);
   socket.on('connect', () => {
     onConnection(true);
@@ -40,6 +48,16 @@ export function closeRealtime() {
   clearTimeout(retryTimer);
   socket?.off().disconnect();
   socket = null;
+}
+
+/** A link that goes silent stays open for most of a minute. This drops it within seconds, until stopped. */
+export function watchForSilence() {
+  const timer = setInterval(() => {
+    if (!socket?.connected) return;
+    const { id } = socket;
+    socket.timeout(PROBE_MS).emit('probe', (unanswered) => unanswered && socket?.id === id && socket.disconnect());
+  }, PROBE_MS);
+  return () => clearInterval(timer);
 }
 
 /** Hears a booking's events, across reconnects, until the returned function is called. */

@@ -15,7 +15,7 @@ const UNKNOWN = new Refusal({ code: 'OUTCOME_UNKNOWN', status: 202 });
 
 /**
  * Changes with no outcome yet, or with a failure that no screen has shown, by their slot. Each is
- * `{name, key, variables, sentAt, state}`, in the state "sending", "unknown" or "failed".
+ * `{name, key, variables, sentAt, state}`, in the state "sending", "unknown" or "failed" (with the refusal's `code`).
  */
 export const useUnsettled = createRiderStore(() => ({}), { name: 'unsettledChanges', version: 1 });
 
@@ -34,6 +34,7 @@ export function dismissFailure(slot) {
 /**
  * Something that the rider can ask of the server. `call(variables)` gives `{method?, url, data?}`, a POST by default.
  * `onAnswer(answer, variables)` and `onRefusal(refusal, variables)` put the caches right, with or without a screen.
+ * The server keeps no answer of a PUT or DELETE: `reread(variables)` stands in for a lost one, by default a PUT's GET.
  * `variables` are saved on the phone, so they must be JSON. A call made with no session is `keyless`.
  */
 export function defineChange(change) {
@@ -44,12 +45,20 @@ export function defineChange(change) {
 const transmit = (change, { key, variables }, headers) =>
   api.request({ method: 'post', ...change.call(variables), headers: { 'Idempotency-Key': key, ...headers } });
 
+async function probe(change, call) {
+  const answer = await transmit(change, call, { 'Idempotency-Probe': '1' });
+  const { method = 'post', url } = change.call(call.variables);
+  if (method === 'post') return answer;
+  if (change.reread) return change.reread(call.variables);
+  return method === 'put' ? api.get(url) : undefined;
+}
+
 /** Asks what became of a call until the server says. A probe never acts, so nothing happens behind the rider's back. */
 async function askUntilKnown(change, slot, call, cause) {
   record(slot, { ...call, state: 'unknown' });
   while (callIn(slot)?.key === call.key) {
     try {
-      return await transmit(change, call, { 'Idempotency-Probe': '1' });
+      return await probe(change, call);
     } catch (refusal) {
       // A server that said it was busy has given the better reason.
       if (refusal.code === 'NOT_DONE' && cause?.status) throw cause;
@@ -69,7 +78,7 @@ async function settle(change, slot, call, outcome) {
   } catch (error) {
     // A call that is no longer recorded was of a rider who has signed out.
     if (callIn(slot)?.key === call.key) {
-      if (callIn(slot).state === 'unknown') record(slot, { ...call, state: 'failed' });
+      if (callIn(slot).state === 'unknown') record(slot, { ...call, state: 'failed', code: error.code });
       else forget(slot);
       if (error instanceof Refusal) change.onRefusal?.(error, call.variables);
     }

@@ -23,6 +23,7 @@ export const socketClient = {
       hear: (name, payload) => heard.emit(name, payload),
       on: (name, handler) => heard.on(name, handler),
       emit: (name, payload, acknowledge) => acknowledge?.({ ok: true }),
+      timeout: () => ({ emit: (name, acknowledge) => acknowledge(null) }),
       off: () => heard.removeAllListeners() && socket,
       disconnect() {},
     };

@@ -1,11 +1,11 @@
-import { isLive } from '@citycab/core/bookingStates.js';
+import { hasDriver, isLive } from '@citycab/core/bookingStates.js';
 import { LIMITS } from '@citycab/core/limits.js';
 import { isOver } from '@citycab/core/tripRules.js';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { KEPT_ON_PHONE, queryClient, refresh } from '../../lib/queryClient';
 import { api } from '../../services/api';
-import { watchBooking } from '../../services/realtime';
+import { watchBooking, watchForSilence } from '../../services/realtime';
 import { serverNow } from '../../services/serverClock';
 import { defineChange } from '../changes';
 import { useConnectionStore } from '../connectionStore';
@@ -16,8 +16,15 @@ const OPEN_KEY = ['bookings', 'open'];
 // Room for rides that are live beside the most that can be booked ahead.
 const MOST_OPEN = LIMITS.upcomingRides + 10;
 
+// The lists of trips that have ended. The open list is kept current from events alone.
+const ENDED_LISTS = [
+  ['bookings', 'past'],
+  ['bookings', 'unpaid'],
+];
+
 const keyOf = (bookingId) => ['booking', bookingId];
 const knownOpen = () => queryClient.getQueryData(OPEN_KEY) ?? [];
+const listedOpen = (bookingId) => knownOpen().find(({ id }) => id === bookingId);
 const listeners = new Set();
 
 /** Calls `listener(booking, previous)` for each newer version heard of. Returns how to stop. */
@@ -34,11 +41,12 @@ function withBooking(open, booking) {
   return open.map((other) => (other.id === booking.id ? booking : other));
 }
 
+const isOnTrip = ({ status }) => status === 'on_trip';
 const listedAs = (booking) =>
   `${booking.status} ${booking.paymentStatus} ${booking.rating?.stars} ${booking.leftAt} ${booking.tagConfirmed}`;
 
 function absorb(incoming) {
-  const previous = queryClient.getQueryData(keyOf(incoming.id));
+  const previous = queryClient.getQueryData(keyOf(incoming.id)) ?? listedOpen(incoming.id);
   if (previous && previous.version > incoming.version) return previous;
 
   // Only the single booking's call has `payments`, so they are carried over.
@@ -47,7 +55,11 @@ function absorb(incoming) {
   if (previous?.version === booking.version) return booking;
 
   queryClient.setQueryData(OPEN_KEY, (open) => open && withBooking(open, booking));
-  if (previous && listedAs(previous) !== listedAs(booking)) refreshBookingLists();
+  if (previous && isOver(booking) && listedAs(previous) !== listedAs(booking)) {
+    for (const key of ENDED_LISTS) refresh(key, 'all');
+  }
+  // Only the booking's own call says where a new driver's cab is.
+  if (previous && !hasDriver(previous.status) && hasDriver(booking.status)) refreshBooking(booking.id);
   for (const listener of listeners) listener(booking, previous);
   return booking;
 }
@@ -77,7 +89,7 @@ export const rememberNewSearch = (booking) => rememberBooking({ ...booking, paym
 const bookingQuery = (bookingId) => ({
   queryKey: keyOf(bookingId),
   // The list is kept on the phone, so a live ride can be shown after a restart with no network.
-  initialData: () => knownOpen().find(({ id }) => id === bookingId),
+  initialData: () => listedOpen(bookingId),
   initialDataUpdatedAt: 0,
   async queryFn() {
     const knownBeforeAsking = knownOffers(bookingId);
@@ -103,7 +115,11 @@ export const openBookingsQuery = {
     const unlisted = knownOpen().filter(({ id }) => !answer.some((listed) => listed.id === id));
     const madeMeanwhile = unlisted.filter(({ id }) => !knownBefore.has(id));
     // The others have ended unheard of.
-    for (const { id } of unlisted) if (knownBefore.has(id)) refreshBooking(id);
+    for (const booking of unlisted.filter(({ id }) => knownBefore.has(id))) {
+      // Kept, so that the answer is seen as a change once this list no longer holds the booking.
+      queryClient.setQueryData(keyOf(booking.id), (known) => known ?? booking);
+      refreshBooking(booking.id);
+    }
     return [...madeMeanwhile, ...answer.map(rememberBooking)].filter((booking) => !isOver(booking));
   },
 };
@@ -111,10 +127,7 @@ export const openBookingsQuery = {
 /** A `booking:status` event. It carries no payments, so a finished trip is also fetched. */
 export function hearBooking(booking) {
   rememberBooking(booking);
-  if (booking.status === 'completed') {
-    refreshBooking(booking.id);
-    refreshBookingLists();
-  }
+  if (booking.status === 'completed') refreshBooking(booking.id);
 }
 
 const SAFETY_INTERVAL_MS = 15_000;
@@ -137,25 +150,36 @@ export function useBooking(bookingId) {
   return useQuery({
     ...bookingQuery(bookingId),
     enabled: Boolean(bookingId),
+    // Joining its room fetches a booking, and events keep it current from then on.
+    refetchOnMount: ({ state }) => deaf || !wasFetchedWhole(state.data),
     refetchInterval: (query) => nextCheck(query, deaf ? WITHOUT_SOCKET_MS : SAFETY_INTERVAL_MS),
   });
 }
 
-/** The ride that is happening now, if any, and those booked for later, soonest first. */
+/** `liveRides` are happening now, and `live` is the foremost of them. `upcoming` are booked for later, soonest first. */
 export function useOpenBookings() {
-  const query = useQuery(openBookingsQuery);
+  const query = useQuery({ ...openBookingsQuery, refetchOnMount: false });
   const { data } = query;
   const groups = useMemo(() => {
     const open = data ?? [];
-    const live = open.filter(({ status }) => isLive(status));
+    const liveRides = open.filter(({ status }) => isLive(status)).sort((a, b) => isOnTrip(b) - isOnTrip(a));
     return {
-      live: live.find(({ status }) => status === 'on_trip') ?? live[0] ?? null,
+      liveRides,
+      live: liveRides[0] ?? null,
       upcoming: open
         .filter(({ status }) => !isLive(status))
         .sort((a, b) => Date.parse(a.scheduledAt) - Date.parse(b.scheduledAt)),
     };
   }, [data]);
   return { ...groups, query };
+}
+
+/** Mounted once: fetches the open list at the start, and watches the link closely while a ride depends on it. */
+export function useKeepOpenBookings() {
+  const query = useQuery(openBookingsQuery);
+  const hasLiveRide = query.data?.some(({ status }) => isLive(status));
+  useEffect(() => (hasLiveRide ? watchForSilence() : undefined), [hasLiveRide]);
+  return query;
 }
 
 export const cancelBooking = defineChange({

@@ -1,0 +1,2 @@
+/** Bundled for the web in place of BackHandler (see metro.config.js). */
+export default { addEventListener: () => ({ remove() {} }) };
