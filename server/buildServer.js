@@ -3,6 +3,8 @@ import { createDoors } from './createDoors.js';
 import { openDatabase } from './db/openDatabase.js';
 import { dispatchRoutes } from './dispatch/routes.js';
 import { createPresence } from './drivers/createPresence.js';
+import { eraseJob } from './erasure/eraseHistory.js';
+import { erasureRoutes } from './erasure/routes.js';
 import { addRoute } from './http/addRoute.js';
 import { createApp } from './http/createApp.js';
 import { serveDocs } from './http/serveDocs.js';
@@ -29,7 +31,7 @@ import { tripRoutes } from './trips/routes.js';
 
 const ROUTES = {
   service: serviceRoutes,
-  accounts: accountRoutes,
+  accounts: [...accountRoutes, ...erasureRoutes],
   places: placeRoutes,
   pricing: pricingRoutes,
   requests: requestRoutes,
@@ -48,7 +50,7 @@ export async function buildServer({ settings, operator, clock = Date, webRoot })
   services.db = await openDatabase(services);
   services.presence = createPresence(services);
   services.placeBid = createBidding(services);
-  services.jobs = createJobs(services, { charge: chargeJob, mail: mailJob, text: textJob });
+  services.jobs = createJobs(services, { charge: chargeJob, mail: mailJob, text: textJob, erase: eraseJob });
   services.doors = await createDoors(app, services);
 
   await serveDocs(app);

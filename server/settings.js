@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import path from 'node:path';
+import { parsePhone } from '../core/phone.js';
 import { SetupError } from './SetupError.js';
 
 const MIN_KEY_LENGTH = 16;
@@ -43,6 +44,15 @@ const proxies = {
     return entries.every(isProxyEntry) ? entries : undefined;
   },
 };
+const reviewer = {
+  mustBe: 'a mobile number of yours, a random 6-digit code and its last day, such as 9812345678,480213,2027-03-31',
+  parse(text) {
+    const [, typed = '', code, day] = /^([^,]+), *(\d{6}) *, *(\d{4}-\d\d-\d\d)$/.exec(text) ?? [];
+    const [phone, endsAt] = [parsePhone(typed), Date.parse(`${day}T24:00:00+05:30`)];
+    const isGuessable = new Set(code).size < 4 || '0123456789876543210'.includes(code);
+    return phone && endsAt && !isGuessable ? { phone, code, endsAt } : undefined;
+  },
+};
 const logLevel = kind(`one of ${LOG_LEVELS.join(', ')}`, (text) => LOG_LEVELS.includes(text));
 const sender = kind('an e-mail address, with or without a name', (text) => /\S@\S/.test(text));
 
@@ -73,6 +83,7 @@ export function readSettings(env, { serving = true } = {}) {
     databaseUrl: read('DATABASE_URL', address('postgres', 'postgresql')),
     dispatchKey: read('DISPATCH_KEY', secret, { required: serving }),
     smsUrl: read('SMS_URL', address('http', 'https'), { required: serving }),
+    reviewSignIn: read('REVIEW_SIGN_IN', reviewer),
     smtpUrl,
     mailFrom: read('MAIL_FROM', sender, { required: Boolean(smtpUrl) }),
     paymentUrl: read('PAYMENT_URL', address('http', 'https')),

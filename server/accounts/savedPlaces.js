@@ -40,7 +40,7 @@ async function vacate(tx, rider, name) {
 export const savePlace = (_, { rider, params, body, write }) =>
   write(async (tx) => {
     const others = await vacate(tx, rider, params.name);
-    if (others.length >= LIMITS.savedPlaces) refuse('INVALID_INPUT', { field: 'name' });
+    if (others.length >= LIMITS.savedPlaces) refuse('TOO_MANY_PLACES', { field: 'name' });
     const { label, address, lat, lng, kind, note } = body;
     const place = { label, address, lat, lng, kind, note };
     const saved = { userId: rider.id, name: savedPlaceName(params.name), place };

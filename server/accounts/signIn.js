@@ -24,9 +24,27 @@ const addressLimits = ({ rateLimitPerMin }, address) => [
 const maybeSentLimit = (settings, phone) => ({ key: `maybe sent ${keyedHash(settings, phone)}`, max: 20, minutes: 30 });
 const guessLimit = (settings, phone) => ({ key: `guess ${keyedHash(settings, phone)}`, max: 100, minutes: 24 * 60 });
 
-export async function sendSignInCode({ clock, settings, doors }, { body, request, write }) {
+/** An app store's reviewer cannot get a text, so one number may have a fixed code for a while, under the same limits. */
+const reviewCodeOf = ({ reviewSignIn: review }, phone, now) =>
+  review?.phone === phone && now < review.endsAt ? review.code : null;
+
+async function textCode({ settings, write }, { code, stored, limits, sentLimits }) {
+  try {
+    await sendText(settings, writeText({ template: 'sign_in_code', to: stored.phone, values: { code } }));
+  } catch (cause) {
+    // Riders who keep trying through an outage must not find themselves locked out after it.
+    await write(async (tx) => {
+      for (const limit of wasNotSent(cause) ? limits : sentLimits) refundAllowance(tx, limit);
+      if (wasNotSent(cause)) deleteCode(tx, stored);
+    });
+    refuse('SMS_UNAVAILABLE', { cause });
+  }
+}
+
+export async function sendSignInCode({ clock, settings, doors, log }, { body, request, write }) {
   const phone = requirePhone(body.phone);
-  const code = String(randomInt(10 ** LIMITS.signInCode)).padStart(LIMITS.signInCode, '0');
+  const reviewCode = reviewCodeOf(settings, phone, clock.now());
+  const code = reviewCode ?? String(randomInt(10 ** LIMITS.signInCode)).padStart(LIMITS.signInCode, '0');
   const stored = { phone, codeHash: hashCode(settings, phone, code), expiresAt: clock.now() + CODE_LIFE_MS };
   const sentLimits = textLimits(settings, 'sign-in', phone);
   const limits = [
@@ -40,16 +58,8 @@ export async function sendSignInCode({ clock, settings, doors }, { body, request
     storeCode(tx, stored);
   });
 
-  try {
-    await sendText(settings, writeText({ template: 'sign_in_code', to: phone, values: { code } }));
-  } catch (cause) {
-    // Riders who keep trying through an outage must not find themselves locked out after it.
-    await write(async (tx) => {
-      for (const limit of wasNotSent(cause) ? limits : sentLimits) refundAllowance(tx, limit);
-      if (wasNotSent(cause)) deleteCode(tx, stored);
-    });
-    refuse('SMS_UNAVAILABLE', { cause });
-  }
+  if (reviewCode) log.warn('the store reviewer asked to sign in');
+  else await textCode({ settings, write }, { code, stored, limits, sentLimits });
   // Only now, since the code that did arrive must outlive a resend that fails.
   await write(async (tx) => deleteEarlierCodes(tx, stored));
   return { phone, expiresInS: CODE_LIFE_MS / 1000 };

@@ -108,7 +108,7 @@ export const listDriversWithTrips = defineQuery((db, p, { isOneOf }) =>
 );
 
 // The date that Trips shows, spelt as in the index `bookings_of_rider`.
-const SHOWN_AT = sql`coalesce(bookings.started_at, bookings.scheduled_at, bookings.created_at)`;
+export const SHOWN_AT = sql`coalesce(bookings.started_at, bookings.scheduled_at, bookings.created_at)`;
 const END_OF_TIME = sql.lit(Number.MAX_SAFE_INTEGER);
 
 function riderList(narrow, shownAt = SHOWN_AT) {

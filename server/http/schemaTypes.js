@@ -1,5 +1,6 @@
 // Building blocks of the JSON Schemas that check each request, shape each answer and make the OpenAPI page.
 
+import { FILLED_TEXT, USABLE_TEXT } from '../../core/typedText.js';
 import { NEWEST } from '../stamps.js';
 
 export const string = { type: 'string' };
@@ -7,8 +8,8 @@ export const integer = { type: 'integer' };
 export const number = { type: 'number' };
 export const boolean = { type: 'boolean' };
 
-export const text = (maxLength) => ({ type: 'string', maxLength });
-export const filledText = (maxLength) => ({ type: 'string', maxLength, pattern: '\\S' });
+export const text = (maxLength) => ({ type: 'string', maxLength, pattern: USABLE_TEXT });
+export const filledText = (maxLength) => ({ type: 'string', maxLength, pattern: FILLED_TEXT });
 export const between = (minimum, maximum) => ({ type: 'number', minimum, maximum });
 export const wholeBetween = (minimum, maximum) => ({ type: 'integer', minimum, maximum });
 export const oneOf = (values) => ({ type: 'string', enum: values });

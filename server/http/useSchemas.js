@@ -1,16 +1,22 @@
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import buildSerializer from 'fast-json-stringify';
+import { FILLED_TEXT, USABLE_TEXT } from '../../core/typedText.js';
 import { Refusal } from '../Refusal.js';
 
 const createAjv = (options) =>
   addFormats(new Ajv({ removeAdditional: true, useDefaults: true, allowUnionTypes: true, ...options }), ['date-time']);
 
+const PATTERN_PROBLEMS = {
+  [USABLE_TEXT]: 'has a hidden control character',
+  [FILLED_TEXT]: 'is empty, or has a hidden control character',
+};
+
 function refusalFor({ instancePath, params, keyword, message }) {
   const field = [...instancePath.split('/').slice(1), params.missingProperty].filter(Boolean).join('.') || 'body';
   const problems = {
     required: 'is missing',
-    pattern: 'is empty or not in the right form',
+    pattern: PATTERN_PROBLEMS[params.pattern] ?? 'is empty or not in the right form',
     enum: `must be one of ${params.allowedValues?.filter(Boolean).join(', ')}`,
   };
   const problem = problems[keyword] ?? message.replace('NOT', 'not');

@@ -23,4 +23,5 @@ export function serveDispatchSockets(namespace, { bus, doors, presence, log }) {
   bus.on('payment', (payment) => tell('payment', payment));
   bus.on('problem', (problem) => tell('problem', problem));
   bus.on('sos', (event) => tell('sos', event));
+  bus.on('sosAcknowledged', (event) => tell('sos:acknowledged', event));
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../core/limits.js';
 import * as t from '../http/schemaTypes.js';
-import { listSosEvents } from './queries.js';
+import { listSosOfRider } from './queries.js';
 import { recordSos } from './recordSos.js';
 import { SosEvent } from './schemas.js';
 
@@ -8,10 +8,10 @@ export const safetyRoutes = [
   {
     call: 'POST /sos',
     door: 'rider',
-    summary: 'Record an emergency alert, and tell dispatch',
+    summary: 'Record an emergency alert, and tell the operator, with or without contacts',
     body: t.input(
       { sentTo: t.listOf(t.typedPhone, { maxItems: LIMITS.contacts }) },
-      { bookingId: t.id, lat: t.latitude, lng: t.longitude, at: t.instant },
+      { bookingId: t.id, lat: t.latitude, lng: t.longitude, positionAt: t.instant, at: t.instant },
     ),
     answer: SosEvent,
     act: recordSos,
@@ -22,6 +22,6 @@ export const safetyRoutes = [
     summary: 'The rider’s emergency alerts, newest first',
     query: t.object({}, t.paging(20, 100)),
     answer: t.listOf(SosEvent),
-    act: ({ db }, { rider, query }) => listSosEvents(db, { ...query, userId: rider.id }),
+    act: ({ db }, { rider, query }) => listSosOfRider(db, { ...query, userId: rider.id }),
   },
 ];

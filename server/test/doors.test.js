@@ -21,6 +21,7 @@ const PUBLIC = [
   '/promos',
   '/auth/otp',
   '/auth/verify',
+  '/delete-account',
 ];
 
 serverSuite('doors', (server, database) => {

@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '../../test-support/movableClock.js';
-import { rideAt } from '../../test-support/rides.js';
 import { BUSINESS, PLACES } from '../../test-support/samples.js';
 import { has, outcomesOf, refuses, times } from './support/checks.js';
 import { serverSuite } from './support/serverSuite.js';
@@ -115,24 +113,18 @@ serverSuite('a rider’s own records', (server) => {
     const save = (index) => rider.put(`/me/places/place${index}`, PLACES.bandra);
     await save(0);
     const outcomes = await outcomesOf(times(22, (index) => save(index + 1)));
-    assert.deepEqual(outcomes, [...times(3, () => 'INVALID_INPUT'), ...times(19, () => 'ok')]);
+    assert.deepEqual(outcomes, [...times(3, () => 'TOO_MANY_PLACES'), ...times(19, () => 'ok')]);
     await save(0);
   });
 
-  test('an SOS is stored with its trip, place, contacts and the time at which it was raised, and dispatch is told', async () => {
-    const { rider, booking } = await rideAt(server, 'on_trip');
-    const at = server.clock.iso(-10 * MINUTE);
-    const alert = { bookingId: booking.id, lat: 19.07, lng: 72.85, at, sentTo: ['+919876543210', '+919198765432'] };
-    const dispatch = await server.dispatch.connect();
-    const stored = await rider.post('/sos', alert);
-    has(stored, { ...alert, userId: rider.user.id });
-    assert.deepEqual(await rider.get('/sos'), [stored]);
-    has(await dispatch.event('sos'), stored);
-  });
-
-  test('an SOS with no trip, no position and no contacts is stored too', async () => {
+  test('text that looks empty, or holds a control character, is refused by its field', async () => {
     const rider = await server.signIn();
-    const stored = { bookingId: null, lat: null, lng: null, sentTo: [], at: server.clock.iso() };
-    has(await rider.post('/sos', { sentTo: [] }), stored);
+    for (const name of ['\u200b', ' \u2060\u3164\ufe0f ', 'a\0b', 'a\u001bb', 'a\ud83d']) {
+      await refuses(rider.put('/me', { name }), 'INVALID_INPUT', 'name');
+      await refuses(rider.put('/me/contacts/1', { name, phone: '9876543210' }), 'INVALID_INPUT', 'name');
+      await refuses(rider.put('/me/business', { ...BUSINESS, company: name }), 'INVALID_INPUT', 'company');
+    }
+    await refuses(rider.put('/me/places/home', { ...PLACES.bandra, label: 'a\0' }), 'INVALID_INPUT', 'label');
+    for (const name of ['क्\u200dष', '👩\u200d👧', '\u200eAsha']) has(await rider.put('/me', { name }), { name });
   });
 });

@@ -171,6 +171,23 @@ serverSuite('signing in', (server) => {
     assert.deepEqual(await used.get('/me'), used.user);
   });
 
+  test('a store’s reviewer has a fixed code and no text, for one number, until its last day', async () => {
+    const [phone, code] = [newPhone(), '480213'];
+    const restartWith = (chosen) =>
+      server.restart({ env: { REVIEW_SIGN_IN: `${phone},${chosen},${server.clock.iso(DAY).slice(0, 10)}` } });
+    await assert.rejects(restartWith('123456'), /REVIEW_SIGN_IN must be/);
+    await restartWith(code);
+    await askForCode(phone);
+    assert.ok((await verify(phone, code)).token);
+    assert.deepEqual(textsTo(phone), []);
+    await refuses(verify((await newCode()).phone, code), 'WRONG_CODE');
+
+    await server.advance(2 * DAY);
+    await askForCode(phone);
+    await refuses(verify(phone, code), 'WRONG_CODE');
+    assert.equal(textsTo(phone).length, 1);
+  });
+
   test('a session outlasts a restart', async () => {
     const rider = await server.signIn();
     await server.restart();

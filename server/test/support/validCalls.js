@@ -52,6 +52,8 @@ const SET_UPS = {
   'POST /auth/sign-out': fixed({ body: {} }),
   'GET /me': fixed({}),
   'PUT /me': fixed({ body: { name: 'Meera', email: 'meera@example.com' } }),
+  'GET /delete-account': fixed({}),
+  'DELETE /me': fixed({}),
   'GET /me/contacts': after(addContact, {}),
   'GET /me/contacts/{slot}': after(addContact, { params: { slot: 1 }, isPrivate: true }),
   'PUT /me/contacts/{slot}': fixed({ params: { slot: 1 }, body: CONTACT }),
@@ -63,6 +65,10 @@ const SET_UPS = {
   'PUT /me/places/{name}': fixed({ params: { name: 'home' }, body: PLACES.bandra }),
   'DELETE /me/places/{name}': after(addPlace, { params: { name: 'home' } }),
   'POST /sos': onRide('on_trip', ({ booking }) => ({ body: { ...SOS, bookingId: booking.id } })),
+  'GET /dispatch/sos': after((_, rider) => rider.post('/sos', SOS), { query: { open: 1 } }),
+  async 'POST /dispatch/sos/{id}/acknowledge'(_, rider) {
+    return { params: { id: (await rider.post('/sos', SOS)).id }, body: { note: 'Called the rider' } };
+  },
   'GET /sos': after((_, rider) => rider.post('/sos', SOS), {}),
 
   'POST /quotes': (server) => ({ body: returnTrip(server) }),
