@@ -1,7 +1,8 @@
 // The demo on the local network, with Expo's dev server and its QR code.
 import { networkInterfaces } from 'node:os';
 import { expo } from './steps/expo.js';
-import { say, succeeds } from './steps/runStep.js';
+import { say } from './steps/runStep.js';
+import { runUntilStopped } from './steps/runUntilStopped.js';
 import { setUp } from './steps/setUp.js';
 import { stopWithNpm } from './steps/stopWithNpm.js';
 
@@ -32,15 +33,8 @@ const demo = await startDemo({ ...process.env, HOST: host }).catch((error) => {
 const apiUrl = `http://${address}:${new URL(demo.url).port}`;
 say(`The demo is open to this whole network at ${apiUrl}. Cab QR codes are at ${apiUrl}/demo`);
 
-const stop = new AbortController();
-process.on('SIGTERM', () => stop.abort()).on('SIGINT', () => stop.abort());
-const [command, options] = expo(['start', ...process.argv.slice(2)], {
-  API_URL: apiUrl,
-  REACT_NATIVE_PACKAGER_HOSTNAME: address,
-});
-const endedWell = await succeeds(command, { ...options, signal: stop.signal }).catch((error) => {
-  if (!stop.signal.aborted) throw error;
-  return true;
-});
+const endedWell = await runUntilStopped(
+  expo(['start', ...process.argv.slice(2)], { API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: address }),
+);
 await demo.close();
 process.exit(endedWell ? 0 : 1);

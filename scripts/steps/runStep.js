@@ -17,22 +17,27 @@ export const node = (...words) => [process.execPath, ...words];
 export const npm = (...words) =>
   /npm-cli\.js$/.test(process.env.npm_execpath) ? node(process.env.npm_execpath, ...words) : ['npm', ...words];
 
+const start = ([program, ...words], { env, ...options }) =>
+  spawn(program, words, { cwd: ROOT, env: { ...process.env, ...env }, ...options });
+
 /** Runs a command, given as a list of words, and gives whether it succeeded. */
-export async function succeeds([program, ...words], { env, ...options } = {}) {
-  const child = spawn(program, words, { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...env }, ...options });
-  const [code] = await once(child, 'exit');
+export async function succeeds(command, options) {
+  const [code] = await once(start(command, { stdio: 'inherit', ...options }), 'exit');
   return code === 0;
 }
 
-/** Runs one long step of set-up, and keeps saying that it is still going. */
+/** Runs one long step of set-up, and keeps saying that it is still going. What it prints is shown only if it fails. */
 export async function runStep(title, command, options) {
   const startedAt = Date.now();
   const elapsed = () => `${Math.round((Date.now() - startedAt) / 1000)} s`;
   say(`${title}…`);
   const heartbeat = setInterval(() => say(`${title}: ${elapsed()} so far`), HEARTBEAT_MS);
+  const printed = [];
   try {
-    const done = await succeeds(command, { stdio: ['ignore', 2, 2], ...options });
-    if (!done) throw new StepFailed(`${title} failed. The cause is printed above.`);
+    const child = start(command, { stdio: ['ignore', 'pipe', 'pipe'], ...options });
+    for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => printed.push(chunk));
+    const [code] = await once(child, 'close');
+    if (code !== 0) throw new StepFailed(`${Buffer.concat(printed)}\n${title} failed. The cause is printed above.`);
   } finally {
     clearInterval(heartbeat);
   }
