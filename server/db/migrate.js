@@ -21,12 +21,14 @@ export async function isUpToDate(db) {
   return applied.length === KNOWN.length;
 }
 
+/** A table that is done in one go is not worth a line. */
 function reportingTo(log) {
-  let reportedAt = performance.now();
-  return (progress) => {
-    if (performance.now() - reportedAt < REPORT_EVERY_MS) return;
-    reportedAt = performance.now();
-    log.info(progress, 'upgrading the database');
+  let last = {};
+  return ({ table, done, total }) => {
+    const now = performance.now();
+    if (table === last.table ? done < total && now - last.at < REPORT_EVERY_MS : done === total) return;
+    last = { table, at: now };
+    log.info({ table, done, total }, 'upgrading the database');
   };
 }
 

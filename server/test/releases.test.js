@@ -1,27 +1,14 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import Sqlite from 'better-sqlite3';
 import { createDeployment } from '../../test-support/deployment.js';
 import { HOUR, movableClock } from '../../test-support/movableClock.js';
 import { onBothDatabases } from '../../test-support/onBothDatabases.js';
-import { queryPostgres } from '../../test-support/postgres.js';
+import { loadRelease, RELEASES } from '../../test-support/releasedData.js';
 import { accept, driveTo, rideAt } from '../../test-support/rides.js';
 import { BUSINESS } from '../../test-support/samples.js';
 import { startTestServer } from '../../test-support/testServer.js';
-import { readSettings } from '../settings.js';
 import { has } from './support/checks.js';
 import { asTimePasses, chargesTo, reload, whenPayment } from './support/riders.js';
-
-const FOLDER = new URL('releases/', import.meta.url);
-const read = (name) => readFileSync(new URL(name, FOLDER), 'utf8');
-
-async function load(deployment, dump) {
-  const { databaseUrl, dataDir, databaseFile } = readSettings(deployment.envWith());
-  if (databaseUrl) return queryPostgres(databaseUrl, dump);
-  mkdirSync(dataDir);
-  new Sqlite(databaseFile).exec(`begin; ${dump} commit;`).close();
-}
 
 /** The answer without the fields that have been added since it was recorded. */
 function asRecorded(answer, recorded) {
@@ -39,12 +26,11 @@ onBothDatabases('the database of each release', (database) => {
     await assert.rejects(server.start(), /newer release/);
   });
 
-  for (const dump of readdirSync(FOLDER).filter((name) => name.endsWith('.sql'))) {
-    test(`${dump} opens whole, and what it left unfinished goes on`, async (t) => {
-      const { now, session, unfinished, answers } = JSON.parse(read(dump.replace(/sql$/, 'json')));
+  for (const version of RELEASES) {
+    test(`${version} opens whole, and what it left unfinished goes on`, async (t) => {
       const deployment = await createDeployment({ database });
       t.after(deployment.close);
-      await load(deployment, read(dump));
+      const { now, session, unfinished, answers } = await loadRelease(deployment, version);
       const server = await startTestServer({ deployment, clock: movableClock({ startAt: now }) });
       const rider = server.riderFor(session);
 

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 
 const PAGE = 2000;
-// PostgreSQL takes 65,535 parameters in a statement, and SQLite 32,766.
-const MAX_PARAMETERS = 30_000;
+// SQLite takes 32,766 parameters in a statement.
+const ROWS_AT_ONCE = 200;
 
 /** PostgreSQL's text cannot hold NUL or half of a surrogate pair, which JSON could. */
 const storable = (_, value) => (typeof value === 'string' ? value.replaceAll('\0', '').toWellFormed() : value);
@@ -16,13 +16,24 @@ export const isOneOf = (column, values) => `${column} in (${values.map((value) =
 export function migrationTools(db, report) {
   const run = (text) => sql.raw(text).execute(db);
 
+  // Building a statement of this size costs more than running it, so each shape is built once.
+  const insertions = new Map();
+  function insertionOf(table, columns, count) {
+    const shape = `${table} ${count} ${columns}`;
+    if (!insertions.has(shape)) {
+      const blank = Object.fromEntries(columns.map((column) => [column, null]));
+      insertions.set(shape, db.insertInto(table).values(Array(count).fill(blank)).compile().sql);
+    }
+    return insertions.get(shape);
+  }
+
   async function insert(table, rows) {
-    const most = Math.floor(MAX_PARAMETERS / Object.keys(rows[0] ?? {}).length);
-    for (let start = 0; start < rows.length; start += most) {
-      await db
-        .insertInto(table)
-        .values(rows.slice(start, start + most))
-        .execute();
+    for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
+      const some = rows.slice(start, start + ROWS_AT_ONCE);
+      const columns = Object.keys(some[0]);
+      const values = [];
+      for (const row of some) for (const column of columns) values.push(row[column]);
+      await db.executeQuery(CompiledQuery.raw(insertionOf(table, columns, some.length), values));
     }
   }
 
@@ -32,7 +43,7 @@ export function migrationTools(db, report) {
 
     /**
      * Reads the first release's rows of `table`, each as `(record, row)`, and stores what `convert` makes of it:
-     * `{newTable: [rows]}`, with the tables in an order that their foreign keys allow.
+     * `{newTable: [rows]}`, with the tables in an order that their foreign keys allow. A table's rows all have the same columns.
      */
     async carryOver(table, convert) {
       const { total } = await db.selectFrom(`old_${table}`).select(db.fn.countAll().as('total')).executeTakeFirst();

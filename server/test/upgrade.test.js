@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createDeployment } from '../../test-support/deployment.js';
+import { movableClock } from '../../test-support/movableClock.js';
+import { onBothDatabases } from '../../test-support/onBothDatabases.js';
+import { addFirstReleaseTrips, loadRelease, runStatements } from '../../test-support/releasedData.js';
+import { runCommand } from '../../test-support/serverProcess.js';
+import { startTestServer } from '../../test-support/testServer.js';
+import { waitFor } from '../../test-support/waitFor.js';
+import { has } from './support/checks.js';
+
+const TRIPS = 10_000;
+
+onBothDatabases('upgrading the first release’s database', (database) => {
+  async function firstRelease(t) {
+    const deployment = await createDeployment({ database });
+    t.after(deployment.close);
+    const { now, session, answers } = await loadRelease(deployment, '0.1.0');
+    const upgrade = async () =>
+      (await startTestServer({ deployment, clock: movableClock({ startAt: now }) })).riderFor(session);
+    return { deployment, answers, upgrade };
+  }
+
+  test('keeps odd text as it was, but for what no database column can hold', async (t) => {
+    const { deployment, answers, upgrade } = await firstRelease(t);
+    // As JSON has them: a NUL, half an emoji, a backslash before "u0000", quotes and marks of direction.
+    const odd = String.raw`a\u0000b \ud83d \\u0000 \"''; drop table users; -- $1 ? %\u202e 🚕`;
+    const kept = 'ab \ufffd \\u0000 "\'; drop table users; -- $1 ? %\u202e 🚕';
+    const swap = (table, text) => `update ${table} set data = replace(data, '"${text}"', '"${odd}"');`;
+    const rated = Object.values(answers).find(({ rating }) => rating);
+    await runStatements(
+      deployment,
+      [
+        ...[String.raw`Two\nlines`, 'polite', rated.pickup.label].map((text) => swap('bookings', text)),
+        ...[answers['/me'].name, "Ravi''s phone", 'Test Traders'].map((text) => swap('users', text)),
+        swap('drivers', 'Test Driver 1'),
+        swap('sos_events', '+919876543210'),
+      ].join('\n'),
+    );
+
+    const rider = await upgrade();
+    const trip = await rider.get(`/bookings/${rated.id}`);
+    has(trip.rating, { comment: kept, tags: [kept] });
+    has(trip.pickup, { label: kept });
+    has(await rider.get('/me'), { name: kept });
+    has(await rider.get('/me/contacts/1'), { name: kept });
+    has(await rider.get('/me/business'), { company: kept });
+    has((await rider.get('/sos'))[0], { sentTo: [kept] });
+    assert.deepEqual(await deployment.query("select name from drivers where id = 'driver-1'"), [{ name: kept }]);
+  });
+
+  test('killed half way leaves it as it was, and the next start takes all of it', async (t) => {
+    const { deployment, upgrade } = await firstRelease(t);
+    await addFirstReleaseTrips(deployment, TRIPS, 10);
+    const sizes = async () => {
+      const counted = ['users', 'bookings', 'payments'].map((table) => `(select count(*) from ${table}) as ${table}`);
+      return deployment.query(`select ${counted}`);
+    };
+    const oldRows = () => deployment.query('select sum(length(data)) as size from bookings');
+    const [sizesBefore, rowsBefore] = [await sizes(), await oldRows()];
+
+    const { child, ended, output } = runCommand(['serve'], {
+      env: deployment.envWith({ PORT: '0', LOG_LEVEL: 'info' }),
+    });
+    t.after(() => child.kill('SIGKILL'));
+    child.stdout.on('data', () => /"table":"bookings".*upgrading/.test(output()) && child.kill('SIGKILL'));
+    await waitFor(() => child.signalCode, 'the upgrade to report progress');
+    await ended;
+    assert.deepEqual(await deployment.query('select name from kysely_migration'), [{ name: '001-first-release' }]);
+    assert.deepEqual([await sizes(), await oldRows()], [sizesBefore, rowsBefore]);
+
+    const rider = await upgrade();
+    assert.deepEqual(await sizes(), sizesBefore);
+    assert.equal((await rider.get('/bookings', { scope: 'past', limit: 200 })).length, 200);
+  });
+});
