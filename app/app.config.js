@@ -1,6 +1,7 @@
 /* global __dirname */
+const { mkdir, copyFile } = require('node:fs/promises');
 const path = require('node:path');
-const { withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
+const { withAndroidManifest, withDangerousMod, withInfoPlist } = require('expo/config-plugins');
 
 const BLUE = '#2F70C7';
 const APP_ID = 'com.citycab.rider';
@@ -23,6 +24,21 @@ function demandSettings(config) {
 
 // Built without these, the app would crash as it opens. Only `expo prebuild` runs this: Expo Go has its own Maps key.
 const withRequiredSettings = (config) => withInfoPlist(withAndroidManifest(config, demandSettings), demandSettings);
+
+// Android draws a notification's icon in one colour, which would leave a blank shape of the launcher's.
+const withNotificationIcon = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modded) => {
+      const drawables = path.join(modded.modRequest.platformProjectRoot, 'app/src/main/res/drawable');
+      await mkdir(drawables, { recursive: true });
+      await copyFile(
+        path.join(__dirname, 'assets/notification_icon.xml'),
+        path.join(drawables, 'notification_icon.xml'),
+      );
+      return modded;
+    },
+  ]);
 
 module.exports = {
   name: 'City Cab',
@@ -56,6 +72,7 @@ module.exports = {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BLUE },
   plugins: [
     withRequiredSettings,
+    withNotificationIcon,
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: BLUE }],
     [
       'expo-location',
@@ -64,7 +81,9 @@ module.exports = {
           'City Cab uses your location to set your pickup, and to tell your emergency contacts where you are when you send an alert.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. The App Store wants it because expo-location links Core Motion.
+        motionUsagePermission:
+          'City Cab does not read your motion activity. Its location library is able to, and so must give this notice.',
       },
     ],
     [
@@ -77,7 +96,14 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
-    ['expo-build-properties', { android: { usesCleartextTraffic: allowsPlainHttp, extraMavenRepos: [NOTIFEE_MAVEN] } }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: allowsPlainHttp, extraMavenRepos: [NOTIFEE_MAVEN] },
+        // Without the scene lifecycle, an app built with the iOS 27 SDK stops at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
   ],
   extra: { apiUrl },
 };

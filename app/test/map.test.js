@@ -1,33 +1,19 @@
 import { metresBetween } from '@citycab/core/geo.js';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { RouteMap } from '../src/components/map/RouteMap';
 import '../src/i18n';
 import { queryClient } from '../src/lib/queryClient';
 import { rememberPing, usePingStore } from '../src/store/pingStore';
-
-// Every render, mount and camera move of the native map, in order.
-const mockLog = [];
-
-jest.mock('react-native-maps', () => {
-  const { createElement, useEffect, useImperativeHandle } = require('react');
-  const logged = (type) =>
-    function NativeView({ ref, ...props }) {
-      const name = props.testID ?? type;
-      mockLog.push({ event: 'render', name, props });
-      useEffect(() => void mockLog.push({ event: 'mount', name }), [name]);
-      useImperativeHandle(ref, () => ({ animateToRegion: (region) => mockLog.push({ event: 'move', region }) }));
-      return createElement(type, props);
-    };
-  const parts = ['Marker', 'Polygon', 'Polyline', 'UrlTile'].map((type) => [type, logged(type)]);
-  return { __esModule: true, default: logged('MapView'), ...Object.fromEntries(parts) };
-});
+import { nativeMap } from './support/nativeMap';
 
 const PICKUP = { label: 'Airport', lat: 19.0974, lng: 72.8745 };
 const DROP = { label: 'Bandra', lat: 19.0596, lng: 72.8295 };
 
-const logged = (event) => mockLog.filter((entry) => entry.event === event);
+const logged = (event) => nativeMap.log.filter((entry) => entry.event === event);
 const cab = () => screen.getByTestId('cab').props;
 const pointOf = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
 const pass = (ms) => act(() => jest.advanceTimersByTime(ms));
@@ -40,9 +26,19 @@ function ping(second, fields) {
   act(() => rememberPing({ bookingId: 'ride', lat: 19.08, lng: 72.85, heading: 0, at, ...fields }));
 }
 
+const Stack = createStackNavigator();
+const navigation = createNavigationContainerRef();
+
 const tree = (props) => (
   <QueryClientProvider client={queryClient}>
-    <RouteMap pickup={{ ...PICKUP }} drop={{ ...DROP }} stops={[]} bookingId="ride" {...props} />
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+        <Stack.Screen name="Map">
+          {() => <RouteMap pickup={{ ...PICKUP }} drop={{ ...DROP }} stops={[]} bookingId="ride" {...props} />}
+        </Stack.Screen>
+        <Stack.Screen name="Other">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>
   </QueryClientProvider>
 );
 
@@ -57,7 +53,7 @@ function showMap(props, { tileUrl = null, ready = true } = {}) {
 beforeEach(() => {
   jest.useFakeTimers();
   usePingStore.setState({}, true);
-  mockLog.length = 0;
+  nativeMap.log.length = 0;
 });
 
 afterEach(() => {
@@ -119,18 +115,18 @@ test('a ping that comes mid-glide carries on from where the cab is drawn', () =>
 test('a ping renders the cab’s marker and nothing else, and a cab at rest renders nothing', () => {
   showMap();
   ping(0);
-  mockLog.length = 0;
+  nativeMap.log.length = 0;
   for (let second = 1; second <= 20; second++) {
     ping(second, { lat: 19.08 + second / 10_000 });
     pass(1000);
   }
   pass(100);
-  expect(new Set(mockLog.map(({ event, name }) => `${event} ${name}`))).toEqual(new Set(['render cab']));
+  expect(new Set(nativeMap.log.map(({ event, name }) => `${event} ${name}`))).toEqual(new Set(['render cab']));
 
-  mockLog.length = 0;
+  nativeMap.log.length = 0;
   ping(21, { bookingId: 'another' });
   pass(5000);
-  expect(mockLog).toEqual([]);
+  expect(nativeMap.log).toEqual([]);
 });
 
 test('the map moves to keep the cab in view, until the rider drags it', () => {
@@ -142,7 +138,7 @@ test('the map moves to keep the cab in view, until the rider drags it', () => {
   for (const point of [PICKUP, DROP, far]) expect(holds(logged('move').at(-1).region, point)).toBe(true);
 
   fireEvent(screen.getByTestId('map'), 'panDrag');
-  mockLog.length = 0;
+  nativeMap.log.length = 0;
   ping(2, further);
   expect(logged('move')).toEqual([]);
 
@@ -152,7 +148,62 @@ test('the map moves to keep the cab in view, until the rider drags it', () => {
 
 test('the same trip fetched again does not move the map', () => {
   showMap();
-  mockLog.length = 0;
+  nativeMap.log.length = 0;
   screen.rerender(tree());
   expect(logged('move')).toEqual([]);
+});
+
+const STOP = { label: 'Khar', lat: 19.07, lng: 72.84 };
+const JUHU = { label: 'Juhu', lat: 19.1, lng: 72.83 };
+
+const markers = () =>
+  nativeMap
+    .drawn()
+    .flatMap(({ name, text, points }) => (points ? [] : `${name} ${text}`.trim()))
+    .sort();
+const lineEnds = () => nativeMap.drawn().flatMap(({ points }) => points?.at(-1).latitude ?? []);
+
+test('pins and lines that come and go, before or after others, leave nothing behind', () => {
+  showMap({ drop: null });
+  ping(1);
+  screen.rerender(tree({ stops: [STOP] }));
+  expect(markers()).toEqual(['cab', 'drop-pin Bandra', 'pickup-pin Airport', 'stop-pin 1']);
+  expect(lineEnds()).toEqual([DROP.lat, DROP.lat]);
+
+  screen.rerender(tree({ drop: null, bookingId: null }));
+  expect(markers()).toEqual(['pickup-pin Airport']);
+  expect(lineEnds()).toEqual([]);
+});
+
+test('a pin shows its place’s new name', () => {
+  showMap();
+  screen.rerender(tree({ drop: JUHU }));
+  expect(markers()).toEqual(['drop-pin Juhu', 'pickup-pin Airport']);
+});
+
+const appBecomes = (state) =>
+  AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state));
+
+test.each([
+  ['another screen covers it', () => navigation.navigate('Other'), () => navigation.goBack()],
+  ['the app is left', () => appBecomes('background'), () => appBecomes('active')],
+])('a trip that changes while %s is drawn as it now is', (_, leave, comeBack) => {
+  showMap({ stops: [STOP] });
+  act(leave);
+  nativeMap.hide();
+  screen.rerender(tree({ drop: JUHU }));
+  nativeMap.show();
+  act(comeBack);
+  pass(500);
+  expect(markers()).toEqual(['drop-pin Juhu', 'pickup-pin Airport']);
+  expect(lineEnds()).toEqual([JUHU.lat, JUHU.lat]);
+});
+
+test('the map’s logo is lifted over the sheet, and its centre stays in the middle', () => {
+  showMap({ insets: { top: 80, bottom: 24 } }, { ready: false });
+  const map = () => screen.getByTestId('map').props;
+  expect(map().mapPadding).toBeUndefined();
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+  if (map().provider === 'google') expect(map().mapPadding).toEqual({ top: 24, left: 0, right: 0, bottom: 24 });
+  else expect(map().legalLabelInsets.bottom).toBe(24);
 });

@@ -19,7 +19,7 @@ jest.mock('expo-constants', () => ({
   // With no server of the file's own, calls go to a port that nothing can listen on.
   expoConfig: { extra: { apiUrl: globalThis.backend?.server.url ?? 'http://127.0.0.1:0' } },
 }));
-jest.mock('react-native-maps', () => require('./nativeViews').maps);
+jest.mock('react-native-maps', () => require('./nativeMap').maps);
 jest.mock('@react-native-community/datetimepicker', () => require('./nativeViews').dateTimePicker);
 jest.mock('expo-camera', () => require('./nativeViews').camera);
 

@@ -15,7 +15,12 @@ export const PinNamesContext = createContext(true);
 export function PlacePin({ kind, place, number, nameBelow }) {
   const isNamed = useContext(PinNamesContext) && !number;
   return (
-    <MapMarker point={place} layer={number ? 2 : 3} testID={`${kind}-pin`}>
+    <MapMarker
+      point={place}
+      look={isNamed ? `${place.label} ${nameBelow}` : number}
+      layer={number ? 2 : 3}
+      testID={`${kind}-pin`}
+    >
       <View style={styles.box}>
         <View style={[styles.pin, { backgroundColor: placeColors[kind] }]}>
           {number ? <MapText color={colors.onPrimary}>{number}</MapText> : <View style={styles.core} />}

@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
+import { colors } from '../../constants/colors';
 import { i18n } from '../../i18n';
 
 function trayOf({ default: notifee, AndroidImportance, AuthorizationStatus, EventType }) {
@@ -18,7 +19,7 @@ function trayOf({ default: notifee, AndroidImportance, AuthorizationStatus, Even
         title,
         body,
         data,
-        android: { channelId, pressAction: { id: 'default' } },
+        android: { channelId, smallIcon: 'notification_icon', color: colors.primary, pressAction: { id: 'default' } },
       });
       return true;
     },
