@@ -4,6 +4,9 @@ export const PACKAGE_KINDS = ['hourly', 'half_day', 'full_day'];
 export const FARE_MODES = ['exact', 'estimate'];
 export const PAYMENT_METHODS = ['cash', 'wallet', 'pay_later', 'bharat_qr'];
 export const PROBLEM_KINDS = ['fare', 'lost_item', 'driver', 'trip_over', 'other'];
+export const PAYERS = ['rider', 'company'];
+/** Pay-later is linked as a wallet is, under this provider's name. */
+export const PAY_LATER = 'pay_later';
 export const PLACE_KINDS = [
   'airport',
   'station',
@@ -18,4 +21,4 @@ export const PLACE_KINDS = [
 ];
 
 /** A trip's `paymentStatus`, by the status of its latest payment. */
-export const TRIP_STATUS_AFTER_PAYMENT = { pending: 'pending', success: 'paid', failed: 'unpaid' };
+export const TRIP_STATUS_AFTER_PAYMENT = { pending: 'pending', success: 'paid', refunded: 'paid', failed: 'unpaid' };

@@ -15,6 +15,10 @@ export function has(record, fields) {
   assert.deepEqual(Object.fromEntries(Object.keys(fields).map((name) => [name, record[name]])), fields);
 }
 
+export function mentions(text, parts) {
+  for (const part of parts) assert.ok(text.includes(part), `"${part}" is not in:\n${text}`);
+}
+
 /** For calls made at once: the sorted list of "ok" or the refusal code of each. */
 export async function outcomesOf(calls) {
   const settled = await Promise.allSettled(calls);

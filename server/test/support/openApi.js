@@ -6,7 +6,7 @@ const DOORS = { riderToken: 'rider', dispatchKey: 'dispatch' };
 const ajv = addFormats(new Ajv({ allowUnionTypes: true }));
 
 export const fits = (schema, value) => ajv.validate(schema, value);
-const schemaOf = (part) => part?.content['application/json'].schema;
+const schemaOf = (part) => part && Object.values(part.content)[0].schema;
 
 /** Every route of the server, as its OpenAPI document tells it. */
 export async function operationsOf(server) {

@@ -5,6 +5,8 @@ export const reload = (rider, { id }) => rider.get(`/bookings/${id}`);
 export const cancel = (rider, { id }) => rider.post(`/bookings/${id}/cancel`);
 export const pay = (rider, booking, method, fields) =>
   rider.post('/payments', { bookingId: booking.id, method, ...fields });
+export const refund = (server, payment, fields, options) =>
+  server.dispatch.post(`/dispatch/payments/${payment.id}/refund`, { reason: 'A detour', ...fields }, options);
 
 /** A rider with one linked wallet, and the choices that book a trip to it. */
 export async function riderWithWallet(server, { provider = 'Play Wallet', ...profile } = {}) {
