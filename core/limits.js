@@ -17,6 +17,7 @@ export const LIMITS = {
   promoCode: 40,
   stops: 5,
   upcomingRides: 50,
+  unpaidTrips: 3,
   contacts: 2,
   signInCode: 6,
 };

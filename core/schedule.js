@@ -19,3 +19,12 @@ export const canReturn = (returnAt, startsAt) => returnAt > startsAt;
 
 /** From when drivers may claim a scheduled ride. */
 export const claimsOpenAt = (scheduledAt) => addMinutes(scheduledAt, -LEAD_MINUTES).getTime();
+
+/** Until when only the driver who promised a scheduled ride may claim it. */
+export const opensToAllAt = (scheduledAt) => addMinutes(claimsOpenAt(scheduledAt), 10).getTime();
+
+/** When a rider is warned that nobody has taken their scheduled ride. */
+export const warnsRiderAt = (scheduledAt) => addMinutes(scheduledAt, -15).getTime();
+
+/** Until when a scheduled ride whose driver dropped out at `now` waits for another. */
+export const reopenedUntil = (scheduledAt, now) => Math.max(scheduledAt, addMinutes(now, 10).getTime());

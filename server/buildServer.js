@@ -10,6 +10,7 @@ import { createApp } from './http/createApp.js';
 import { serveDocs } from './http/serveDocs.js';
 import { serveWebApp } from './http/serveWebApp.js';
 import { createJobs } from './jobs/createJobs.js';
+import { createAutoAccepting } from './offers/autoAccept.js';
 import { createBidding } from './offers/createBidding.js';
 import { offerRoutes } from './offers/routes.js';
 import { chargeJob } from './payments/chargeJob.js';
@@ -20,6 +21,7 @@ import { pricingRoutes } from './pricing/routes.js';
 import { createBus } from './realtime/createBus.js';
 import { serveSockets } from './realtime/serveSockets.js';
 import { mailJob } from './receipts/mailJob.js';
+import { createInviting } from './requests/inviting.js';
 import { meetDeadlines } from './requests/meetDeadlines.js';
 import { requestRoutes } from './requests/routes.js';
 import { safetyRoutes } from './safety/routes.js';
@@ -50,6 +52,8 @@ export async function buildServer({ settings, operator, clock = Date, webRoot })
   services.db = await openDatabase(services);
   services.presence = createPresence(services);
   services.placeBid = createBidding(services);
+  services.autoAccept = createAutoAccepting(services);
+  services.inviteDrivers = createInviting(services);
   services.jobs = createJobs(services, { charge: chargeJob, mail: mailJob, text: textJob, erase: eraseJob });
   services.doors = await createDoors(app, services);
 

@@ -1,14 +1,14 @@
 import { deleteExpired } from './db/deleteExpired.js';
 import { expireOffers } from './offers/expireOffers.js';
-import { inviteNearbyDrivers } from './requests/inviteNearbyDrivers.js';
 import { meetDeadlines } from './requests/meetDeadlines.js';
 import { remindOfSos } from './safety/remindOfSos.js';
 
 // Deadlines are rows; these only look for the ones that have passed. Every server runs them all.
 const SWEEPS = [
   { name: 'offers', everyMs: 250, run: expireOffers },
+  { name: 'auto-accept', everyMs: 250, run: ({ autoAccept }) => autoAccept() },
   { name: 'deadlines', everyMs: 250, run: meetDeadlines },
-  { name: 'invitations', everyMs: 1000, run: inviteNearbyDrivers },
+  { name: 'invitations', everyMs: 1000, run: ({ inviteDrivers }) => inviteDrivers() },
   { name: 'alerts', everyMs: 5000, run: remindOfSos },
   { name: 'jobs', everyMs: 250, run: ({ jobs }) => jobs.startDue() },
   { name: 'old rows', everyMs: 60_000, run: deleteExpired },

@@ -36,6 +36,6 @@ export function apiClient(url, token) {
     get: (path, query) => bodyOf('GET', query ? `${path}?${new URLSearchParams(query)}` : path),
     post: (path, body = {}, options) => bodyOf('POST', path, { body, ...options }),
     put: (path, body, options) => bodyOf('PUT', path, { body, ...options }),
-    delete: (path) => bodyOf('DELETE', path),
+    delete: (path, body) => bodyOf('DELETE', path, { body }),
   };
 }

@@ -42,6 +42,12 @@ export const accept = (rider, offer, choices) =>
 export const claim = (server, booking, driver) =>
   server.dispatch.post(`/dispatch/bookings/${booking.id}/claim`, { driverId: driver.id });
 
+export const promise = (server, booking, driver) =>
+  server.dispatch.post(`/dispatch/bookings/${booking.id}/reserve`, { driverId: driver.id });
+
+export const withdrawPromise = (server, booking, driver) =>
+  server.dispatch.delete(`/dispatch/bookings/${booking.id}/reserve`, { driverId: driver.id });
+
 /** The booking's driver reports one status. */
 export const report = (server, booking, status, fields) =>
   server.dispatch.post(`/dispatch/bookings/${booking.id}/status`, {

@@ -1,5 +1,6 @@
 import { discountOn } from '../../core/fares.js';
 import { choosePayment } from '../accounts/paymentChoice.js';
+import { requirePhone } from '../accounts/users.js';
 import { withMeansToPay } from '../accounts/withMeansToPay.js';
 import { requirePromo } from '../pricing/promos.js';
 import { refuse } from '../Refusal.js';
@@ -14,6 +15,19 @@ function promoChosen(services, { promoCode }, cityId) {
   const { code, discountPct, maxDiscount } = requirePromo(services, promoCode, cityId);
   return { code, discountPct, maxDiscount };
 }
+
+const passengerChosen = ({ passenger }) =>
+  passenger ? { name: passenger.name.trim(), phone: requirePhone(passenger.phone, 'passenger.phone') } : null;
+
+/** The choices that give these terms again, with no default left to fill in. */
+export const choicesIn = ({ paymentMethod, walletId, promoCode, isBusiness, payer, passenger }) => ({
+  paymentMethod,
+  walletId,
+  promoCode,
+  isBusiness,
+  payer,
+  passenger,
+});
 
 /** The changes that fix a booking's class, its fare (null if metered) and the rider's choices. */
 export async function agreeTerms(services, tx, { booking, rider, fare, quotedFare, choices }) {
@@ -36,6 +50,7 @@ export async function agreeTerms(services, tx, { booking, rider, fare, quotedFar
     promoCode: promo?.code ?? null,
     promo,
     isBusiness: business !== null,
+    passenger: passengerChosen(choices),
     payer: (business && choices.payer) || 'rider',
     internal: { ...booking.internal, business },
   };

@@ -1,8 +1,13 @@
 import { addToRecord } from '../drivers/queries.js';
 
 const GRACE_MS = 2 * 60_000;
+// A driver who steps in for a ride booked ahead, close to its time, is not blamed for the delay.
+const TIME_TO_STEP_IN_MS = 15 * 60_000;
 
-const wasLate = ({ arrivedAt, promisedAt }) => Date.parse(arrivedAt) > Date.parse(promisedAt) + GRACE_MS;
+function wasLate({ mode, assignedAt, promisedAt, arrivedAt }) {
+  const earliest = Date.parse(assignedAt) + (mode === 'later' ? TIME_TO_STEP_IN_MS : 0);
+  return Date.parse(arrivedAt) > Math.max(Date.parse(promisedAt), earliest) + GRACE_MS;
+}
 
 /** Adds a ride that has just ended, or lost its driver, to that driver's record. */
 export function countRide(tx, before, after) {

@@ -1,5 +1,6 @@
 import { hasDriver } from '../../core/bookingStates.js';
-import { claimsOpenAt } from '../../core/schedule.js';
+import { claimsOpenAt, opensToAllAt, warnsRiderAt } from '../../core/schedule.js';
+import { wasRiderWarned } from './texts.js';
 
 // A phase is what a booking still needs. Settled bookings have none, and so stay out of every hot index.
 //   waiting    booked ahead, not yet offered to drivers
@@ -19,8 +20,14 @@ export function phaseOf(booking) {
 
 export const requestClosesAt = (booking) => booking.searchExpiresAt ?? booking.scheduledAt;
 
+export const hasRunOut = (booking, now) => now >= Date.parse(requestClosesAt(booking));
+
 /** When the booking must move on by itself, in milliseconds, or null. */
 export function deadlineOf(booking) {
-  if (isRequested(booking)) return Date.parse(requestClosesAt(booking));
-  return booking.status === 'confirmed' ? claimsOpenAt(Date.parse(booking.scheduledAt)) : null;
+  if (booking.status === 'searching') return Date.parse(booking.searchExpiresAt);
+  if (booking.status !== 'confirmed') return null;
+  const pickupAt = Date.parse(booking.scheduledAt);
+  if (!booking.internal.offered) return claimsOpenAt(pickupAt);
+  if (booking.internal.held) return opensToAllAt(pickupAt);
+  return wasRiderWarned(booking) ? Date.parse(requestClosesAt(booking)) : warnsRiderAt(pickupAt);
 }

@@ -76,14 +76,10 @@ export const findOwnerOfBooking = defineQuery(
   (rows) => rows[0]?.user_id,
 );
 
-const pageOf = (query, p, id = 'bookings.id') => query.where(id, '<', p.before).orderBy(id, 'desc').limit(p.limit);
+export const pageOf = (query, p, id = 'bookings.id') =>
+  query.where(id, '<', p.before).orderBy(id, 'desc').limit(p.limit);
 
 export const listAllBookings = defineQuery((db, p) => pageOf(selectBookings(db), p), readBookings);
-
-export const listRequests = defineQuery(
-  (db, p) => pageOf(selectBookings(db).where(inPhase('requested')), p),
-  readBookings,
-);
 
 // Ordering by an expression stops the planner from walking the whole history in id order to find a few rows.
 export const listLiveTrips = defineQuery((db, p) => {
@@ -92,11 +88,6 @@ export const listLiveTrips = defineQuery((db, p) => {
     .where('bookings.id', 'in', pageOf(live, p, sql`(id || '')`))
     .orderBy('bookings.id', 'desc');
 }, readBookings);
-
-export const listOverdueIds = defineQuery(
-  (db, p) => db.selectFrom('bookings').select('id').where('due_at', '<=', p.now).limit(p.limit),
-  (rows) => rows.map(({ id }) => id),
-);
 
 export const listDriversWithTrips = defineQuery((db, p, { isOneOf }) =>
   db
@@ -136,20 +127,3 @@ export const RIDER_LISTS = {
   open: unsettledList(sql`not ${isOver}`),
   unpaid: unsettledList(inPhase('unpaid')),
 };
-
-/** How many rides a rider has booked ahead, and how many trips they owe for. */
-export const countUnsettled = defineQuery(
-  (db, p) =>
-    db
-      .selectFrom('bookings')
-      .select(db.fn.countAll().filterWhere(isBookedAhead).as('upcoming'))
-      .select(
-        db.fn
-          .countAll()
-          .filterWhere(sql`payment_status = 'unpaid'`)
-          .as('unpaid'),
-      )
-      .where('user_id', '=', p.userId)
-      .where(unsettled),
-  ([counts]) => counts,
-);

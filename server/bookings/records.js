@@ -102,9 +102,14 @@ export function announceAgain(publisher, booking) {
   return booking;
 }
 
-/** Fills in the columns that follow from the rest, by which bookings are found. */
+/** Drops what lasts only while a booking looks for a driver, and fills in the columns by which it is found. */
 function derive(booking) {
-  const { internal } = booking;
+  const { status, internal } = booking;
+  if (status !== 'searching') booking.autoAccept = null;
+  if (status !== 'confirmed') {
+    booking.reservedDriver = internal.reservedDriverId = null;
+    internal.held = false;
+  }
   internal.phase = phaseOf(booking);
   internal.dueAt = deadlineOf(booking);
   if (!isRequested(booking) && internal.invited.length > 0) internal.invited = [];

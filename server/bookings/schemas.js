@@ -7,6 +7,7 @@ import { driverFields } from '../drivers/schemas.js';
 import {
   boolean,
   described,
+  filledText,
   id,
   instant,
   integer,
@@ -17,6 +18,7 @@ import {
   paise,
   string,
   text,
+  typedPhone,
 } from '../http/schemaTypes.js';
 import { Place } from '../places/schemas.js';
 import { carClass, Fare, outstationKind, routeLine, tripType } from '../pricing/schemas.js';
@@ -49,6 +51,7 @@ export const bookingFields = {
   drop: nullable(Place),
   stops: listOf(Place),
   passenger: described(nullable(object({ name: string, phone: string })), 'Who rides, if not the rider'),
+  passengerTexted: described(boolean, 'A text about this cab was queued for them. Limits can hold it back'),
   taggedBy: nullable(oneOf(['plate', 'qr'])),
   tagConfirmed: boolean,
   placesHidden: described(boolean, 'Tagged by plate and not yet confirmed by the driver'),
@@ -65,7 +68,7 @@ export const bookingFields = {
   quotedFare: nullable(paise),
   estimateLow: nullable(paise),
   estimateHigh: nullable(paise),
-  searchExpiresAt: nullable(instant),
+  searchExpiresAt: described(nullable(instant), 'Of a ride booked ahead, only when its driver dropped out late'),
   driversAsked: integer,
   reservedDriver: described(nullable(object(driverFields)), 'Who has promised a ride booked ahead'),
   offerId: nullable(string),
@@ -98,8 +101,18 @@ export const bookingFields = {
   endedAt: nullable(instant),
 };
 
+const KEPT_CHOICES = ['paymentMethod', 'walletId', 'promoCode', 'isBusiness', 'payer', 'passenger'];
+
 /** Left out of what dispatch is sent. */
 export const riderOnlyFields = {
+  autoAccept: nullable(
+    object({
+      maxFare: paise,
+      maxEtaMin: integer,
+      choices: object(Object.fromEntries(KEPT_CHOICES.map((name) => [name, bookingFields[name]]))),
+    }),
+  ),
+  autoAcceptRefusal: described(nullable(string), 'The code of the refusal that turned auto-accept off'),
   startPin: described(nullable(string), 'The rider’s alone: they tell it to the driver, to start the trip'),
 };
 
@@ -112,5 +125,6 @@ export const choices = {
   promoCode: text(LIMITS.promoCode),
   isBusiness: boolean,
   payer: described(payer, 'Who pays for a business trip'),
+  passenger: object({ name: filledText(LIMITS.name), phone: typedPhone }),
   expectedAmountDue: described(paise, 'The amount shown to the rider; FARE_CHANGED if the server’s differs'),
 };

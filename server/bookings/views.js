@@ -1,4 +1,5 @@
 import { requestClosesAt } from './phases.js';
+import { wasPassengerTexted } from './texts.js';
 
 const HIDDEN_PLACES = {
   pickup: null,
@@ -16,6 +17,7 @@ const RIDER_ONLY = { startPin: undefined, autoAccept: undefined, autoAcceptRefus
 const viewOf = (booking, hidden) => ({
   ...booking,
   ...hidden,
+  passengerTexted: wasPassengerTexted(booking),
   takesQr: Boolean(booking.internal.merchantId),
   internal: undefined,
 });
@@ -42,5 +44,6 @@ export const requestView = (booking, presence) => ({
   routeLine: booking.routeLine,
   quotedFare: booking.quotedFare,
   fares: booking.fares,
+  heldFor: booking.internal.held ? booking.internal.reservedDriverId : null,
   driverIds: booking.internal.invited.filter((driverId) => !presence.isBusy(driverId)),
 });

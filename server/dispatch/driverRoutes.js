@@ -1,9 +1,13 @@
 import { LIMITS } from '../../core/limits.js';
+import { listDriversWithStickers } from '../drivers/queries.js';
 import { saveDriver } from '../drivers/saveDriver.js';
 import { Driver, priorRecord } from '../drivers/schemas.js';
+import { operatorView } from '../drivers/views.js';
 import * as t from '../http/schemaTypes.js';
 import { carClass } from '../pricing/schemas.js';
+import { removeDriver } from '../requests/removeDriver.js';
 import { recordLocations } from '../trips/recordLocations.js';
+import { paging } from './routeParts.js';
 
 const MAX_PINGS = 1000;
 
@@ -35,6 +39,20 @@ export const driverRoutes = [
     ),
     answer: Driver,
     act: saveDriver,
+  },
+  {
+    call: 'GET /dispatch/drivers',
+    summary: 'Drivers, in the order of their ids',
+    query: t.object({}, { ...paging, before: t.described(t.id, paging.before.description) }),
+    answer: t.listOf(Driver),
+    act: async ({ db }, { query }) => (await listDriversWithStickers(db, { before: '', ...query })).map(operatorView),
+  },
+  {
+    call: 'DELETE /dispatch/drivers/:id',
+    summary: 'Remove a driver, ending their offers and promises. Their trips keep them, and a PUT brings them back',
+    params: t.byId,
+    answer: t.nothing,
+    act: removeDriver,
   },
   {
     call: 'POST /dispatch/locations',

@@ -1,10 +1,14 @@
-import { listRequests } from '../bookings/queries.js';
-import { requestView } from '../bookings/views.js';
+import { Booking } from '../bookings/schemas.js';
+import { dispatchView, requestView } from '../bookings/views.js';
 import * as t from '../http/schemaTypes.js';
 import { DriverOffer } from '../offers/schemas.js';
 import { claimBooking } from '../requests/claimBooking.js';
+import { promiseRide, withdrawPromise } from '../requests/promises.js';
+import { listRequests, listRidesAhead } from '../requests/queries.js';
 import { RideRequest } from '../requests/schemas.js';
 import { bookingChange, paging } from './routeParts.js';
+
+const byDriver = t.input({ driverId: t.id });
 
 export const requestRoutes = [
   {
@@ -22,5 +26,22 @@ export const requestRoutes = [
     answer: DriverOffer,
     act: ({ placeBid }, { body }) => placeBid(body),
   },
-  bookingChange('claim', 'Take a scheduled booking at its agreed fare', t.input({ driverId: t.id }), claimBooking),
+  bookingChange('claim', 'Take a scheduled booking at its agreed fare', byDriver, claimBooking),
+  {
+    call: 'GET /dispatch/upcoming',
+    summary: 'Rides booked ahead that no driver has claimed yet, soonest first',
+    query: t.object({}, paging),
+    answer: t.listOf(Booking),
+    act: async ({ db }, { query }) => (await listRidesAhead(db, query)).map(dispatchView),
+  },
+  bookingChange(
+    'reserve',
+    'Promise a ride booked ahead, and have the first ten minutes to claim it',
+    byDriver,
+    promiseRide,
+  ),
+  {
+    ...bookingChange('reserve', 'Take back a promise', byDriver, withdrawPromise),
+    call: 'DELETE /dispatch/bookings/:id/reserve',
+  },
 ];

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { defineQuery, defineWrite } from '../db/defineQuery.js';
 import { defineTable, flag, group, instant, plain } from '../db/defineTable.js';
+import { refuse } from '../Refusal.js';
 
 const Counts = group({ trips: plain, cancelled: plain, late: plain });
 
@@ -26,6 +27,9 @@ const selectDrivers = (db) => db.selectFrom('drivers').select(drivers.columns);
 /** Held while a driver bids or is given a trip, so that a busy driver is left with no live offer. */
 export const lockDriver = defineQuery((db, p) => selectDrivers(db).where('id', '=', p.id).forUpdate(), drivers.first);
 
+export const requireDriver = (driver) =>
+  driver && !driver.removedAt ? driver : refuse('NOT_FOUND', { field: 'driverId' });
+
 export const lockDrivers = defineQuery(
   (db, p, { isOneOf }) => selectDrivers(db).where(isOneOf('id', p.ids)).orderBy('id').forUpdate(),
   drivers.all,
@@ -37,8 +41,7 @@ export const listDriversWithStickers = defineQuery(
       .innerJoin('stickers', (join) => join.onRef('stickers.plate', '=', 'drivers.plate').on(sql`is_current = 1`))
       .select('tag_qr')
       .where('removed_at', 'is', null)
-      // Ids are the operator's own, so no id can stand for "before all".
-      .where('id', '>', p.after)
+      .where('id', '>', p.before)
       .orderBy('id')
       .limit(p.limit),
   (rows) => rows.map((row) => ({ driver: drivers.read(row), tagQr: row.tag_qr })),

@@ -1,5 +1,7 @@
 import { deleteExpiredOffers, findExpiredOffer } from './queries.js';
 
+const BATCH = 200;
+
 export function announceOfferEnded(tx, { id, booking_id, driver_id, user_id }, reason) {
   tx.publish('offerEnded', { userId: user_id, ended: { id, rideRequestId: booking_id, driverId: driver_id, reason } });
 }
@@ -7,7 +9,12 @@ export function announceOfferEnded(tx, { id, booking_id, driver_id, user_id }, r
 export async function expireOffers({ db, clock }) {
   const now = clock.now();
   if (!(await findExpiredOffer(db, { now }))) return;
-  await db.write(async (tx) => {
-    for (const row of await deleteExpiredOffers(tx, { now })) announceOfferEnded(tx, row, 'expired');
-  });
+  let ended;
+  do {
+    ended = await db.write(async (tx) => {
+      const rows = await deleteExpiredOffers(tx, { now, limit: BATCH });
+      for (const row of rows) announceOfferEnded(tx, row, 'expired');
+      return rows.length;
+    });
+  } while (ended === BATCH);
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { pageOf } from '../bookings/queries.js';
 import { defineQuery, defineWrite, firstRecord, firstRow, records } from '../db/defineQuery.js';
 
 // The table holds live offers only: one that ends is deleted.
@@ -42,22 +43,42 @@ export const listOffersOfDrivers = defineQuery((db, p, { isOneOf }) =>
   db.selectFrom('offers').select(ENDED_OFFER).where(isOneOf('driver_id', p.ids)),
 );
 
-// Locked in key order, so that two accepts with offers in common cannot deadlock.
 const deleteOffers = (narrow) =>
   defineQuery((db, p) => {
-    const key = ['booking_id', 'driver_id'];
-    const doomed = db.selectFrom('offers').select(key).orderBy('booking_id').orderBy('driver_id').forUpdate();
+    const doomed = db.selectFrom('offers').select(['booking_id', 'driver_id']).forUpdate();
     return db
       .deleteFrom('offers')
       .where(sql`(booking_id, driver_id)`, 'in', narrow(doomed, p))
       .returning(ENDED_OFFER);
   });
 
+// Locked in key order, so that two accepts with offers in common cannot deadlock.
 export const deleteOffersOfBookingOrDriver = deleteOffers((query, p) =>
-  query.where((where) => where('booking_id', '=', p.bookingId).or('driver_id', '=', p.driverId)),
+  query
+    .where((where) => where('booking_id', '=', p.bookingId).or('driver_id', '=', p.driverId))
+    .orderBy('booking_id')
+    .orderBy('driver_id'),
 );
 
-export const deleteExpiredOffers = deleteOffers((query, p) => query.where('expires_at', '<=', p.now).skipLocked());
+export const deleteExpiredOffers = deleteOffers((query, p) =>
+  query.where('expires_at', '<=', p.now).limit(p.limit).skipLocked(),
+);
+
+/** Searches with auto-accept on, and whether a live offer `fits` the limits of each. */
+export const listAutoAccepting = defineQuery((db, p) => {
+  const fitting = db
+    .selectFrom('offers')
+    .select('offers.id')
+    .whereRef('booking_id', '=', 'bookings.id')
+    .whereRef('offers.fare', '<=', 'auto_accept_max_fare')
+    .whereRef('offers.eta_min', '<=', 'auto_accept_max_eta_min')
+    .where('expires_at', '>', p.now);
+  return pageOf(db.selectFrom('bookings').where('auto_accept_max_fare', 'is not', null), p).select([
+    'id',
+    'created_at',
+    sql`case when exists ${fitting} then 1 else 0 end`.as('fits'),
+  ]);
+});
 
 export const findExpiredOffer = defineQuery(
   (db, p) => db.selectFrom('offers').select('id').where('expires_at', '<=', p.now).limit(1),

@@ -1,15 +1,17 @@
 import { LIMITS } from '../../core/limits.js';
 import { lockRider } from '../accounts/users.js';
 import { agreeTerms } from '../bookings/agreeTerms.js';
-import { countUnsettled } from '../bookings/queries.js';
+import { hasRunOut } from '../bookings/phases.js';
+import { lockBooking } from '../bookings/queries.js';
 import { addBooking, draftBooking } from '../bookings/records.js';
 import { riderView } from '../bookings/views.js';
 import { checkTrip, tripFrom } from '../pricing/checkTrip.js';
 import { faresOfClasses, quoteTrip } from '../pricing/quoteTrip.js';
 import { refuse, refuseMissing } from '../Refusal.js';
 import { isoTime } from '../stamps.js';
-import { withNearbyDrivers } from './inviteNearbyDrivers.js';
-import { meetDeadlines } from './meetDeadlines.js';
+import { endUnserved } from './endUnserved.js';
+import { withNearbyDrivers } from './inviting.js';
+import { findStanding } from './queries.js';
 
 function faresAsked(quote, { mode, tripType, carClass, carClasses }) {
   const asked =
@@ -17,28 +19,37 @@ function faresAsked(quote, { mode, tripType, carClass, carClasses }) {
   return faresOfClasses(quote, asked, tripType);
 }
 
-async function startSearch(services, draft, { write }) {
-  const searchExpiresAt = isoTime(Date.parse(draft.createdAt) + services.settings.searchTtlS * 1000);
-  const booking = Object.assign(draft, { searchExpiresAt }, withNearbyDrivers(services.presence, draft));
-  const add = () => write(async (tx) => addBooking(tx, booking));
-  try {
-    return await add();
-  } catch (error) {
-    if (error.code !== 'ACTIVE_BOOKING_EXISTS') throw error;
-    // The ride in the way may be a search that ran out since the last sweep.
-    await meetDeadlines(services);
-    return add();
-  }
+async function requireStanding(tx, rider) {
+  const [, standing] = await Promise.all([lockRider(tx, rider), findStanding(tx, { userId: rider.id })]);
+  return standing.unpaid < LIMITS.unpaidTrips ? standing : refuse('UNPAID_TRIPS');
 }
 
-async function bookAhead(services, draft, { rider, body, write }) {
+/** Ends the rider's open search if they asked for that, or if it has run out since the last sweep. */
+async function makeWay(tx, id, { replacesSearch }, now) {
+  const search = await lockBooking(tx, { id });
+  if (search.status !== 'searching') return;
+  if (hasRunOut(search, now)) await endUnserved(tx, search, { status: 'no_driver' }, now);
+  else if (replacesSearch) await endUnserved(tx, search, { status: 'cancelled', cancelledBy: 'rider' }, now);
+}
+
+function startSearch({ settings, presence, clock }, draft, { rider, body, write }) {
+  const searchExpiresAt = isoTime(Date.parse(draft.createdAt) + settings.searchTtlS * 1000);
+  const booking = Object.assign(draft, { searchExpiresAt }, withNearbyDrivers(presence, draft));
+  return write(async (tx) => {
+    const { searchId } = await requireStanding(tx, rider);
+    if (searchId) await makeWay(tx, searchId, body, clock.now());
+    return addBooking(tx, booking);
+  });
+}
+
+function bookAhead(services, draft, { rider, body, write }) {
   const [fare] = draft.fares;
   const fareMode = body.fareMode ?? refuseMissing('fareMode');
   if ((body.expectedFare ?? fare.estimate) !== fare.estimate) refuse('FARE_CHANGED');
   const quotedFare = fareMode === 'exact' ? fare.estimate : null;
   const range = fareMode === 'estimate' && { estimateLow: fare.low, estimateHigh: fare.high };
   return write(async (tx) => {
-    const [, { upcoming }] = await Promise.all([lockRider(tx, rider), countUnsettled(tx, { userId: rider.id })]);
+    const { upcoming } = await requireStanding(tx, rider);
     if (upcoming >= LIMITS.upcomingRides) refuse('TOO_MANY_UPCOMING');
     const terms = await agreeTerms(services, tx, { booking: draft, rider, fare, quotedFare, choices: body });
     return addBooking(tx, { ...draft, fareMode, ...range, ...terms });

@@ -1,25 +1,35 @@
-import { deadlineOf, requestClosesAt } from '../bookings/phases.js';
-import { listOverdueIds, lockBooking } from '../bookings/queries.js';
+import { opensToAllAt, warnsRiderAt } from '../../core/schedule.js';
+import { deadlineOf, hasRunOut } from '../bookings/phases.js';
+import { lockBooking } from '../bookings/queries.js';
 import { changeBooking } from '../bookings/records.js';
+import { textRider } from '../bookings/texts.js';
 import { endUnserved } from './endUnserved.js';
-import { withNearbyDrivers } from './inviteNearbyDrivers.js';
+import { withClaimants } from './inviting.js';
+import { listOverdueIds } from './queries.js';
 
-const BATCH = 100;
+const BATCH = 50;
 
-/** The changes that open a booking made ahead to drivers' claims. */
-export const openedToClaims = (presence, booking) =>
-  withNearbyDrivers(presence, { ...booking, internal: { ...booking.internal, offered: true } });
-
-async function moveOn({ clock, presence }, tx, id) {
-  const booking = await lockBooking(tx, { id });
-  const now = clock.now();
-  // Another server, or the rider, may have got there first.
-  if ((deadlineOf(booking) ?? Infinity) > now) return;
-  if (Date.parse(requestClosesAt(booking)) <= now) await endUnserved(tx, booking, { status: 'no_driver' }, now);
-  else changeBooking(tx, booking, openedToClaims(presence, booking));
+async function giveUp(services, tx, booking, now) {
+  await endUnserved(tx, booking, { status: 'no_driver' }, now);
+  if (booking.mode === 'later') textRider(services, tx, booking, 'ride_failed');
 }
 
-/** Offers bookings made ahead to dispatch when their time comes, and ends requests that no driver took. */
+function lookForDriver(services, tx, booking, now) {
+  const pickupAt = Date.parse(booking.scheduledAt);
+  const changes = { offered: true, held: booking.internal.held && now < opensToAllAt(pickupAt) };
+  if (now >= warnsRiderAt(pickupAt)) changes.textsSent = textRider(services, tx, booking, 'ride_not_taken');
+  changeBooking(tx, booking, withClaimants(services.presence, booking, changes));
+}
+
+async function moveOn(services, tx, id) {
+  const booking = await lockBooking(tx, { id });
+  const now = services.clock.now();
+  // Another server, or the rider, may have got there first.
+  if ((deadlineOf(booking) ?? Infinity) > now) return;
+  await (hasRunOut(booking, now) ? giveUp : lookForDriver)(services, tx, booking, now);
+}
+
+/** Takes bookings made ahead through their steps as their time comes, and ends requests that no driver took. */
 export async function meetDeadlines(services) {
   const { db, clock } = services;
   let ids;

@@ -16,6 +16,7 @@ export const requestRoutes = [
       {
         ...TRIP_FIELDS.optional,
         carClasses: t.listOf(carClass, { minItems: 1, maxItems: CAR_CLASSES.length }),
+        replacesSearch: t.described(t.boolean, 'Cancels the rider’s open search as this one starts'),
         carClass,
         fareMode,
         expectedFare: t.described(t.paise, 'The estimate shown to the rider; FARE_CHANGED if the server’s differs'),

@@ -56,7 +56,7 @@ serverSuite('drivers and their pings', (server) => {
     for (const [status, heading] of Object.entries({ driver_assigned: 2, arriving: 3, on_trip: 4 })) {
       current = await driveTo(server, current, status);
       await ping(driver, heading);
-      const expected = { bookingId: booking.id, ...SPOT, heading, at: server.clock.iso() };
+      const expected = { bookingId: booking.id, driverId: driver.id, ...SPOT, heading, at: server.clock.iso() };
       assert.deepEqual(await socket.event('ping', { heading }), expected);
       has(await reload(rider, booking), { lastPing: expected });
     }

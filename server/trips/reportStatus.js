@@ -3,8 +3,7 @@ import { billOf, finalFareLines } from '../../core/fares.js';
 import { changeBooking } from '../bookings/records.js';
 import { billTrip } from '../payments/billTrip.js';
 import { refuse } from '../Refusal.js';
-import { endUnserved } from '../requests/endUnserved.js';
-import { openedToClaims } from '../requests/meetDeadlines.js';
+import { dropOut } from '../requests/dropOut.js';
 import { isoTime } from '../stamps.js';
 import { checkPin } from './checkPin.js';
 import { readMeter } from './readMeter.js';
@@ -29,13 +28,6 @@ function complete(services, tx, booking, report) {
   });
   const bill = billOf(lines, { promo, extras });
   return billTrip(services, tx, booking, { status: 'completed', endedAt: isoTime(now), meter, ...bill });
-}
-
-function dropOut({ clock, presence }, tx, booking) {
-  if (booking.mode === 'now')
-    return endUnserved(tx, booking, { status: 'cancelled', cancelledBy: 'driver' }, clock.now());
-  const unassigned = { status: 'confirmed', driverId: null, driver: null, assignedAt: null };
-  return changeBooking(tx, booking, { ...unassigned, ...openedToClaims(presence, booking) });
 }
 
 const MOVES = {

@@ -22,6 +22,11 @@ const onRide = (status, callFor) => async (server, rider) => {
   return { params: { id: ride.booking.id }, ...callFor?.(ride, server), isPrivate: true };
 };
 
+async function driverForRideAhead(server, rider) {
+  const { id } = await schedule(server, rider, { scheduledAt: server.clock.iso(30 * MINUTE) });
+  return { params: { id }, body: { driverId: (await server.dispatch.addDriver()).id } };
+}
+
 const returnTrip = ({ clock }) => ({
   ...OUTSTATION_TRIP,
   stops: [PLACES.colaba],
@@ -78,6 +83,10 @@ const SET_UPS = {
   'GET /bookings': after(addSearch, {}),
   'GET /bookings/{id}': onRide('offered'),
   'POST /bookings/{id}/accept': onRide('offered', ({ offer }) => ({ body: { offerId: offer.id, promoCode: 'HALF' } })),
+  'POST /bookings/{id}/auto-accept': onRide('offered', () => ({
+    body: { maxFare: 100, maxEtaMin: 5, promoCode: 'HALF', passenger: CONTACT },
+  })),
+  'DELETE /bookings/{id}/auto-accept': onRide('offered'),
   'POST /bookings/{id}/cancel': onRide('arriving', () => ({ body: {} })),
   'POST /bookings/{id}/rating': onRide('completed', () => ({ body: { stars: 4, tags: ['polite'], comment: 'Good' } })),
   'POST /bookings/{id}/receipt': onRide('completed', () => ({ body: {} })),
@@ -100,9 +109,15 @@ const SET_UPS = {
   'DELETE /wallets/{id}': async (_, rider) => ({ params: { id: (await addWallet(_, rider)).id }, isPrivate: true }),
 
   'PUT /dispatch/drivers/{id}'() {
-    const { id, ...body } = newDriver();
+    const { id, ...body } = newDriver({ checksPin: true, priorRecord: { trips: 40, cancelled: 2, late: 3 } });
     return { params: { id }, body };
   },
+  'GET /dispatch/drivers': after(({ dispatch }) => dispatch.addDriver(), { query: { limit: 5 } }),
+  'DELETE /dispatch/drivers/{id}': async ({ dispatch }) => ({ params: { id: (await dispatch.addDriver()).id } }),
+  'GET /dispatch/upcoming': after(schedule, { query: { limit: 5 } }),
+  'POST /dispatch/bookings/{id}/reserve': driverForRideAhead,
+  'DELETE /dispatch/bookings/{id}/reserve': driverForRideAhead,
+  'POST /dispatch/bookings/{id}/claim': driverForRideAhead,
   'POST /dispatch/locations': onRide('on_trip', ({ driver }, { clock }) => ({
     body: { pings: [{ driverId: driver.id, lat, lng, heading: 90, at: clock.iso() }] },
   })),
@@ -112,10 +127,6 @@ const SET_UPS = {
   'POST /dispatch/offers': onRide('offered', ({ offer: { rideRequestId, driverId, fare, etaMin } }) => ({
     body: { rideRequestId, driverId, fare, etaMin },
   })),
-  async 'POST /dispatch/bookings/{id}/claim'(server, rider) {
-    const { id } = await schedule(server, rider, { scheduledAt: server.clock.iso(30 * MINUTE) });
-    return { params: { id }, body: { driverId: (await server.dispatch.addDriver()).id } };
-  },
   'POST /dispatch/bookings/{id}/status': onRide('on_trip', ({ driver }) => ({
     body: {
       driverId: driver.id,

@@ -145,6 +145,9 @@ const COUNT_RECORDS = `update drivers set (own_record_trips, own_record_cancelle
   from bookings where driver_id = drivers.id and source = 'app'
 )`;
 
+// A ride that is open to claims is next due when its rider must be warned.
+const WARNING_MS = 15 * 60_000;
+
 const jsonOf = (value) => (value ? JSON.stringify(value) : null);
 
 function promisedAt({ assignedAt, scheduledAt, etaMin }) {
@@ -163,7 +166,7 @@ const rowOf = ({ internal, pickup, drop, promo, meter, driver, ...booking }, old
   mode: old.mode,
   status: old.status,
   phase: old.phase,
-  due_at: old.due_at,
+  due_at: old.status === 'confirmed' && internal.offered ? Date.parse(booking.scheduledAt) - WARNING_MS : old.due_at,
   source: booking.source,
   car_class: booking.carClass,
   car_classes: jsonOf(booking.carClasses),
