@@ -17,6 +17,7 @@ import {
 } from './support/auction.js';
 import { browserTest } from './support/browserTest.js';
 import { expectAccessible } from './support/expectAccessible.js';
+import { fingerOn } from './support/finger.js';
 import { button, heading } from './support/planning.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
 
@@ -54,6 +55,7 @@ listTest(
   'acceptance check 3: with 3 offers, sorting by lowest ETA orders them by etaMin',
   [swift, amaze, innova],
   async ({ page }) => {
+    await sortBy(page, 'Lowest fare');
     await expectOrder(page, [swift, amaze, innova]);
     await sortBy(page, 'Lowest ETA');
     await expectOrder(page, [innova, amaze, swift]);
@@ -61,9 +63,11 @@ listTest(
 );
 
 listTest(
-  'each of the four sorts orders the list, and the choice survives a reload',
+  'the list opens on the cheapest, fastest and best rated; each sort orders it, and is kept for that search only',
   Object.values(BIDDERS),
-  async ({ page }) => {
+  async ({ page, rider, booking }) => {
+    await expectOrder(page, [swift, innova, amaze, tiago, dzire, ertiga]);
+    await sortBy(page, 'Lowest fare');
     await expectOrder(page, [swift, tiago, amaze, dzire, ertiga, innova]);
     await sortBy(page, 'Lowest ETA');
     await expectOrder(page, [innova, dzire, tiago, amaze, swift, ertiga]);
@@ -73,25 +77,98 @@ listTest(
     await expectOrder(page, [amaze, tiago, innova, ertiga, swift, dzire]);
     await page.reload();
     await expectOrder(page, [amaze, tiago, innova, ertiga, swift, dzire]);
+
+    await rider.post(`/bookings/${booking.id}/cancel`);
+    await button(page, 'Search again').click();
+    await page.getByRole('radio', { name: 'Shortlist', checked: true }).waitFor();
   },
 );
 
 listTest(
-  'a card tells all of its offer, and a class chip narrows the list and its marks',
+  'a card tells all of its offer, and a class chip narrows the list, its marks and its trades',
   Object.values(BIDDERS),
   async ({ page, offers }) => {
-    const told = `Cheapest Maruti Swift ${formatMoney(offers[0].fare)} Hatchback · 4 seats ₹30 below estimate 9 min away Rated 4.3 out of 5`;
+    const told = `Cheapest Maruti Swift Hatchback ${formatMoney(offers[0].fare)} 9 min away Rated 4.3 out of 5 New driver`;
+    const more = (dearer, cheaper) => `${formatMoney(offers[dearer].fare - offers[cheaper].fare)} more`;
     await button(page, told).waitFor();
     await cardOf(page, innova).getByText('Fastest').waitFor();
-    await cardOf(page, innova).getByText('₹24 above estimate').waitFor();
+    await cardOf(page, innova)
+      .getByText(`${more(2, 0)} · 7 min sooner`)
+      .waitFor();
     await cardOf(page, amaze).getByText('Best rated').waitFor();
 
     await page.getByRole('radio', { name: `Sedan, 2 offers from ${formatMoney(offers[1].fare)}` }).click();
     await expectOrder(page, [amaze, dzire]);
     await cardOf(page, amaze).getByText('Cheapest').waitFor();
     await cardOf(page, dzire).getByText('Fastest').waitFor();
+    await cardOf(page, dzire)
+      .getByText(`${more(4, 1)} · 2 min sooner`)
+      .waitFor();
   },
 );
+
+listTest('an outdone offer is folded, unless its driver has the better record or none', [], async (tools) => {
+  const { server, page, booking } = tools;
+  const { low } = fareOfClass(booking, 'sedan');
+  const cars = [
+    { carModel: 'Best', priorRecord: { trips: 95, cancelled: 5, late: 0 } },
+    { carModel: 'Outdone', priorRecord: { trips: 80, cancelled: 20, late: 8 } },
+    { carModel: 'Reliable', priorRecord: { trips: 100, cancelled: 0, late: 0 } },
+    { carModel: 'Newcomer' },
+  ];
+  const [best, outdone, reliable, newcomer] = cars;
+  for (const [rank, car] of cars.entries()) {
+    const driver = await server.dispatch.addDriver({ carClass: 'sedan', ...car });
+    await bid(server, booking, driver, { fare: low + 1000 * rank, etaMin: 3 + rank });
+  }
+
+  await expectOrder(page, [best, reliable, newcomer]);
+  await page.getByRole('radio', { name: 'Shortlist, 3 of 4' }).waitFor();
+  await cardOf(page, reliable).getByText('₹20 more · cancels less').waitFor();
+  await cardOf(page, reliable).getByText('Cancels 0% · On time 100%').waitFor();
+  await cardOf(page, newcomer).getByText('₹30 more · 3 min later').waitFor();
+  await expectAccessible(page);
+  await button(page, /^Show 1 more offer/).click();
+  await expectOrder(page, [best, reliable, newcomer, outdone]);
+  await sortBy(page, 'Lowest fare');
+  await expectOrder(page, cars);
+});
+
+listTest('a drag that began on "Waiting for offers" does not freeze the list on its first card', [], async (tools) => {
+  const { page, offer } = tools;
+  const { x, y } = await heading(page, 'Waiting for offers').boundingBox();
+  const finger = await fingerOn(page);
+  await finger.down({ x: x + 150, y: y + 10 });
+  await finger.moveTo({ x: x + 150, y: y + 90 });
+  await offer(amaze);
+  await cardOf(page, amaze).waitFor();
+  await finger.up();
+  await offer(swift);
+  await expectOrder(page, [swift, amaze]);
+  await page.getByRole('radio', { name: /^All, 2 offers/ }).waitFor();
+});
+
+listTest('a double tap on the lowest card opens Confirm, and books nothing', Object.values(BIDDERS), async (tools) => {
+  const { page, now } = tools;
+  await cardOf(page, swift).click();
+  const { x, y, width } = await confirmButton(page).boundingBox();
+  await button(page, 'Back').click();
+  const spot = { x: x + width / 2, y: y + 4 };
+  await cardOf(page, swift).click({ trial: true });
+
+  const finger = await fingerOn(page);
+  await finger.doubleTap(spot, 150);
+  await confirmButton(page).click({ trial: true });
+  assert.equal((await now()).status, 'searching');
+});
+
+listTest('"Stop searching?" goes when its search does', [swift], async ({ server, page }) => {
+  await button(page, 'Back').click();
+  await heading(page, 'Stop searching?').waitFor();
+  await server.advance(900 * SECOND);
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await heading(page, 'No driver this time').waitFor();
+});
 
 listTest('a renewed offer takes over its driver’s card', [swift, amaze], async ({ page, offer }) => {
   const renewed = await offer(swift, { offBy: 3000 });
@@ -118,13 +195,13 @@ listTest(
   [amaze, innova],
   async ({ page, offer, offers }) => {
     const { x, y } = await cardOf(page, amaze).boundingBox();
-    const devtools = await page.context().newCDPSession(page);
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 150, y: y + 40 }] });
+    const finger = await fingerOn(page);
+    await finger.down({ x: x + 150, y: y + 40 });
     await offer(swift);
     // Longer than the list's rest, after which it would have moved.
     const tops = await cardOf(page, amaze).evaluate(async (card) => {
       const seen = new Set();
-      for (const end = performance.now() + 2500; performance.now() < end; await new Promise(requestAnimationFrame))
+      for (const end = performance.now() + 1500; performance.now() < end; await new Promise(requestAnimationFrame))
         seen.add(card.getBoundingClientRect().top);
       return [...seen];
     });
@@ -132,21 +209,22 @@ listTest(
       tops.every((top) => Math.abs(top - y) < 5),
       `the card was at ${tops}`,
     );
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await finger.up();
 
     await button(page, `Confirm · ${formatMoney(offers[0].fare)}`).waitFor();
     await button(page, 'Back').click();
-    await expectOrder(page, [swift, amaze, innova]);
+    await expectOrder(page, [swift, innova, amaze]);
   },
 );
 
 listTest(
-  'a long list can be scrolled to its last offer, and that one picked',
+  'a long list can be unfolded, scrolled to its last offer, and that one picked',
   [],
   async ({ server, page, booking }) => {
     for (let etaMin = 1; etaMin <= 40; etaMin++)
       await bid(server, booking, await server.dispatch.addDriver(), { etaMin });
     await page.getByRole('radio', { name: 'All, 40 offers' }).waitFor();
+    await button(page, /^Show 39 more offers/).click();
     await page.getByText('More offers may come').scrollIntoViewIfNeeded();
     await page.getByTestId('offer').filter({ hasText: '40 min away' }).click();
     await shownText(page, /^40 min away · MH/).waitFor();

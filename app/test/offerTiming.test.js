@@ -111,7 +111,7 @@ test('under a finger nothing moves or changes price, and the offer that was touc
   ]);
   await wait(SETTLED_MS);
   fireEvent(screen.getByTestId('offer-list'), 'touchStart');
-  await wait(5000);
+  await wait(2500);
   expect(modelsShown()).toEqual(['Car A']);
 
   fireEvent(screen.getByTestId('offer-list'), 'touchEnd');
@@ -121,11 +121,60 @@ test('under a finger nothing moves or changes price, and the offer that was touc
   expect(screen.getByRole('button', { name: 'Offer expired' })).toBeDisabled();
 });
 
+test('nothing holds the list for more than a few seconds: not a touch that never ends, nor a restless hand', async () => {
+  const server = await openOffers();
+  const list = screen.getByTestId('offer-list');
+  fireEvent(list, 'touchStart');
+  server.replay(
+    [0, 1].map((n) => [n * 100, () => server.offer(`Car ${n}`, { fare: 25_000 - n * 100, etaMin: 5 + n })]),
+  );
+  await wait(3500);
+  expect(modelsShown()).toEqual(['Car 1', 'Car 0']);
+
+  server.offer('Car 2', { fare: 21_000, etaMin: 9 });
+  for (let touches = 0; touches < 7; touches++) {
+    fireEvent(list, 'touchStart');
+    await wait(500);
+  }
+  expect(modelsShown()).toEqual(['Car 2', 'Car 0', 'Car 1']);
+});
+
+test('when the cheapest runs out, it greys where it is, and then the offer that it had folded leads', async () => {
+  const server = await openOffers();
+  server.replay([
+    [0, () => server.offer('Car A', { fare: 21_000 })],
+    [10_000, () => server.offer('Car B', { fare: 22_000 })],
+  ]);
+  await wait(30_500);
+  expect(modelsShown()).toEqual(['Car A']);
+  expect(cardOf('Car A')).toBeDisabled();
+  await wait(2000);
+  expect(modelsShown()).toEqual(['Car B', 'Car A']);
+});
+
+test('an ETA of 0 reads the same on its card and on its sort', async () => {
+  const server = await openOffers();
+  server.offer('Car A', { etaMin: 0 });
+  await wait(SETTLED_MS);
+  expect(within(cardOf('Car A')).getByText('<1 min away')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Lowest ETA, <1 min' })).toBeOnTheScreen();
+});
+
+test('"How fares work" stays open when the last offer leaves', async () => {
+  const server = await openOffers();
+  server.offer('Car A');
+  await wait(SETTLED_MS);
+  await act(() => fireEvent.press(screen.getByRole('button', { name: 'How fares work' })));
+  await wait(40_000);
+  expect(screen.queryAllByTestId('offer', { includeHiddenElements: true })).toEqual([]);
+  expect(screen.getByText(/^Each driver sets a fare/)).toBeOnTheScreen();
+});
+
 test('what was missed while the socket was down is caught up, and a late event changes nothing', async () => {
   const server = await openOffers();
   const first = server.offer('Car A');
   server.replay([
-    [0, () => server.offer('Car B')],
+    [0, () => server.offer('Car B', { etaMin: 2 })],
     [1000, () => server.setConnected(false)],
     [2000, () => server.withdraw('Car B')],
     [2000, () => server.offer('Car A', { fare: 22_000 })],
@@ -173,6 +222,7 @@ describe('renders, with five offers in the list', () => {
     await act(async () =>
       [1, 2, 3, 4, 5].forEach((n) => server.offer(`Car ${n}`, { fare: 21_000 + n * 1000, etaMin: n })),
     );
+    await act(() => fireEvent.press(screen.getByRole('radio', { name: /^Lowest fare/ })));
     await wait(SETTLED_MS);
   });
   const cardsIn = (texts) => texts.filter((text) => MODEL.test(text));

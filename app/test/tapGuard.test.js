@@ -51,7 +51,7 @@ test('a control that repeats takes every tap', () => {
 });
 
 test.each([
-  ['wording', { title: 'Cancel' }, { title: 'Pay' }],
+  ['title', { title: 'Cancel' }, { title: 'Pay' }],
   ['meaning', { title: 'Switch', meaning: 'a' }, { title: 'Switch', meaning: 'b' }],
 ])('a press is dropped when the %s changes before the finger lifts, however late', (_, before, after) => {
   render(<Button {...before} onPress={onPress} />);

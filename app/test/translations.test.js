@@ -14,7 +14,7 @@ const flatten = (texts, prefix = '') =>
 const english = new Map(flatten(en));
 const hindi = new Map(flatten(hi));
 
-const withoutPlural = (key) => key.replace(/_(one|other)$/, '');
+const withoutPlural = (key) => key.replace(/_(zero|one|other)$/, '');
 const placeholdersOf = (text) => [...text.matchAll(/{{(\w+)}}/g)].map(([, name]) => name).sort();
 const namesAnArea = (text) => /^\w+\.[\w.]*$/.test(text) && Object.hasOwn(en, text.split('.')[0]);
 const isTranslationCall = (node) => (node.callee?.name ?? node.callee?.property?.name) === 't';

@@ -17,6 +17,9 @@ export function useSearchGuard(bookingId, isOpen) {
     setStep('asking');
   });
 
+  // A search that has ended, by itself or with a ride, leaves nothing to ask.
+  if (step === 'asking' && !isOpen && !cancel.busy) setStep('staying');
+
   useEffect(() => {
     if (step === 'leaving') navigation.dispatch(exit);
   }, [step, exit, navigation]);

@@ -1,73 +1,47 @@
 import { startTransition, useEffect, useState } from 'react';
 import { onTick } from '../services/onTick';
 import { expireOffers, knownOffers, useOffersStore } from '../store/offersStore';
+import { createGrip } from '../utils/createGrip';
 
-// How long a greyed-out offer stays, for the rider to see what became of it.
+// A greyed-out offer keeps its rank, and then stays in the list, for the rider to see what became of it.
+const KEEPS_RANK_MS = 1500;
 const LINGER_MS = 6000;
-// The list rests at least this long between moves, so that it can be read and aimed at.
-const REST_MS = 1000;
-const AFTER_TOUCH_MS = 700;
 
-const presentOffers = (bookingId) =>
-  Object.values(knownOffers(bookingId)).filter(({ gone, goneAt }) => !gone || performance.now() - goneAt < LINGER_MS);
+const endedWithin = (ms) => (offer) => !offer.gone || performance.now() - offer.goneAt < ms;
 
-function greyedInPlace(shown, bookingId) {
+function asTheyStand(bookingId) {
+  const offers = Object.values(knownOffers(bookingId)).filter(endedWithin(LINGER_MS));
+  return { offers, ranked: offers.filter(endedWithin(KEEPS_RANK_MS)) };
+}
+
+function greyedInPlace({ offers, ranked }, bookingId) {
   const known = knownOffers(bookingId);
-  return shown.map((offer) => (known[offer.driverId]?.id === offer.id ? known[offer.driverId] : offer));
+  const greyed = (offer) => (known[offer.driverId]?.id === offer.id ? known[offer.driverId] : offer);
+  return { offers: offers.map(greyed), ranked: ranked.map(greyed) };
 }
 
 const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
-
-function createGrip() {
-  let touching = false;
-  let stillUntil = 0;
-  const rest = (ms) => {
-    stillUntil = Math.max(stillUntil, performance.now() + ms);
-  };
-  const press = () => {
-    touching = true;
-  };
-  const release = () => {
-    touching = false;
-    rest(AFTER_TOUCH_MS);
-  };
-
-  return {
-    rest,
-    mayMove: () => !touching && performance.now() >= stillUntil,
-    // A touch that has become a scroll can no longer pick a card, and its end may never be reported.
-    onScroll: release,
-    handlers: {
-      onTouchStart: press,
-      onTouchEnd: release,
-      onTouchCancel: release,
-      onMouseDown: press,
-      onMouseUp: release,
-      onMouseLeave: release,
-      onMouseMove: () => rest(AFTER_TOUCH_MS),
-    },
-  };
-}
+const isSame = (a, b) => sameItems(a.offers, b.offers) && sameItems(a.ranked, b.ranked);
 
 /**
- * A search's offers, at a pace that a hand can follow. Arrivals, renewals and departures come in batches, and
- * wait while the list is touched; only greying out is immediate. Give `grip` to the list.
+ * A search's `offers`, at a pace that a hand can follow, and those of them that are `ranked` on the shortlist.
+ * Arrivals, renewals and departures come in batches, and wait for `grip`; only greying out is immediate.
  */
 export function useSteadyOffers(bookingId) {
   const [grip] = useState(createGrip);
-  const [offers, setOffers] = useState(() => presentOffers(bookingId));
+  const [listed, setListed] = useState(() => asTheyStand(bookingId));
 
   useEffect(() => {
-    let shown = presentOffers(bookingId);
-    setOffers(shown);
+    let shown = asTheyStand(bookingId);
+    setListed(shown);
 
     function update() {
-      const moving = grip.mayMove() || shown.length === 0;
-      const next = moving ? presentOffers(bookingId) : greyedInPlace(shown, bookingId);
-      if (sameItems(shown, next)) return;
-      if (moving) grip.rest(REST_MS);
+      const still = greyedInPlace(shown, bookingId);
+      const current = asTheyStand(bookingId);
+      const next = !isSame(still, current) && grip.letsMove(shown.offers.length === 0) ? current : still;
+      if (isSame(shown, next)) return;
       shown = next;
-      startTransition(() => setOffers(next));
+      startTransition(() => setListed(next));
     }
 
     const stopFollowing = useOffersStore.subscribe(update);
@@ -81,5 +55,5 @@ export function useSteadyOffers(bookingId) {
     };
   }, [bookingId, grip]);
 
-  return { offers, grip };
+  return { listed, grip };
 }

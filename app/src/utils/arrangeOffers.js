@@ -1,4 +1,5 @@
 import { bestOffers, OFFER_SORTS, sortOffers } from '@citycab/core/offerOrder.js';
+import { outdoes, shortlist } from '@citycab/core/shortlist.js';
 
 const MEASURES = { cheapest: 'fare', fastest: 'etaMin', bestRated: 'driverRating' };
 
@@ -17,20 +18,35 @@ const tally = (offers) => ({
   lowestFare: offers.length > 0 ? Math.min(...offers.map(({ fare }) => fare)) : null,
 });
 
+// An offer that has lost its rank waits out its time below the leaders, if it would have been worth weighing.
+function shortlistOf(offers, ranked) {
+  const { leaders, others, folded } = shortlist(ranked);
+  const kept = [...leaders, ...others];
+  const lapsed = offers.filter((offer) => !ranked.includes(offer) && !kept.some((rival) => outdoes(rival, offer)));
+  return { kept: [...leaders, ...sortOffers([...others, ...lapsed], 'fare')], folded };
+}
+
 /**
- * The offers of one class, or of all: in each sort's order, with the `best` of them and each leader's `marks` by
- * its id. `tallies` count the offers that can still be taken, under each class's name and under `all`.
+ * The offers of one class, or of all: in the `orders` of the shortlist and of each sort, with the `best` of them and
+ * each leader's `marks` by its id. Only offers that can still be taken are counted: in `shortlisted`, in `folded`,
+ * and in the `tallies` under each class's name and under `all`.
  */
-export function arrangeOffers(offers, { carClass, carClasses }) {
+export function arrangeOffers({ offers, ranked }, { carClass, carClasses, unfolded }) {
   const ofClass = (wanted, list) => (wanted === 'all' ? list : list.filter((offer) => offer.carClass === wanted));
-  const open = offers.filter(({ gone }) => !gone);
-  const contenders = ofClass(carClass, open);
-  const best = bestOffers(contenders);
+  const open = (list) => list.filter(({ gone }) => !gone);
+  const inView = ofClass(carClass, offers);
+  const best = bestOffers(open(inView));
+  const { kept, folded } = shortlistOf(inView, ofClass(carClass, ranked));
 
   return {
-    orders: Object.fromEntries(OFFER_SORTS.map((sort) => [sort, sortOffers(ofClass(carClass, offers), sort)])),
+    orders: {
+      shortlist: unfolded ? [...kept, ...folded] : kept,
+      ...Object.fromEntries(OFFER_SORTS.map((sort) => [sort, sortOffers(inView, sort)])),
+    },
     best,
-    marks: marksOf(contenders, best),
-    tallies: Object.fromEntries(['all', ...carClasses].map((name) => [name, tally(ofClass(name, open))])),
+    marks: marksOf(open(inView), best),
+    shortlisted: open(kept).length,
+    folded: open(folded).length,
+    tallies: Object.fromEntries(['all', ...carClasses].map((name) => [name, tally(ofClass(name, open(offers)))])),
   };
 }

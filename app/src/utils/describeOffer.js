@@ -1,6 +1,7 @@
 import { SEATS } from '@citycab/core/carClasses.js';
+import { tradeAgainst } from '@citycab/core/shortlist.js';
 import { i18n } from '../i18n';
-import { formatMoney } from './format';
+import { formatDuration, formatMoney } from './format';
 
 export const describeClass = (carClass) =>
   `${i18n.t(`carClass.${carClass}`)} · ${i18n.t('common.seats', { count: SEATS[carClass] })}`;
@@ -12,3 +13,16 @@ export function compareWithEstimate(fare, { estimate, low, high }) {
   const side = low === high ? 'fixed' : gap === 0 ? 'at' : direction;
   return { side, text: i18n.t(`offers.estimate.${side}`, { amount: formatMoney(gap) }) };
 }
+
+export const formatEta = (etaMin) => (etaMin === 0 ? i18n.t('offers.underAMinute') : formatDuration(etaMin * 60));
+
+/** What an offer `cost`s against the cheapest, and its `gain` for that. With no gain, the cost includes any longer wait. */
+export function describeTrade(cheapest, offer) {
+  const { extraFare, extraMin, gain } = tradeAgainst(cheapest, offer);
+  const cost = extraFare > 0 ? i18n.t('offers.dearer', { amount: formatMoney(extraFare) }) : i18n.t('offers.sameFare');
+  if (gain) return { cost, gain: i18n.t(`offers.gain.${gain}`, { minutes: -extraMin }) };
+  return { cost: extraMin > 0 ? `${cost} · ${i18n.t('offers.later', { minutes: extraMin })}` : cost, gain: null };
+}
+
+export const describeRecord = (record) =>
+  record ? i18n.t('offers.record.rates', record) : i18n.t('offers.record.new');

@@ -39,7 +39,7 @@ export function Button({
   return (
     <Touchable
       label={label ?? title}
-      wording={title}
+      revision={title}
       disabled={Boolean(disabled || reason || busy)}
       aria-busy={busy}
       aria-describedby={reason && reasonId}

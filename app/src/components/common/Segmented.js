@@ -4,7 +4,7 @@ import { radius, space } from '../../constants/layout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export function Segmented({ label, options, value, onChange, style, segmentStyle }) {
+export function Segmented({ label, options, value, onChange, style }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -16,7 +16,7 @@ export function Segmented({ label, options, value, onChange, style, segmentStyle
             aria-checked={selected}
             label={option.spoken}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, segmentStyle, selected && styles.selected]}
+            style={[styles.segment, option.style, selected && styles.selected]}
           >
             <AppText variant="label" color={selected ? colors.onPrimary : colors.text} center>
               {option.label}

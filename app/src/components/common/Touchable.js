@@ -4,9 +4,9 @@ import { tapFeedback } from '../../lib/tapFeedback';
 import { fingerHandlers } from './finger';
 import { useTapGuard } from './useTapGuard';
 
-/** Whatever can be tapped. See useTapGuard for `meaning`, `wording` and `repeats`. */
-export function Touchable({ onPress, label, role = 'button', meaning, wording, repeats, disabled, style, ...props }) {
-  const guard = useTapGuard({ meaning, wording, disabled, repeats });
+/** Whatever can be tapped. See useTapGuard for `meaning`, `revision` and `repeats`. */
+export function Touchable({ onPress, label, role = 'button', meaning, revision, repeats, disabled, style, ...props }) {
+  const guard = useTapGuard({ meaning, revision, disabled, repeats });
   const inactive = guard.isFresh || disabled;
 
   function press(event) {

@@ -19,16 +19,16 @@ function useIsFresh(meaning) {
 /**
  * Lets through only the taps that were meant for a control as it is now. `admits(event)` is false for the second
  * half of a double tap, unless the first was on a control that `repeats`, and for a press that began before the
- * control appeared or changed. One that commits the rider names what to in `meaning`, and `isFresh` for a moment
- * after that changes.
+ * control appeared, was enabled or changed its `revision`. One that commits the rider names what to in `meaning`, and
+ * also `isFresh` for a moment after that changes.
  */
-export function useTapGuard({ meaning, wording, disabled, repeats }) {
+export function useTapGuard({ meaning, revision, disabled, repeats }) {
   const isFresh = useIsFresh(meaning);
   const since = useRef(0);
 
   useLayoutEffect(() => {
     since.current = performance.now();
-  }, [meaning, wording, disabled]);
+  }, [meaning, revision, disabled]);
 
   function admits(event) {
     if (isShielded(event) || pressBeganAt(event) < since.current) return false;

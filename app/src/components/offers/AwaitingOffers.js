@@ -1,10 +1,10 @@
-import { CAR_CLASSES } from '@citycab/core/carClasses.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { useHasPassed } from '../../hooks/clock';
 import { useOnline } from '../../store/connectionStore';
+import { useCity } from '../../store/resources/service';
 import { formatMoney } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -20,7 +20,8 @@ export function AwaitingOffers({ booking, carClass, tallies, onShowClass, widen 
   const { carClasses, driversAsked } = booking;
   const waitedLong = useHasPassed(Date.parse(booking.createdAt) + PATIENCE_MS);
   const withOffers = carClasses.filter((name) => tallies[name].count > 0);
-  const mayWiden = carClasses.length < CAR_CLASSES.length && (waitedLong || driversAsked === 0);
+  const sold = useCity(booking.cityId)?.carClasses?.[booking.tripType] ?? [];
+  const mayWiden = sold.some((name) => !carClasses.includes(name)) && (waitedLong || driversAsked === 0);
 
   return (
     <View style={styles.waiting}>
@@ -49,7 +50,7 @@ export function AwaitingOffers({ booking, carClass, tallies, onShowClass, widen 
           variant="secondary"
           title={t('offers.askAll')}
           busy={widen.busy}
-          disabled={!online}
+          disabledReason={!online && t('offers.offline')}
           onPress={() => widen.run(booking)}
         />
       )}

@@ -28,4 +28,8 @@ const pictures = StyleSheet.create(
 );
 
 /** CarArt drawn once and used as an image. In a list, its forty elements a card are most of the browser's work. */
-export const CarThumb = ({ carClass, width }) => <View style={[pictures[carClass], { width }]} />;
+export const CarThumb = ({ carClass, width, faded }) => (
+  <View style={[pictures[carClass], { width }, faded && styles.faded]} />
+);
+
+const styles = StyleSheet.create({ faded: { opacity: 0.35 } });

@@ -17,12 +17,13 @@ const MARK_COLORS = {
  * One driver's offer. It takes each mark that it holds as a prop: `cheapest`, `fastest`, `bestRated`.
  * `t` is handed down, because mounting useTranslation in every card is slow.
  */
-export const OfferCard = memo(function OfferCard({ offer, classFare, layout, t, onPick, onLayout, ...held }) {
+export const OfferCard = memo(function OfferCard({ offer, top, layout, t, onPick, onLayout, ...held }) {
   const marks = MARKS.filter((mark) => held[mark]);
 
   return (
     <Touchable
       testID="offer"
+      revision={`${offer.id} ${top}`}
       disabled={Boolean(offer.gone)}
       onPress={() => onPick(offer)}
       onLayout={onLayout}
@@ -35,7 +36,7 @@ export const OfferCard = memo(function OfferCard({ offer, classFare, layout, t, 
           ))}
         </View>
       )}
-      <OfferFacts offer={offer} classFare={classFare} layout={layout} t={t} />
+      <OfferFacts offer={offer} layout={layout} t={t} />
     </Touchable>
   );
 });
@@ -44,7 +45,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     paddingHorizontal: space.md,
-    paddingTop: space.md,
+    paddingTop: 10,
     paddingBottom: 6,
     borderRadius: radius.lg,
     borderWidth: 1,

@@ -6,33 +6,37 @@ import { AppText } from '../common/AppText';
 
 const HURRY_S = 8;
 
-/** An offer's time left, as a draining bar and in seconds. `wide` fills its row. */
+/** An offer's time left, in seconds. `wide` fills its row, with a draining bar. */
 export function OfferCountdown({ offer, wide, t }) {
   const life = Math.max(1, Math.ceil((offer.expiresAtMs - Date.parse(offer.createdAt)) / 1000));
   const seconds = Math.min(life, useSecondsLeft(offer.expiresAtMs));
   const hurry = seconds <= HURRY_S;
+  const time = (
+    <AppText
+      // Inside a card it is hidden from screen readers, or the card's name would change every second.
+      aria-hidden={!wide}
+      variant={wide ? 'label' : 'caption'}
+      color={hurry ? colors.dangerText : colors.textMuted}
+      style={styles.seconds}
+    >
+      {t(wide ? 'confirm.heldFor' : 'offers.secondsLeft', { seconds })}
+    </AppText>
+  );
+  if (!wide) return time;
 
   return (
-    // Inside a card it is hidden from screen readers, or the card's name would change every second.
-    <View aria-hidden={!wide} style={styles.countdown}>
-      <View style={[styles.track, wide && styles.wide]}>
+    <View style={styles.countdown}>
+      <View style={styles.track}>
         <View style={[styles.bar, hurry && styles.hurry, { transform: [{ scaleX: seconds / life }] }]} />
       </View>
-      <AppText
-        variant={wide ? 'label' : 'caption'}
-        color={hurry ? colors.dangerText : colors.textMuted}
-        style={styles.seconds}
-      >
-        {t(wide ? 'confirm.heldFor' : 'offers.secondsLeft', { seconds })}
-      </AppText>
+      {time}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   countdown: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  track: { width: 28, height: 4, backgroundColor: colors.border },
-  wide: { flexGrow: 1 },
+  track: { flexGrow: 1, width: 28, height: 4, backgroundColor: colors.border },
   bar: { height: 4, transformOrigin: 'left', backgroundColor: colors.primary },
   hurry: { backgroundColor: colors.danger },
   seconds: { minWidth: 30, textAlign: 'right', fontVariant: ['tabular-nums'] },

@@ -1,4 +1,3 @@
-import { fareOfClass } from '@citycab/core/fares.js';
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,14 +8,14 @@ import { mergeOrders } from '../../utils/mergeOrders';
 import { OfferCard } from './OfferCard';
 import { Settle } from './Settle';
 
-const USUAL_CARD_HEIGHT = 103;
+const USUAL_CARD_HEIGHT = 99;
 const GAP = 14;
 const CONTROLS_HEIGHT = 168;
 const OVERSCAN = 2;
 
-// A gap to the estimate of ₹100 or more takes more room to write.
-const LONG_GAP_WIDTH = 18;
-const hasLongGaps = (fares) => fares.some(({ estimate, high }) => high - estimate >= 10_000);
+// Fares of ₹1,000 or more, and the gaps between them, take more room to write.
+const LONG_FARE_WIDTH = 18;
+const hasLongFares = (fares) => fares.some(({ high }) => high >= 100_000);
 
 // The picture of the car gives way to the words, and at last the words stack.
 function layoutFor(roomForText) {
@@ -28,7 +27,7 @@ function layoutFor(roomForText) {
 const Row = memo(function Row({ top, minHeight, ...card }) {
   return (
     <Settle top={top} minHeight={minHeight}>
-      <OfferCard {...card} />
+      <OfferCard top={top} {...card} />
     </Settle>
   );
 });
@@ -41,7 +40,7 @@ const Row = memo(function Row({ top, minHeight, ...card }) {
 export function OfferList({ orders, sort, carClass, marks, fares, grip, header, footer, onPick }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const layout = layoutFor(width / useTextScale() - (hasLongGaps(fares) ? LONG_GAP_WIDTH : 0));
+  const layout = layoutFor(width / useTextScale() - (hasLongFares(fares) ? LONG_FARE_WIDTH : 0));
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
   const measures = useRef({ header: 0, scrolled: 0 }).current;
@@ -89,7 +88,6 @@ export function OfferList({ orders, sort, carClass, marks, fares, grip, header, 
               top={inView.includes(offer) ? rows.indexOf(offer) * pitch : null}
               minHeight={cardHeight}
               offer={offer}
-              classFare={fareOfClass({ fares }, offer.carClass)}
               layout={layout}
               t={t}
               onPick={onPick}

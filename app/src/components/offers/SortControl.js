@@ -3,38 +3,38 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLargeText } from '../../hooks/screenRoom';
-import { setOfferSort, usePreferencesStore } from '../../store/preferencesStore';
-import { formatDuration, formatMoney, formatRating } from '../../utils/format';
+import { formatEta } from '../../utils/describeOffer';
+import { formatMoney, formatRating } from '../../utils/format';
 import { Segmented } from '../common/Segmented';
 
-/** The four sorts. Each shows the figure that it would put first, so the rider sees the trade-off without a tap. */
-export const SortControl = memo(function SortControl({ fare, etaMin, rating }) {
+/** The shortlist and the four sorts. Each shows what it would put first, so the rider sees the trade without a tap. */
+export const SortControl = memo(function SortControl({ value, onChange, shortlisted, count, fare, etaMin, rating }) {
   const { t } = useTranslation();
-  const sort = usePreferencesStore((state) => state.offerSort);
   const largeText = useLargeText();
-  const leading =
-    fare === undefined
-      ? {}
-      : { fare: formatMoney(fare), eta: formatDuration(etaMin * 60), rating: formatRating(rating) };
+  const leading = count > 0 && {
+    shortlist: t('offers.someOf', { some: shortlisted, all: count }),
+    fare: formatMoney(fare),
+    eta: formatEta(etaMin),
+    rating: formatRating(rating),
+  };
   const details = { ...leading, model: t('offers.aToZ') };
 
   return (
     <Segmented
       label={t('offers.sortBy')}
-      options={OFFER_SORTS.map((value) => ({
-        value,
-        label: t(`offers.sort.${value}`),
-        detail: details[value] ?? '–',
-        spoken: [t(`offers.sortInFull.${value}`), details[value]].filter(Boolean).join(', '),
+      options={['shortlist', ...OFFER_SORTS].map((sort) => ({
+        value: sort,
+        label: t(`offers.sort.${sort}`),
+        detail: details[sort] ?? '–',
+        spoken: [t(`offers.sortInFull.${sort}`), details[sort]].filter(Boolean).join(', '),
+        style: sort === 'shortlist' ? (largeText ? styles.whole : styles.first) : largeText ? styles.half : styles.next,
       }))}
-      value={sort}
-      onChange={setOfferSort}
-      segmentStyle={largeText ? styles.half : styles.quarter}
+      value={value}
+      onChange={onChange}
     />
   );
 });
 
-const styles = StyleSheet.create({
-  quarter: { flexBasis: '25%', paddingHorizontal: 0 },
-  half: { flexBasis: '50%', paddingHorizontal: 0 },
-});
+// Fixed shares, so that a segment stays put as its figure changes.
+const share = (flexBasis) => ({ flexBasis, paddingHorizontal: 0 });
+const styles = StyleSheet.create({ first: share('25%'), next: share('18%'), whole: share('100%'), half: share('50%') });
