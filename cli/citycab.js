@@ -10,6 +10,11 @@ const COMMANDS = [
   ['demo', 'try everything with a simulated fleet and play money', () => import('./demo.js')],
   ['serve', 'run production; needs DISPATCH_KEY and SMS_URL', () => import('./serve.js')],
   ['import-map <file>', 'load places and roads from an OpenStreetMap .osm.pbf extract', () => import('./importMap.js')],
+  [
+    'import-places <file>',
+    'load your own places from a CSV file of names, latitudes and longitudes',
+    () => import('./importPlaces.js'),
+  ],
   ['backup <file>', 'copy the embedded database to a new file, even while it serves', () => import('./backup.js')],
   [
     'restore <file>',

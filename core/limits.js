@@ -13,7 +13,9 @@ export const LIMITS = {
   ratingTag: 40,
   placeLabel: 200,
   placeAddress: 400,
-  placeQuery: 120,
+  placeNote: 140,
+  // Room for a map app's link.
+  placeQuery: 1_500,
   promoCode: 40,
   stops: 5,
   upcomingRides: 50,

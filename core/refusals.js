@@ -17,6 +17,10 @@ export const REFUSALS = {
   NOT_SERVICED: [422, 'Not serviced here. Choose a pickup in one of our cities.'],
   USE_OUTSTATION: [422, 'That drop is outside the city. Book it as an Outstation trip.'],
   USE_LOCAL: [422, 'That drop is inside the city. Book it as a Local trip.'],
+  LINK_WITHOUT_POINT: [
+    422,
+    'A short link does not say where the place is. Open it in your map app, and copy its coordinates or plus code here.',
+  ],
   SAME_PLACE: [422, 'The pickup and the drop are the same place.'],
   TOO_FAR: [422, 'That drop is too far to reach by cab.'],
   NO_ROAD: [422, 'No road leads there. Choose the jetty, or another place that a cab can reach.'],

@@ -1,5 +1,5 @@
 import { cityAt } from '../../core/geo.js';
-import { nearestOf } from './nearness.js';
+import { nearestOf, nearestWithin } from './nearness.js';
 
 // How close a pin must be to take a spot's name. At an airport or a station it takes the kind too, and so its pickup note.
 const HUB_REACH_M = { airport: 600, station: 200 };
@@ -11,17 +11,19 @@ const TOWN_REACH_M = 25_000;
 const addressFrom = (parts, label) => [...new Set(parts)].filter((part) => part && part !== label).join(', ');
 
 /** Gives places their addresses, and pins their names. */
-export function createNaming({ places, cities, importedPlaces }) {
+export function createNaming({ places, cities, imports }) {
   const hubs = places.filter((place) => place.kind in HUB_REACH_M);
   const spots = places.filter((place) => place.radiusM === 0);
   const areas = places.filter((place) => place.radiusM > 0);
   const localities = areas.filter((place) => place.kind === 'locality');
   const trustedLocalities = localities.filter((place) => place.rank > 0);
 
-  const localityAt = (point) =>
-    nearestOf(trustedLocalities, point, () => LOCALITY_REACH_M) ?? nearestOf(localities, point, () => LOCALITY_REACH_M);
+  const trustedLocalityAt = nearestWithin(trustedLocalities, LOCALITY_REACH_M);
+  const anyLocalityAt = nearestWithin(localities, LOCALITY_REACH_M);
+  const trustedNeighbourOf = nearestWithin(trustedLocalities, REGION_REACH_M);
+  const localityAt = (point) => trustedLocalityAt(point) ?? anyLocalityAt(point);
   const regionAt = (point) =>
-    nearestOf(trustedLocalities, point, () => REGION_REACH_M)?.region ?? cityAt(cities, point)?.name;
+    (trustedLocalityAt(point) ?? trustedNeighbourOf(point))?.region ?? cityAt(cities, point)?.name;
 
   function addressOf(place) {
     if (place.radiusM > 0) {
@@ -47,7 +49,8 @@ export function createNaming({ places, cities, importedPlaces }) {
     const hub = nearestOf(hubs, point, (place) => HUB_REACH_M[place.kind]);
     if (hub) return pin(`Near ${hub.label}`, describe(hub).address, hub.kind);
 
-    const spot = importedPlaces?.at(point) ?? nearestOf(spots, point, () => SPOT_REACH_M);
+    const spot =
+      imports.map((imported) => imported.at(point)).find(Boolean) ?? nearestOf(spots, point, () => SPOT_REACH_M);
     if (spot) {
       const label = spot.kind === 'street' ? spot.label : `Near ${spot.label}`;
       return pin(label, addressOf({ ...spot, ...point }), spot.kind in HUB_REACH_M ? spot.kind : 'pin');

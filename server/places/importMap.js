@@ -1,12 +1,12 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SetupError } from '../SetupError.js';
+import { writePlaces } from './imported/writePlaces.js';
 import { buildRoads } from './osm/buildRoads.js';
 import { collectFeatures } from './osm/collectFeatures.js';
-import { placesFileIn, replaceMap } from './osm/mapFolder.js';
+import { replaceMap } from './osm/mapFolder.js';
 import { checkExtract } from './osm/readExtract.js';
 import { findValhalla, VALHALLA_PACKAGE } from './osm/valhalla.js';
-import { writePlaces } from './osm/writePlaces.js';
 
 const PROGRESS_STEP_PERCENT = 5;
 
@@ -22,7 +22,7 @@ async function importPlaces({ file, size, cities, folder, onProgress }) {
   const collected = await collectFeatures({ file, cities, scratchFile, onBytesRead });
   try {
     onProgress('Indexing places');
-    return writePlaces(placesFileIn(folder), collected.features(), (count) => onProgress(`Indexing places: ${count}`));
+    return writePlaces(folder, collected.features(), (count) => onProgress(`Indexing places: ${count}`));
   } finally {
     collected.close();
     await rm(scratchFile);

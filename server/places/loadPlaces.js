@@ -5,13 +5,17 @@ import { placeRecord } from './placeRecord.js';
 
 const CITY_CENTRE_M = 20_000;
 
-/** Fits a packaged place to the operator's cities: a "town" inside one is a suburb, and its airport is well known. */
+/** Fits a place to the operator's cities: a small "town" inside one is a suburb, and its airport is well known. */
 function fitted(fields, cities) {
-  const city = fields.rank === 0 && cityAt(cities, fields);
+  const isAirport = fields.kind === 'airport' || (fields.kind === 'town' && fields.label.endsWith(' Airport'));
+  const city = (fields.rank === 0 || (fields.kind === 'town' && fields.rank === 1)) && cityAt(cities, fields);
   if (!city) return fields;
-  if (fields.kind === 'airport') return { ...fields, rank: 3, region: city.name };
+  if (isAirport) return { ...fields, kind: 'airport', rank: 3, region: city.name };
   return fields.label === city.name ? { ...fields, rank: 3 } : { ...fields, kind: 'locality', region: null };
 }
+
+// Of the localities that only a data set knows, about one in three is over a kilometre out.
+const builtInRecord = (fields) => placeRecord({ ...fields, isRough: fields.kind === 'locality' && fields.rank === 0 });
 
 /** The operator's own cities and pickup points, where nothing else names them. */
 function operatorPlaces(city, known) {
@@ -28,7 +32,12 @@ function operatorPlaces(city, known) {
 
 /** Every place that is known without a map: `builtIn`, with the `tables` that index them, and the operator's `own`. */
 export async function loadPlaces(cities) {
-  const { places, tables } = await readPlacesFile();
-  const builtIn = places.map((fields) => placeRecord(fitted(fields, cities)));
-  return { builtIn, tables, own: cities.flatMap((city) => operatorPlaces(city, builtIn)) };
+  const { places, tables, pinCodes } = await readPlacesFile();
+  const builtIn = places.map((fields) => builtInRecord(fitted(fields, cities)));
+  return {
+    builtIn,
+    tables,
+    own: cities.flatMap((city) => operatorPlaces(city, builtIn)),
+    localitiesOfPinCode: (pinCode) => pinCodes[pinCode]?.map((placeId) => builtIn[placeId]) ?? [],
+  };
 }

@@ -28,3 +28,35 @@ export function nearestOf(places, point, reachOf) {
   }
   return nearest;
 }
+
+/** Numbered squares of the earth, each `degrees` wide. */
+export function grid(degrees) {
+  const cellAt = ({ lat, lng }) => Math.floor((lat + 90) / degrees) * 1e6 + Math.floor((lng + 180) / degrees);
+  const steps = [-1, 0, 1];
+  return {
+    cellAt,
+    cellsAround: (point) => steps.flatMap((north) => steps.map((east) => cellAt(point) + north * 1e6 + east)),
+  };
+}
+
+/** A function that gives the one of `places` nearest to a point within `reachM`, without looking at them all. */
+export function nearestWithin(places, reachM) {
+  // A degree of longitude is at least three quarters of one of latitude, anywhere in India.
+  const { cellAt, cellsAround } = grid(reachM / METRES_PER_DEGREE / 0.75);
+  const placesAround = new Map();
+  const byCell = new Map();
+  for (const place of places) {
+    const cell = cellAt(place);
+    if (!byCell.has(cell)) byCell.set(cell, []);
+    byCell.get(cell).push(place);
+  }
+  return (point) => {
+    const cell = cellAt(point);
+    const around = placesAround.get(cell) ?? cellsAround(point).flatMap((other) => byCell.get(other) ?? []);
+    if (around.length > 0) placesAround.set(cell, around);
+    return nearestOf(around, point, () => reachM);
+  };
+}
+
+/** Within the box around India. Its latitudes and longitudes do not overlap, so a swapped pair can be told. */
+export const isInIndia = ({ lat, lng }) => lat > 6 && lat < 38 && lng > 68 && lng < 98;

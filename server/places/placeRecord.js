@@ -13,8 +13,21 @@ function radiusOf({ kind, label, region, rank }) {
 /**
  * A place as search and pin naming hold it, whatever its source. `rank` is its prominence, from 0 (only a data set
  * knows it) to 3 (everyone does). `radiusM` is how far an area's name reaches, and 0 for a single spot.
+ * A place `isRough` if its point is too uncertain to send a cab to.
  */
 export function placeRecord(fields) {
-  const { label, aliases = NO_ALIASES, kind, region = null, lat, lng, rank = 0 } = fields;
-  return { label, aliases, kind, region, lat, lng, rank, radiusM: radiusOf(fields), address: null };
+  const {
+    label,
+    aliases = NO_ALIASES,
+    kind,
+    region = null,
+    lat,
+    lng,
+    rank = 0,
+    isRough = false,
+    address = null,
+  } = fields;
+  const radiusM = radiusOf(fields);
+  // `city`, and `address` where the source has none, are worked out when they are first needed.
+  return { label, aliases, kind, region, lat, lng, rank, radiusM, isRough, address, city: undefined };
 }

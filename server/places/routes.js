@@ -1,6 +1,6 @@
 import { LIMITS } from '../../core/limits.js';
 import * as t from '../http/schemaTypes.js';
-import { Place } from './schemas.js';
+import { FoundPlace, Place } from './schemas.js';
 
 const point = { lat: t.latitude, lng: t.longitude };
 const Places = t.listOf(Place);
@@ -9,9 +9,9 @@ export const placeRoutes = [
   {
     call: 'GET /places',
     door: 'rider',
-    summary: 'Search places, best first, near a point if one is given',
+    summary: 'Search by name, PIN code, coordinates, plus code or map link: best first, near a point if one is given',
     query: t.object({ q: t.text(LIMITS.placeQuery) }, { ...point, prefer: t.oneOf(['towns']) }),
-    answer: Places,
+    answer: t.listOf(FoundPlace),
     act: ({ geography }, { query: { q, lat, lng, prefer } }) =>
       geography.search({
         q,

@@ -5,6 +5,8 @@ import { basename, join } from 'node:path';
 const POINTER = 'current';
 const PREFIX = 'import-';
 
+/** The operator's own list is kept as a map is, and apart from it. */
+export const listDirIn = (mapDir) => join(mapDir, 'list');
 export const placesFileIn = (folder) => join(folder, 'places.sqlite');
 export const roadsFolderIn = (folder) => join(folder, 'roads');
 export const roadsConfigIn = (folder) => join(folder, 'roads.json');

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import { placesFileIn, roadsConfigIn } from './mapFolder.js';
-import { openImportedPlaces } from './openImportedPlaces.js';
+import { openImportedPlaces } from '../imported/openImportedPlaces.js';
+import { roadsConfigIn } from './mapFolder.js';
 import { openRoads } from './openRoads.js';
 import { findValhalla, VALHALLA_PACKAGE } from './valhalla.js';
 
@@ -15,5 +15,9 @@ async function routerOf(folder, log) {
 /** What importMap wrote to `folder`: `{places, route (null without roads), credit}`. */
 export async function openImportedMap(folder, log) {
   const route = await routerOf(folder, log);
-  return { places: openImportedPlaces(placesFileIn(folder)), route, credit: '© OpenStreetMap contributors (ODbL)' };
+  return {
+    places: openImportedPlaces(folder, { command: 'import-map', log }),
+    route,
+    credit: '© OpenStreetMap contributors (ODbL)',
+  };
 }

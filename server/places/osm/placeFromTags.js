@@ -1,9 +1,9 @@
-import { LIMITS } from '../../../core/limits.js';
 import { wordsOf } from '../search/words.js';
 
 const NAME_TAGS = ['name:en', 'name', 'alt_name', 'old_name', 'short_name', 'official_name', 'loc_name', 'name:hi'];
 const CODE_TAGS = ['iata', 'railway:ref'];
 
+const LONGEST_NAME = 120;
 const ANY = /./;
 const DRIVABLE =
   /^(motorway|trunk|primary|secondary|tertiary|unclassified|residential|living_street|service|pedestrian|road)/;
@@ -43,7 +43,7 @@ export function placeFromTags(tags) {
   const [, , kind, rank] = KINDS.find(([tag, values]) => values.test(tags[tag] ?? '')) ?? [];
   const names = [...NAME_TAGS, ...CODE_TAGS]
     .flatMap((tag) => tags[tag]?.split(';').map(tidy) ?? [])
-    .filter((name) => name.length <= LIMITS.placeQuery && wordsOf(name).length > 0);
+    .filter((name) => name.length <= LONGEST_NAME && wordsOf(name).length > 0);
   if (!kind || names.length === 0) return null;
 
   const [name, ...aliases] = new Set(names);

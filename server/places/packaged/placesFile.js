@@ -12,20 +12,21 @@ export const PACKAGED_CREDITS = [
 ];
 
 /** Stores the built-in places with their search tables, which would take longer to make than the server takes to start. */
-export async function writePlacesFile({ places, tables }) {
+export async function writePlacesFile({ places, tables, pinCodes }) {
   const rows = places.map(({ label, kind, region, lat, lng, rank }) => [label, kind, region, lat, lng, rank]);
   await mkdir(FOLDER, { recursive: true });
   const draft = new URL(`places.${process.pid}.tmp`, FOLDER);
-  await writeFile(draft, JSON.stringify({ rows, tables }));
+  await writeFile(draft, JSON.stringify({ rows, tables, pinCodes }));
   await rename(draft, FILE);
 }
 
 export async function readPlacesFile() {
   try {
-    const { rows, tables } = JSON.parse(await readFile(FILE, 'utf8'));
+    const { rows, tables, pinCodes } = JSON.parse(await readFile(FILE, 'utf8'));
     return {
       places: rows.map(([label, kind, region, lat, lng, rank]) => ({ label, kind, region, lat, lng, rank })),
       tables,
+      pinCodes,
     };
   } catch (error) {
     if (error.code !== 'ENOENT') throw error;

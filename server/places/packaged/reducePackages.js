@@ -1,7 +1,7 @@
 import { metresBetween } from '../../../core/geo.js';
 import { placeRecord } from '../placeRecord.js';
 import { keyOf, withoutAccents } from '../search/words.js';
-import { trustedPostOffices } from './trustedPostOffices.js';
+import { groupBy, middleOf, trustedPostOffices } from './trustedPostOffices.js';
 
 // The post's points are out by tens of kilometres at times, and GeoNames' by a few.
 const SAME_OFFICE_M = 50_000;
@@ -55,8 +55,33 @@ function contradictsItsName(office, localities) {
   });
 }
 
+/** The known places of each PIN code: those that its offices are named after, where they agree with each other. */
+function placesByPinCode(offices, known) {
+  const byPinCode = new Map();
+  for (const district of groupBy(offices, (office) => office.district).values()) {
+    const middle = middleOf(district);
+    for (const [pinCode, ofCode] of groupBy(district, (office) => office.pinCode)) {
+      // "Koramangala VI Bk" is in Koramangala.
+      const placeOf = ({ name }) =>
+        name
+          .split(' ')
+          .map((_, at, words) => known.find(words.slice(0, words.length - at).join(' '), middle))
+          .find((place, at) => place && (at === 0 || place.kind === 'locality'));
+      const named = [...ofCode]
+        .sort((a, b) => a.isBranch - b.isBranch)
+        .map(placeOf)
+        .filter(Boolean);
+      const around = (place) => named.filter((other) => metresBetween(place, other) < PART_OF_LOCALITY_M);
+      const [agreed = []] = named.map(around).sort((a, b) => b.length - a.length);
+      const places = [...new Set(agreed)].sort((a, b) => b.rank - a.rank);
+      if (places.length > (byPinCode.get(pinCode)?.length ?? 0)) byPinCode.set(pinCode, places);
+    }
+  }
+  return byPinCode;
+}
+
 /**
- * The `towns`, `localities` and `airports` worth keeping, from the rows of the three data packages. Where the gazetteer has a place of the same
+ * The `towns`, `localities` and `airports` worth keeping, and the places of the `pinCodes`, from the rows of the three data packages. Where the gazetteer has a place of the same
  * name nearby, its point stands and the packaged one is dropped.
  */
 export function reducePackages({ gazetteer, worldTowns, states, postOffices, worldAirports }) {
@@ -123,5 +148,7 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
       });
     });
 
-  return { towns, localities: notYetKnown(trustedOffices, 'locality', SAME_OFFICE_M), airports };
+  const postal = notYetKnown(trustedOffices, 'locality', SAME_OFFICE_M);
+  const areasFirst = new KnownNames([...gazetteer, ...postal, ...towns].sort((a, b) => !a.radiusM - !b.radiusM));
+  return { towns, localities: postal, airports, pinCodes: placesByPinCode(offices, areasFirst) };
 }

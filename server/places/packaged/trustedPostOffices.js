@@ -4,7 +4,7 @@ const SAME_DISTRICT_M = 70_000;
 const SAME_PIN_CODE_M = 3_000;
 const SAME_TOWN_M = 5_000;
 
-function groupBy(items, keyOf) {
+export function groupBy(items, keyOf) {
   const groups = new Map();
   for (const item of items) {
     const key = keyOf(item);
@@ -15,7 +15,10 @@ function groupBy(items, keyOf) {
 }
 
 const median = (values) => values.sort((a, b) => a - b)[values.length >> 1];
-const middleOf = (points) => ({ lat: median(points.map(({ lat }) => lat)), lng: median(points.map(({ lng }) => lng)) });
+export const middleOf = (points) => ({
+  lat: median(points.map(({ lat }) => lat)),
+  lng: median(points.map(({ lng }) => lng)),
+});
 const isRounded = (degrees) => Math.abs(degrees * 100 - Math.round(degrees * 100)) < 1e-6;
 const spotOf = ({ lat, lng }) => `${lat},${lng}`;
 

@@ -4,7 +4,8 @@ const TYPO = 2;
 const NEVER = 50;
 const LONGEST_KEY = 40;
 
-const ALIKE = ['aiu', 'ck', 'cs', 'bv', 'gj', 'gk', 'dt', 'dr', 'bp', 'mn', 'uv', 'jl'];
+const ALIKE = ['aiu', 'ck', 'cs', 'js', 'bv', 'gj', 'gk', 'dt', 'bp', 'uv', 'jl'];
+const HARD_C = [...'ck'].map((letter) => letter.charCodeAt(0));
 const isDigit = (code) => code >= 48 && code <= 57;
 const GAP_COST = Uint8Array.from({ length: 128 }, (_, code) => {
   if (isDigit(code)) return NEVER;
@@ -30,7 +31,7 @@ function fillRow(typed, key, depth) {
   const letterBefore = depth > 1 ? key.charCodeAt(depth - 2) : 0;
   const gap = GAP_COST[letter];
   // People rarely get the first letter wrong, and assuming so prunes most of the walk.
-  const firstLetter = depth === 1 ? SLIP : 0;
+  const firstLetter = depth === 1 && !(HARD_C.includes(letter) && HARD_C.includes(typed[0])) ? SLIP : 0;
   let least = (table[row] = table[above] + gap + firstLetter);
   for (let at = 1; at <= typed.length; at++) {
     const swap = SWAP_COST[typed[at - 1] * 128 + letter];

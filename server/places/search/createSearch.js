@@ -1,18 +1,21 @@
 import { metresBetween } from '../../../core/geo.js';
+import { homeOf } from './homeOf.js';
+import { areasNamed } from './namedAreas.js';
 import { NameIndex } from './NameIndex.js';
 import { parseQuery } from './parseQuery.js';
-import { areasNamed, rankMatches, SCORE_SPREAD } from './rankMatches.js';
+import { rankMatches, SCORE_SPREAD } from './rankMatches.js';
 import { keyOf } from './words.js';
 
 const MOST_RESULTS = 8;
 const SAME_NAME_M = 1_500;
 const SAME_STATION_M = 250;
 const STATIONS = ['station', 'metro'];
+const PIN_CODE_REACH_M = 6_000;
 
 /** Typos cost the most to look for, so they are tried only when the words as typed find nothing sure. */
 function searchIndex(index, query, options) {
   const rank = () => {
-    const areas = options.areas ?? areasNamed(index, query);
+    const areas = options.areas ?? areasNamed(index, query, options.home);
     return { areas, hits: rankMatches(index, query, { ...options, areas, limit: MOST_RESULTS }) };
   };
   index.matchExactly(query);
@@ -31,25 +34,48 @@ function isSamePlace(a, b) {
   return metres < SAME_NAME_M && keyOf(a.label) === keyOf(b.label);
 }
 
-/** `search({q, near, preferTowns})` over the places of loadPlaces and, if there is one, the imported map's. */
-export function createSearch({ builtIn, tables, own }, importedPlaces) {
+/** A place that two sources know is listed once: as the earlier source has it, unless only the later one is sure. */
+function merged(hits, more) {
+  const all = [...hits];
+  for (const hit of more) {
+    const at = hits.findIndex(({ place }) => isSamePlace(place, hit.place));
+    if (at < 0) all.push(hit);
+    else if (all[at].match === 'area' && hit.match === 'exact') {
+      all[at] = { ...hit, score: Math.max(hit.score, all[at].score) };
+    }
+  }
+  return all.sort((a, b) => b.score - a.score);
+}
+
+/** A PIN code picks among the places that the words match, and stands in for them when none lies there. */
+function withinPinCode(hits, localities) {
+  const isThere = ({ place }) => localities.some((locality) => metresBetween(locality, place) < PIN_CODE_REACH_M);
+  const there = hits.filter(({ place }) => place.kind !== 'town').filter(isThere);
+  if (there.length > 0) return there;
+  return [...localities.map((place) => ({ place, match: 'area' })), ...hits.filter(({ match }) => match === 'exact')];
+}
+
+/**
+ * `search({q, near, preferTowns})` gives `{place, match}` for the best places of loadPlaces and of each import.
+ */
+export function createSearch({ builtIn, tables, own, localitiesOfPinCode }, { cities, imports }) {
   const index = new NameIndex(builtIn, tables);
   const ownIndexes = own.length > 0 ? [new NameIndex(own)] : [];
 
+  function searchWords(query, options) {
+    const { hits: known, areas } = searchIndex(index, query, options);
+    let hits = known;
+    const candidates = imports.flatMap((imported) => imported.candidatesFor(query, { near: options.home.near, areas }));
+    for (const other of candidates.length > 0 ? [...ownIndexes, new NameIndex(candidates)] : ownIndexes) {
+      hits = merged(hits, searchIndex(other, query, { ...options, areas }).hits);
+    }
+    return hits.filter(({ score }) => score > hits[0].score - SCORE_SPREAD).sort((a, b) => b.isWanted - a.isWanted);
+  }
+
   return ({ q, near, preferTowns }) => {
     const query = parseQuery(q, index);
-    if (!query) return [];
-    const { hits, areas } = searchIndex(index, query, { near, preferTowns });
-
-    const imported = importedPlaces ? [new NameIndex(importedPlaces.candidatesFor(query, { near, areas }))] : [];
-    for (const other of [...ownIndexes, ...imported]) {
-      const more = searchIndex(other, query, { near, preferTowns, areas }).hits;
-      hits.push(...more.filter((hit) => !hits.some(({ place }) => isSamePlace(place, hit.place))));
-      hits.sort((a, b) => b.score - a.score);
-    }
-    return hits
-      .filter(({ score }) => score > hits[0].score - SCORE_SPREAD)
-      .slice(0, MOST_RESULTS)
-      .map(({ place }) => place);
+    const hits = query.terms.length > 0 ? searchWords(query, { home: homeOf(cities, near), preferTowns }) : [];
+    const localities = localitiesOfPinCode(query.pinCode);
+    return (localities.length > 0 ? withinPinCode(hits, localities) : hits).slice(0, MOST_RESULTS);
   };
 }

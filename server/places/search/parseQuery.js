@@ -1,21 +1,25 @@
-import { LIMITS } from '../../../core/limits.js';
+import { withLatinDigits } from '../../../core/typedText.js';
 import { CATEGORY_WORDS, KIND_WORDS, OTHER_READINGS } from './vocabulary.js';
 import { COMMON_WEIGHT, FILLER_WEIGHT, isNumber, soundOf, weightOf, wordsOf } from './words.js';
 
 export const MOST_TERMS = 10;
+const MOST_LETTERS = 240;
 const CATEGORY_WEIGHT = 0.7;
-const PIN_CODE = /^\d{6}$/;
+const PIN_CODE = /\b[1-9]\d\d ?\d{3}\b/;
+const ADDRESS_BREAK = /[,;\n]| - /;
 const READINGS = new Map(OTHER_READINGS.map(([word, ...readings]) => [word, readings]));
 
 const isCommon = (word) => READINGS.has(word) || weightOf(word) < 1;
 
-function termOf({ word, gluedIn }, at, words) {
+function termOf({ word, gluedIn, part }, at, words) {
   const isJustBegun = at > 0 && at === words.length - 1 && word.length < 3 && !isNumber(word);
   const readings = READINGS.get(word) ?? [];
   const meanings = [word, ...readings];
   const isCategory = meanings.some((meaning) => CATEGORY_WORDS.includes(meaning));
   return {
     word,
+    part,
+    gluedIn,
     sound: soundOf(word),
     readings: (gluedIn ? [...readings, gluedIn] : readings).map(soundOf),
     weight: isCategory ? CATEGORY_WEIGHT : Math.min(isJustBegun ? COMMON_WEIGHT : 1, ...meanings.map(weightOf)),
@@ -23,36 +27,59 @@ function termOf({ word, gluedIn }, at, words) {
 }
 
 /** "andheristation" as its two words, if no name starts that way and both parts are words of names. */
-function unglue(word, index) {
-  if (word.length < 6 || isNumber(word) || isCommon(word) || index.hasPrefix(soundOf(word))) return [{ word }];
+function unglue({ word, part }, index) {
+  const whole = [{ word, part }];
+  if (word.length < 6 || isNumber(word) || isCommon(word) || index.hasPrefix(soundOf(word))) return whole;
   for (let cut = word.length - 3; cut >= 2; cut--) {
-    const parts = [word.slice(0, cut), word.slice(cut)];
-    const isLikely = isCommon(parts[1]) || parts.every((part) => part.length > 3);
-    if (isLikely && parts.every((part) => READINGS.has(part) || index.hasWord(soundOf(part)))) {
-      return parts.map((part) => ({ word: part, gluedIn: word }));
+    const halves = [word.slice(0, cut), word.slice(cut)];
+    const isLikely = isCommon(halves[1]) || halves.every((half) => half.length > 3);
+    if (isLikely && halves.every((half) => READINGS.has(half) || index.hasWord(soundOf(half)))) {
+      return halves.map((half) => ({ word: half, part, gluedIn: word }));
     }
   }
-  return [{ word }];
+  return whole;
 }
 
-/** What a rider typed, as `{terms, weight, spelling, kind}`, or null if it has no word. */
-export function parseQuery(text, index) {
-  let words = wordsOf(text.slice(0, LIMITS.placeQuery * 2)).filter((word) => !PIN_CODE.test(word));
-  // A pasted address: its numbers and fillers would crowd out the locality at its end.
-  if (words.length > MOST_TERMS) words = words.filter((word) => weightOf(word) > FILLER_WEIGHT && !isNumber(word));
-  if (words.length === 0) return null;
+/** A pasted address: its numbers and fillers, and then its middle, would crowd out the locality near its end. */
+function shortened(words) {
+  if (words.length <= MOST_TERMS) return words;
+  const [first, ...rest] = words;
+  const telling = [first, ...rest.filter(({ word }) => weightOf(word) > FILLER_WEIGHT && !isNumber(word))];
+  return telling.toSpliced(MOST_TERMS / 2 - 1, Math.max(0, telling.length - MOST_TERMS));
+}
 
+/**
+ * What a rider typed, as `{terms, name, address, weight, spelling, kind, pinCode}`. `name` has the indexes of the terms
+ * before the first comma, and `address` of those after it, both without fillers.
+ */
+export function parseQuery(typed, index) {
+  const text = withLatinDigits(typed.slice(0, MOST_LETTERS)).slice(0, MOST_LETTERS);
+  const words = shortened(
+    text
+      .replace(PIN_CODE, ' ')
+      .split(ADDRESS_BREAK)
+      .map(wordsOf)
+      .filter((part) => part.length > 0)
+      .flatMap((part, at) =>
+        part.map((word, nth) => ({ word: nth > 0 && word === 'nagara' ? 'nagar' : word, part: at })),
+      ),
+  );
   const terms = words
-    .slice(0, MOST_TERMS)
-    .flatMap((word) => unglue(word, index))
+    .flatMap((word) => (words.length < MOST_TERMS ? unglue(word, index) : word))
     .slice(0, MOST_TERMS)
     .map(termOf);
+  const meant = terms.flatMap((term, termId) => (term.weight > FILLER_WEIGHT ? [termId] : []));
+  const counted = meant.length > 0 ? meant : [...terms.keys()];
+  const isName = (termId) => terms[termId].part === terms[counted[0]].part;
   return {
     terms,
+    name: counted.filter(isName),
+    address: counted.filter((termId) => !isName(termId)),
     weight: terms.reduce((sum, term) => sum + term.weight, 0),
-    spelling: words.join(''),
+    spelling: words.map(({ word }) => word).join(''),
     kind: Object.keys(KIND_WORDS).find((kind) =>
-      KIND_WORDS[kind].some((word) => terms.some((term) => term.word === word)),
+      KIND_WORDS[kind].some((word) => terms.some((term) => term.word === word && term.part === 0)),
     ),
+    pinCode: PIN_CODE.exec(text)?.[0].replace(' ', ''),
   };
 }

@@ -21,6 +21,15 @@ export const COMMON_WORDS = list(`
 /** Common words that say what sort of place is wanted: "saket mall" is a mall before it is Saket. */
 export const CATEGORY_WORDS = list('hospital mall hotel college university temple stadium beach');
 
+/** Endings that thousands of names share. */
+export const NAME_ENDINGS = list(`
+  nagar nagara colony layout vihar pur pura puram puri abad ganj wadi gaon halli anahalli enahalli palya sandra kere
+  pally guda gutta pet pettai pakkam bakkam vakkam ambakkam palayam
+`);
+
+/** A road is long, and is often named after the place that it leads to. */
+export const ROAD_WORDS = list('road rd salai marg highway expressway');
+
 /** Each entry is a typed word, then the words that it may also stand for. */
 export const OTHER_READINGS = `
   stn station; sta station; rly railway; rlwy railway; rail railway; rs railway; train railway; local railway
@@ -45,7 +54,7 @@ export const OTHER_READINGS = `
 /** Words that ask for a kind of place. The first kind that a query names wins: "airport metro" is a metro station. */
 export const KIND_WORDS = {
   metro: list('metro subway'),
-  bus: list('bus busstand busstop isbt'),
+  bus: list('bus busstand busstop isbt depot'),
   station: list('railway station stn rly rlwy train'),
   airport: list('airport arpt flight'),
 };

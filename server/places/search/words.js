@@ -1,6 +1,6 @@
 import { withLatinDigits } from '../../../core/typedText.js';
 import { toLatin } from './toLatin.js';
-import { COMMON_WORDS, FILLER_WORDS } from './vocabulary.js';
+import { COMMON_WORDS, FILLER_WORDS, NAME_ENDINGS } from './vocabulary.js';
 
 export const FILLER_WEIGHT = 0.05;
 export const COMMON_WEIGHT = 0.35;
@@ -42,6 +42,14 @@ export function soundOf(word) {
   }
   return sound;
 }
+
+const ENDING = new RegExp(`(${NAME_ENDINGS.map(soundOf).join('|')})$`);
+
+/** The length of what tells a name's sound from its neighbours': the "Kodi" of Kodihalli. */
+export const stemLength = (sound) => sound.length - Math.max(0, (ENDING.exec(sound)?.[0].length ?? 0) - 1);
+
+/** Kannada and Telugu end a name in a vowel that English drops: Hebbala, Domluru. */
+export const withoutLastVowel = (sound) => (sound.length > 5 ? sound.replace(/(?<=[^aiu])[aiu]$/, '') : sound);
 
 const WEIGHTS = new Map([
   ...FILLER_WORDS.map((word) => [word, FILLER_WEIGHT]),

@@ -70,6 +70,18 @@ describe('an operator’s own city, with no gazetteer', async () => {
     assert.match(own.reverse(jaipur.center).label, /^Near /);
   });
 
+  test('finds its own stations and localities, and not their namesakes in other cities', () => {
+    for (const q of ['railway station', 'shivajinagar', 'shivaji nagar station', 'airport', 'mg road', 'hinjewadi']) {
+      const elsewhere = own
+        .search({ q, near: pune.center })
+        .filter((place) => metresBetween(place, pune.center) > 60_000);
+      assert.deepEqual(labelsOf(elsewhere), [], q);
+    }
+    assert.equal(first(pune, 'railway station').label, 'Pune Railway Station');
+    assert.equal(first(pune, 'shivaji nagar station').label, 'Shivajinagar Railway Station');
+    assert.deepEqual([first(pune, 'airport').label, first(pune, 'airport').kind], ['Pune Airport', 'airport']);
+  });
+
   test('has its pickup points and its own name', () => {
     assert.equal(first(pune, 'swargate cab').label, stand.name);
     assert.equal(own.reverse(stand).label, `Near ${stand.name}`);

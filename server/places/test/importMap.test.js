@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import Database from 'better-sqlite3';
 import { SetupError } from '../../SetupError.js';
+import { keysFolderIn } from '../imported/nameKeys.js';
 import { importMap } from '../importMap.js';
 import { currentMapFolder, placesFileIn } from '../osm/mapFolder.js';
 import { importSample, SAMPLE_MAP, WEST } from './sampleMap.js';
@@ -67,6 +69,49 @@ test('a pin takes the name of the shop at it, or else of its street', () => {
 test('OpenStreetMap is credited once a map is in use', async (t) => {
   assert.match(geography.credits.join(), /OpenStreetMap contributors/);
   assert.doesNotMatch((await geographyFor(t)).credits.join(), /OpenStreetMap/);
+});
+
+test('the cities without a map are those where it has no place', async (t) => {
+  const idsOf = (list) => list.map(({ id }) => id);
+  assert.deepEqual(
+    idsOf(geography.citiesWithoutMap()),
+    idsOf(cities).filter((id) => id !== 'bengaluru'),
+  );
+  assert.deepEqual((await geographyFor(t)).citiesWithoutMap(), cities);
+});
+
+test('among many of a name, the one in the area that was typed is found, and the one with the other word', async (t) => {
+  const shop = (name, lat, lng) => ({ lat, lng, tags: { shop: 'yes', name } });
+  const crowd = Array.from({ length: 60 }, (_, at) => shop('Zebra Medicals', 12.86 + at * 0.002, 77.52));
+  const nodes = [...crowd, shop('Zebra Medicals', 12.97, 77.75), shop('Zebra Family Bakery', 13.05, 77.6)];
+  const map = await geographyFor(
+    t,
+    await importSample(t, { nodes: nodes.map((node, at) => ({ id: at + 1, ...node })) }),
+  );
+  const first = (q) => map.search({ q, near: WEST })[0];
+  assert.deepEqual(
+    [first('zebra medicals whitefield').lng, first('zebra medicals whitefield').match],
+    [77.75, 'exact'],
+  );
+  assert.equal(first('zebra bakery').label, 'Zebra Family Bakery');
+  assert.deepEqual([first('zebra medicals hebbal').label, first('zebra medicals hebbal').match], ['Hebbal', 'area']);
+});
+
+test('a map that release 0.1.0 imported is indexed anew at the first start, and only then', async (t) => {
+  const { mapDir } = await importSample(t, onlyCafe('Zebra Cafe'));
+  const folder = await currentMapFolder(mapDir);
+  await rm(keysFolderIn(folder), { recursive: true });
+  new Database(placesFileIn(folder))
+    .exec('alter table places drop column address; create virtual table words using fts5(text)')
+    .close();
+
+  const warnings = [];
+  for (let start = 0; start < 2; start++) {
+    const old = await geographyFor(t, { mapDir, log: { warn: (text) => warnings.push(text) } });
+    assert.equal(old.search({ q: 'zebra cafe', near: WEST })[0].label, 'Zebra Cafe');
+    assert.equal(old.reverse(WEST).label, 'Near Zebra Cafe');
+  }
+  assert.equal(warnings.length, 1);
 });
 
 test('a bad file is named with its fault, and the old map stays', async (t) => {

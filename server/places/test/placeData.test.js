@@ -10,11 +10,12 @@ import { cities, labelsOf } from './support.js';
 
 const gazetteer = await readGazetteer();
 
-test('each gazetteer place is of a known kind, and all but towns are around one of the cities', () => {
+test('each gazetteer place is of a known kind, and all but towns and stations are around one of the cities', () => {
   const strays = gazetteer.filter(
     (place) =>
       !PLACE_KINDS.includes(place.kind) ||
-      (place.kind !== 'town' && cities.every((city) => metresBetween(city.center, place) > 110_000)),
+      (!['town', 'station'].includes(place.kind) &&
+        cities.every((city) => metresBetween(city.center, place) > 110_000)),
   );
   assert.deepEqual(labelsOf(strays), []);
 });

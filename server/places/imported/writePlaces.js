@@ -1,8 +1,10 @@
 import Database from 'better-sqlite3';
 import { metresBetween } from '../../../core/geo.js';
 import { legsOf } from '../distanceModel.js';
-import { keyOf, soundOf, weightOf, wordsOf } from '../search/words.js';
-import { cellWord, FORMAT, PIN_GRID, runOnWord, SEARCH_GRIDS, skeletonWord, TABLES } from './placesSchema.js';
+import { placesFileIn } from '../osm/mapFolder.js';
+import { keyOf } from '../search/words.js';
+import { FORMAT, PIN_GRID, TABLES } from './placesSchema.js';
+import { writeNameKeys } from './writeNameKeys.js';
 
 const STREET_STEP_M = 25;
 // A street is drawn as many ways, and a station as a point and a building: each is one place within this distance.
@@ -27,28 +29,14 @@ function along(points) {
   return steps;
 }
 
-function searchText(names, point) {
-  const tokens = names.flatMap((name) => {
-    const words = wordsOf(name);
-    const sounds = words.map(soundOf);
-    const runsOn = sounds
-      .slice(0, -1)
-      .flatMap((_, at) => [2, 3].map((count) => runOnWord(sounds.slice(at, at + count).join(''))));
-    return [...sounds, ...runsOn, ...sounds.filter((_, at) => weightOf(words[at]) === 1).map(skeletonWord)];
-  });
-  return [...new Set(tokens), ...SEARCH_GRIDS.map((grid, level) => cellWord(level, grid.cellAt(point)))].join(' ');
-}
-
-/** Writes the features to a new database for search and pin naming. Gives the number of places of each kind. */
-export function writePlaces(file, features, onCount = () => {}) {
+function writeTables(file, features, onCount) {
   const db = new Database(file);
   try {
     db.pragma(`user_version = ${FORMAT}`);
     db.exec(`${TABLES}
       create temp table written (name text, lat real, lng real, id integer, primary key (name, lat, lng, id)) without rowid;
     `);
-    const addPlace = db.prepare('insert into places values (?, ?, ?, ?, ?, ?, ?)');
-    const addWords = db.prepare('insert into words (rowid, text) values (?, ?)');
+    const addPlace = db.prepare('insert into places values (?, ?, ?, ?, ?, ?, ?, ?)');
     const addPoint = db.prepare('insert or ignore into points values (?, ?, ?, ?)');
     const addWritten = db.prepare('insert into written values (?, ?, ?, ?)');
     const namesakes = db.prepare(
@@ -57,15 +45,14 @@ export function writePlaces(file, features, onCount = () => {}) {
     const counts = {};
     let lastId = 0;
 
-    function idOf({ label, aliases, kind, rank }, point) {
+    function idOf({ label, aliases, kind, rank, address = null }, point) {
       const name = `${kind} ${keyOf(label)}`;
       const reach = kind === 'street' ? SAME_STREET_M : SAME_SPOT_M;
       const twin = namesakes.all({ name, lat: point.lat }).find((other) => metresBetween(other, point) < reach);
       if (twin) return twin.id;
 
       const id = ++lastId;
-      addPlace.run(id, label, JSON.stringify(aliases), kind, rank, point.lat, point.lng);
-      addWords.run(id, searchText([label, ...aliases], point));
+      addPlace.run(id, label, JSON.stringify(aliases), kind, rank, point.lat, point.lng, address);
       addWritten.run(name, point.lat, point.lng, id);
       counts[kind] = (counts[kind] ?? 0) + 1;
       if (id % REPORT_EVERY === 0) onCount(id);
@@ -79,10 +66,16 @@ export function writePlaces(file, features, onCount = () => {}) {
         if (feature.kind === 'locality') continue;
         for (const point of points) addPoint.run(PIN_GRID.cellAt(point), id, point.lat, point.lng);
       }
-      db.exec(`insert into words (words) values ('optimize')`);
     })();
     return counts;
   } finally {
     db.close();
   }
+}
+
+/** Writes the features to an import's folder, for search and pin naming. Gives the number of places of each kind. */
+export function writePlaces(folder, features, onCount = () => {}) {
+  const counts = writeTables(placesFileIn(folder), features, onCount);
+  writeNameKeys(folder);
+  return counts;
 }

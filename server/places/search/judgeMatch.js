@@ -1,0 +1,66 @@
+import { EXACT, SURE } from './NameIndex.js';
+import { liesElsewhere, namingOf } from './namedAreas.js';
+import { COMMON_WEIGHT, isNumber } from './words.js';
+
+// A shorter name is a code, which is also some shop's or office's initials.
+const SHORTEST_NAME = 5;
+const MOSTLY_NAMED = 0.65;
+/** The least quality of a name that is taken for the address of something unknown. */
+const LIKELY = 80;
+/** With this share of a spot's name typed, an unknown word in its address does not outvote it. */
+const WELL_NAMED = 0.75;
+const TRAINS = ['station', 'metro'];
+
+const isTelling = (term) => term.weight === 1 || isNumber(term.word);
+
+/** Whether a query that has words which the place lacks still names it, as the area or the landmark of something. */
+function isAddressOf(index, placeId, query, byName) {
+  const { terms } = query;
+  // Half of an unknown name is no name: Kaggalipura is not near Allipura.
+  if (terms.some((term, termId) => term.gluedIn && term.weight === 1 && byName[termId] === 0)) return false;
+  const isSpot = index.places[placeId].radiusM === 0;
+  const naming = namingOf(index, placeId, query);
+  if (!naming) {
+    const named = terms.filter((term, termId) => term.weight > COMMON_WEIGHT && byName[termId] >= SURE);
+    return isSpot && named.length > 1 && index.coverOf(placeId) >= MOSTLY_NAMED;
+  }
+  if (naming.length >= SHORTEST_NAME) return naming.quality >= LIKELY;
+  return !isSpot && index.isSpelled(placeId, naming.termIds.map((termId) => terms[termId].word).join(''));
+}
+
+/** Whether a place that has every word of the typed name may yet be another than the one meant. */
+function isInDoubt(index, placeId, query, { name, address, worstOf, isNamed }) {
+  const place = index.places[placeId];
+  if (place.isRough || worstOf(name) < SURE) return true;
+  if (worstOf(address) < SURE && (place.radiusM > 0 || index.coverOf(placeId) < WELL_NAMED)) return true;
+  if (place.kind === 'airport') return false;
+  if (!isNamed || (query.kind === 'bus' && TRAINS.includes(place.kind))) return true;
+  // "Murugan Temple" is a whole name, and need not be Vadapalani Murugan Temple.
+  const isWholeName = !query.kind && name.length > 1 && !isTelling(query.terms[name.at(-1)]);
+  return isWholeName && !index.hasStartOfName(placeId) && !index.fullNameOf(placeId);
+}
+
+/**
+ * What a matched place is to the query: `exact` if it is what was typed, `area` if that is only somewhere around it or
+ * is in doubt, and null if it is another place. `byName` and `byArea` give each term's quality.
+ */
+export function judgeMatch(index, placeId, query, { areas, byName, byArea }) {
+  const place = index.places[placeId];
+  const { terms, name, address } = query;
+  const worstOf = (termIds) =>
+    termIds.reduce((worst, termId) => Math.min(worst, Math.max(byName[termId], byArea[termId])), EXACT);
+
+  if (worstOf(name) === 0) {
+    return isAddressOf(index, placeId, query, byName) && !liesElsewhere(place, byName, areas) ? 'area' : null;
+  }
+  if (liesElsewhere(place, byName, areas)) return null;
+
+  const telling = name.filter((termId) => isTelling(terms[termId]));
+  // Otherwise it is only the sort of place that was asked for, in the area that was named.
+  const isNamed = telling.length === 0 || telling.some((termId) => byName[termId] > 0);
+  if (!isNamed && (place.radiusM > 0 || worstOf(name) < SURE)) return null;
+  // A misspelling may be of a name, but not of some word inside one.
+  const isInside = isNamed && telling.length > 0 && place.kind !== 'airport' && !index.hasStartOfName(placeId);
+  if (isInside && worstOf(name) < SURE) return null;
+  return isInDoubt(index, placeId, query, { name, address, worstOf, isNamed }) ? 'area' : 'exact';
+}

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { after, describe, test } from 'node:test';
+import { cityAt, metresBetween } from '../../../core/geo.js';
+import { cities, cityNamed, geographyFor, labelsOf } from './support.js';
+
+const geography = await geographyFor({ after });
+const searchIn = (cityId, q, options) => geography.search({ q, near: cityNamed(cityId).center, ...options });
+const firstIn = (...request) => searchIn(...request).map(({ label, match }) => [label, match])[0];
+
+describe('a place that search does not know', () => {
+  for (const [cityId, q] of [
+    ['bengaluru', 'Indira Gandhi Musical Fountain Park'],
+    ['bengaluru', 'Toit'],
+    ['bengaluru', 'Toit, Bangalore'],
+    ['bengaluru', 'Mysore Bank'],
+    ['delhi', 'Kucha Pandit'],
+    ['hyderabad', 'RK Puram'],
+    ['chennai', 'Ganesh Nagar'],
+  ]) {
+    test(`"${q}" in ${cityId} finds nothing`, () => assert.deepEqual(labelsOf(searchIn(cityId, q)), []));
+  }
+
+  for (const [q, area] of [
+    ['Apollo hospital Jayanagar', 'Jayanagar'],
+    ['Hemavathi Park, HSR Layout', 'HSR Layout'],
+    ['#570, 12th Main, Indiranagar', 'Indiranagar'],
+    ['Hebbala Bridge', 'Hebbal'],
+    ['Zyxwv Apartments, opposite Manyata Tech Park', 'Manyata Tech Park'],
+  ]) {
+    test(`"${q}" gives only its area`, () => {
+      assert.deepEqual(firstIn('bengaluru', q), [area, 'area']);
+      assert.ok(searchIn('bengaluru', q).every(({ match }) => match === 'area'));
+    });
+  }
+
+  test('a branch in another locality is not offered', () => {
+    assert.ok(!labelsOf(searchIn('bengaluru', 'Apollo hospital Jayanagar')).join().includes('Apollo'));
+  });
+
+  test('a name that starts as the one typed does is not taken for it', () => {
+    const found = searchIn('bengaluru', 'Jaya Prakash Nagar Metro Station');
+    assert.match(found[0].label, /^JP Nagar/);
+    assert.ok(found.every(({ label, match }) => match === 'area' || label.startsWith('JP Nagar')));
+  });
+});
+
+test('an unknown word after the comma does not outvote the name', () => {
+  const q = 'Karmelaram Railway Station, Chikkabellandur';
+  assert.deepEqual(firstIn('bengaluru', q), ['Carmelaram Railway Station', 'exact']);
+});
+
+test('a place is exact by its name, its start or another spelling, and in doubt after a typo', () => {
+  for (const q of ['Koramangala', 'kora', 'kormangala', 'Koramangala, Bengaluru']) {
+    assert.deepEqual(firstIn('bengaluru', q), ['Koramangala', 'exact'], q);
+  }
+  assert.deepEqual(firstIn('bengaluru', 'koramanfala'), ['Koramangala', 'area']);
+});
+
+describe('other cities', () => {
+  test('"airport" has none of theirs', () => {
+    for (const city of cities) {
+      const far = searchIn(city.id, 'airport').filter((place) => cityAt(cities, place) !== city);
+      assert.ok(
+        far.every((place) => metresBetween(place, city.center) < 100_000),
+        city.id,
+      );
+    }
+  });
+
+  test('are searched when the query names them', () => {
+    assert.deepEqual(firstIn('mumbai', 'delhi airport'), ['Delhi Airport Terminal 3', 'exact']);
+    assert.deepEqual(firstIn('hyderabad', 'RK Puram, Delhi'), ['RK Puram', 'exact']);
+  });
+
+  test('come after the city’s own places, unless towns are preferred', () => {
+    const local = labelsOf(searchIn('bengaluru', 'mysore'));
+    assert.deepEqual([local[0], local.at(-1)], ['Mysuru Road', 'Mysuru']);
+    assert.deepEqual(firstIn('bengaluru', 'mysore', { preferTowns: true }), ['Mysuru', 'exact']);
+    assert.deepEqual(firstIn('mumbai', 'zyxwv resort lonavala', { preferTowns: true }), ['Lonavala', 'area']);
+  });
+});
+
+test('a PIN code gives its localities, and places an address that has no other known word', () => {
+  for (const q of ['560034', '560 034', '५६००३४', 'Zyxwv Apartments, 560034']) {
+    assert.deepEqual(firstIn('bengaluru', q), ['Koramangala', 'area'], q);
+  }
+  assert.deepEqual(firstIn('mumbai', '400053'), ['Andheri', 'area']);
+  assert.deepEqual(searchIn('mumbai', '999999'), []);
+});
