@@ -22,6 +22,9 @@ import {
   yesOrNo,
 } from './values.js';
 
+export const PACE_RANGE = [0.1, 5];
+export const DETOUR_RANGE = [1, 3];
+
 /** A set of named fields. An unknown one is a mistake, since it is usually a known one misspelt. */
 function fields(entries) {
   const names = Object.keys(entries).join(', ');
@@ -74,8 +77,10 @@ const city = fields({
   gstStateCode: v.nullish(stateCode, null),
   center: point,
   minutesPer10Km: decimal(5, 120),
-  paceByHour: v.nullish(v.pipe(listOf(decimal(0.1, 5)), v.length(24, 'needs 24 numbers, the first for midnight'))),
-  detourFactor: v.nullish(decimal(1, 3)),
+  paceByHour: v.nullish(
+    v.pipe(listOf(decimal(...PACE_RANGE)), v.length(24, 'needs 24 numbers, the first for midnight')),
+  ),
+  detourFactor: v.nullish(decimal(...DETOUR_RANGE)),
   serviceArea: v.pipe(listOf(point), atLeast(3, '3 corners')),
   driverMinFactor: decimal(0.1, 1),
   driverMaxFactor: decimal(1, 5),

@@ -24,9 +24,9 @@ function* textsIn(node, path = []) {
 
 const inOneLine = (text) => text.replace(/\s+/g, ' ');
 
-/** "# Words" is a remark where the text is plainly whole: after a full stop, a city's name, or no text at all. */
+/** "# Words" is a remark where the text is plainly whole: after a name, a full stop, or no text at all. */
 const isRemark = ({ path, text }, dropped) =>
-  /^ \D/.test(dropped) && (/(^|[.!?।])$/.test(text) || (path[0] === 'cities' && path.length === 3));
+  /^ \p{L}[\p{L}\p{M}]/u.test(dropped) && (path.at(-1) === 'name' || /(^|[.!?।])$/.test(text));
 
 /** Yields {path, message} for each text of the parsed `tree` that a # ended in the `source`. */
 export function* textsCutShort(tree, source) {

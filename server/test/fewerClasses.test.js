@@ -1,18 +1,12 @@
 import assert from 'node:assert/strict';
-import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { fileWithout } from '../../test-support/operatorFiles.js';
 import { bid, rentalTrip, schedule, search, walkUpTrip } from '../../test-support/rides.js';
 import { LOCAL_TRIP, OUTSTATION_TRIP } from '../../test-support/samples.js';
-import { scratchFolder } from '../../test-support/scratchFolder.js';
-import { BUILT_IN_FILE } from '../operator/loadOperator.js';
 import { has, refuses } from './support/checks.js';
 import { serverSuite } from './support/serverSuite.js';
 
-const folder = await scratchFolder();
-after(folder.remove);
-const OPERATOR_FILE = join(folder.path, 'operator.yaml');
-await writeFile(OPERATOR_FILE, (await readFile(BUILT_IN_FILE, 'utf8')).replace(/^ +hatchback:.*\n/gm, ''));
+const OPERATOR_FILE = await fileWithout('hatchback', { after });
 
 const SOLD = ['sedan', 'suv'];
 const classesOf = (records) => [...new Set(records.map(({ carClass }) => carClass))];
