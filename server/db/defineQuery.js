@@ -13,6 +13,10 @@ export function defineWrite(build) {
   return (tx, parameters) => tx.queue(build, parameters);
 }
 
+/** Makes rows of lists of values. V8 reads these several times faster than the dictionaries that the drivers make. */
+export const rowMaker = (columns) =>
+  new Function('values', `return {${columns.map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`)}}`);
+
 export function compileQuery(build, kysely, dialect) {
   const { sql, parameters } = build(kysely, PARAMETERS, dialect).compile();
   const valuesOf = (named) => parameters.map((value) => (typeof value === 'symbol' ? named[value.description] : value));

@@ -17,60 +17,72 @@ export const group = (fields, prefix) => ({ fields, prefix });
 
 const snakeCase = (name) => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
-function mappingOf(fields, prefix) {
-  const parts = Object.entries(fields).map(([name, kind]) => {
+/** Each column, with the path to its field. */
+const leavesOf = (fields, prefix = '', path = []) =>
+  Object.entries(fields).flatMap(([name, kind]) => {
     const column = kind.column ?? prefix + snakeCase(name);
-    if (!kind.fields) {
-      const read = (row) => (row[column] === null ? null : kind.toField(row[column]));
-      return { name, read, leaves: [{ column, kind, pick: (record) => record?.[name] ?? null }] };
-    }
-    const inner = mappingOf(kind.fields, kind.prefix ?? `${column}_`);
-    const marker = kind.prefix === '' ? null : inner.leaves[0].column;
-    return {
-      name,
-      read: (row) => (marker && row[marker] === null ? null : inner.read(row)),
-      leaves: inner.leaves.map((leaf) => ({ ...leaf, pick: (record) => leaf.pick(record?.[name]) })),
-    };
+    return kind.fields
+      ? leavesOf(kind.fields, kind.prefix ?? `${column}_`, [...path, name])
+      : [{ column, kind, path: [...path, name] }];
   });
-  // Copied for each record: an object that is given this many fields one by one becomes a slow dictionary.
-  const blank = JSON.parse(JSON.stringify(Object.fromEntries(parts.map(({ name }) => [name, null]))));
-  function read(row) {
-    const record = { ...blank };
-    for (const part of parts) record[part.name] = part.read(row);
-    return record;
+
+// The mappings below are compiled, as the schemas' are: a loop over a booking's ninety columns costs more than its query.
+const compile = (parameters, expression, leaves) =>
+  new Function('kinds', `return (${parameters}) => (${expression})`)(leaves.map(({ kind }) => kind));
+
+const fieldOf = (record, { path }) => `(${record}.${path.join('?.')} ?? null)`;
+const converted = (value, { kind }, index, way) =>
+  kind[way] === same ? value : `${value} === null ? null : kinds[${index}].${way}(${value})`;
+
+function compileRead(fields, leaves) {
+  let next = 0;
+  function sourceOf(kind) {
+    const leaf = leaves[next];
+    if (!kind.fields) return converted(`row.${leaf.column}`, leaf, next++, 'toField');
+    const object = `{${Object.entries(kind.fields).map(([name, inner]) => `${name}: ${sourceOf(inner)}`)}}`;
+    return kind.prefix === '' ? object : `row.${leaf.column} === null ? null : ${object}`;
   }
-  return { read, leaves: parts.flatMap(({ leaves }) => leaves) };
+  return compile('row', sourceOf(group(fields, '')), leaves);
 }
 
-function rowOf(leaves, record) {
-  const row = {};
-  for (const { column, kind, pick } of leaves) {
-    const value = pick(record);
-    row[column] = value === null ? null : kind.toColumn(value);
-  }
-  return row;
+function compileRowOf(leaves) {
+  const columns = leaves.map(
+    (leaf, index) => `${leaf.column}: ${converted(fieldOf('record', leaf), leaf, index, 'toColumn')}`,
+  );
+  return compile('record', `{${columns}}`, leaves);
+}
+
+/** Gives the numbers of the columns in which two records differ, each followed by a space. */
+function compileDifference(leaves) {
+  const tests = leaves.map(
+    (leaf, index) => `(${fieldOf('one', leaf)} === ${fieldOf('other', leaf)} ? '' : '${index} ')`,
+  );
+  return compile('one, other', tests.join(' + '), leaves);
 }
 
 const parametersFor = (leaves, p) => Object.fromEntries(leaves.map(({ column }) => [column, p[column]]));
 
 /** Maps records to a table's columns, which are their fields' names in snake case. `key` names the primary key's. */
 export function defineTable(table, fields, key = ['id']) {
-  const { read, leaves } = mappingOf(fields, '');
+  const leaves = leavesOf(fields);
+  const [read, rowOf, differenceOf] = [compileRead(fields, leaves), compileRowOf(leaves), compileDifference(leaves)];
   const keyLeaves = leaves.filter(({ column }) => key.includes(column));
   const insert = defineWrite((db, p) => db.insertInto(table).values(parametersFor(leaves, p)));
 
   const updates = new Map();
-  function updateOf(changed) {
-    const name = changed.map(({ column }) => column).join();
-    if (!updates.has(name)) {
-      const build = (db, p) =>
-        key.reduce(
-          (query, column) => query.where(column, '=', p[column]),
-          db.updateTable(table).set(parametersFor(changed, p)),
-        );
-      updates.set(name, defineWrite(build));
-    }
-    return updates.get(name);
+  function compileUpdate(difference) {
+    const changed = difference
+      .trim()
+      .split(' ')
+      .map((index) => leaves[index]);
+    const changesOf = compileRowOf([...changed, ...keyLeaves]);
+    const write = defineWrite((db, p) =>
+      key.reduce(
+        (query, column) => query.where(column, '=', p[column]),
+        db.updateTable(table).set(parametersFor(changed, p)),
+      ),
+    );
+    return (tx, record) => write(tx, changesOf(record));
   }
 
   return {
@@ -80,12 +92,14 @@ export function defineTable(table, fields, key = ['id']) {
     first: (rows) => (rows.length > 0 ? read(rows[0]) : null),
     /** For a statement of the caller's own, such as an upsert: `.values(values(p))`, run with `rowOf(record)`. */
     values: (p) => parametersFor(leaves, p),
-    rowOf: (record) => rowOf(leaves, record),
-    insert: (tx, record) => insert(tx, rowOf(leaves, record)),
+    rowOf,
+    insert: (tx, record) => insert(tx, rowOf(record)),
     /** Writes only the columns that differ. A `json` field differs when it is another object. */
     update(tx, before, after) {
-      const changed = leaves.filter(({ pick }) => pick(before) !== pick(after));
-      if (changed.length > 0) updateOf(changed)(tx, rowOf([...changed, ...keyLeaves], after));
+      const difference = differenceOf(before, after);
+      if (!difference) return;
+      if (!updates.has(difference)) updates.set(difference, compileUpdate(difference));
+      updates.get(difference)(tx, after);
     },
   };
 }

@@ -70,7 +70,12 @@ function connect(url, log) {
   const compiled = new Map();
   function statementOf(build, parameters) {
     if (!compiled.has(build)) {
-      compiled.set(build, { name: `q${compiled.size}`, columns: null, ...compileQuery(build, kysely, DIALECT) });
+      compiled.set(build, {
+        name: `q${compiled.size}`,
+        columns: null,
+        toRow: null,
+        ...compileQuery(build, kysely, DIALECT),
+      });
     }
     const query = compiled.get(build);
     return { query, values: query.valuesOf(parameters), rows: [] };

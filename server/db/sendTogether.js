@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { prepareValue } from 'pg/lib/utils.js';
+import { rowMaker } from './defineQuery.js';
 
 const ANSWER_TIMEOUT_MS = 12_000;
 
@@ -41,12 +42,13 @@ export function sendTogether(client, statements) {
       submit,
       handleRowDescription({ fields }) {
         const { query } = statements[current];
-        query.columns = new pg.Result(undefined, types);
+        query.columns = new pg.Result('array', types);
         query.columns.addFields(fields);
+        query.toRow = rowMaker(fields);
       },
       handleDataRow({ fields }) {
         const { query, rows } = statements[current];
-        rows.push(query.columns.parseRow(fields));
+        rows.push(query.toRow(query.columns.parseRow(fields)));
       },
       handleCommandComplete: () => prepared.add(statements[current++].query),
       handleError(error) {

@@ -5,7 +5,7 @@ import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from '
 import { Refusal } from '../Refusal.js';
 import { SetupError } from '../SetupError.js';
 import { checkpointInBackground } from './checkpointInBackground.js';
-import { compileQuery } from './defineQuery.js';
+import { compileQuery, rowMaker } from './defineQuery.js';
 import { groupCommits } from './groupCommits.js';
 import { lockDataFolder } from './lockDataFolder.js';
 import { migrate } from './migrate.js';
@@ -48,9 +48,10 @@ function queriesOn(connection) {
   function prepare(build) {
     const query = compileQuery(build, kysely, DIALECT);
     const statement = connection.prepare(query.sql);
+    const toRow = statement.reader && rowMaker(statement.raw().columns());
     const execute = (parameters) => {
       const values = query.valuesOf(parameters).map(bindable);
-      if (statement.reader) return statement.all(values);
+      if (toRow) return statement.all(values).map(toRow);
       statement.run(values);
       return NO_ROWS;
     };
