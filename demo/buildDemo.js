@@ -3,7 +3,9 @@ import { loadOperator } from '../server/operator/loadOperator.js';
 import { startFleet } from './fleet/startFleet.js';
 import { startMailServer, startPaymentGateway, startSmsGateway } from './gateways/index.js';
 import { markAsDemo } from './markAsDemo.js';
+import { SAMPLE_EMPLOYER_GSTIN, withSampleSupplier } from './sampleCompanies.js';
 import { withSamplePromos } from './samplePromos.js';
+import { addApprovalPage } from './web/approvalPage.js';
 import { addDemoRoutes } from './web/demoRoutes.js';
 
 /** The real server with stand-in gateways. Once `app` listens, call `startFleet` with its address. */
@@ -11,7 +13,7 @@ export async function buildDemo({ settings, webRoot, tickMs }) {
   const operator = await loadOperator(settings.operatorFile);
   const gateways = await Promise.all([
     startSmsGateway({ keep: 1000 }),
-    startPaymentGateway({ keep: 1000 }),
+    startPaymentGateway({ keep: 1000, asksRider: true, companiesOf: () => [SAMPLE_EMPLOYER_GSTIN] }),
     startMailServer({ keep: 50 }),
   ]);
   const [sms, payments, mail] = gateways;
@@ -25,10 +27,11 @@ export async function buildDemo({ settings, webRoot, tickMs }) {
       smtpUrl: mail.url,
       mailFrom: 'City Cab demo <receipts@example.com>',
     },
-    operator: { ...operator, promos: withSamplePromos(operator) },
+    operator: { ...operator, company: withSampleSupplier(operator.company), promos: withSamplePromos(operator) },
     webRoot,
   });
-  markAsDemo(app, sms);
+  markAsDemo(app, { sms, payments });
+  addApprovalPage(app, payments);
   addDemoRoutes(app, { getFleet: () => fleet, mails: mail.mails });
 
   return {

@@ -14,13 +14,14 @@ import { createAutoAccepting } from './offers/autoAccept.js';
 import { createBidding } from './offers/createBidding.js';
 import { offerRoutes } from './offers/routes.js';
 import { chargeJob } from './payments/chargeJob.js';
+import { receiptJob } from './payments/receiptJob.js';
+import { refundJob } from './payments/refunds.js';
 import { paymentRoutes } from './payments/routes.js';
 import { openGeography } from './places/openGeography.js';
 import { placeRoutes } from './places/routes.js';
 import { pricingRoutes } from './pricing/routes.js';
 import { createBus } from './realtime/createBus.js';
 import { serveSockets } from './realtime/serveSockets.js';
-import { mailJob } from './receipts/mailJob.js';
 import { createInviting } from './requests/inviting.js';
 import { meetDeadlines } from './requests/meetDeadlines.js';
 import { requestRoutes } from './requests/routes.js';
@@ -54,7 +55,13 @@ export async function buildServer({ settings, operator, clock = Date, webRoot })
   services.placeBid = createBidding(services);
   services.autoAccept = createAutoAccepting(services);
   services.inviteDrivers = createInviting(services);
-  services.jobs = createJobs(services, { charge: chargeJob, mail: mailJob, text: textJob, erase: eraseJob });
+  services.jobs = createJobs(services, {
+    charge: chargeJob,
+    refund: refundJob,
+    mail: receiptJob,
+    text: textJob,
+    erase: eraseJob,
+  });
   services.doors = await createDoors(app, services);
 
   await serveDocs(app);

@@ -1,3 +1,4 @@
+export { PLAY_WALLETS } from './playAccounts.js';
 export { startMailServer } from './startMailServer.js';
-export { PLAY_WALLETS, startPaymentGateway } from './startPaymentGateway.js';
+export { APPROVAL_PATH, startPaymentGateway } from './startPaymentGateway.js';
 export { startSmsGateway } from './startSmsGateway.js';

@@ -16,6 +16,12 @@ export function retain(list, item, keep) {
   if (list.push(item) > keep) list.shift();
 }
 
+export function remember(map, key, value, keep) {
+  map.set(key, value);
+  if (map.size > keep) map.delete(map.keys().next().value);
+  return value;
+}
+
 export async function faultFor(call, { fault }) {
   const outcome = typeof fault === 'function' ? await fault(call) : fault;
   if (typeof outcome === 'number') await wait(outcome, null, { ref: false });

@@ -6,12 +6,16 @@ import { faultFor, listenOnLoopback, retain } from './loopback.js';
 
 async function readMail(stream, { envelope }) {
   const raw = await buffer(stream);
-  const { subject, text, html, messageId, headers } = await PostalMime.parse(raw);
+  const { subject, text, html, messageId, headers, attachments } = await PostalMime.parse(raw);
   const to = envelope.rcptTo.map(({ address }) => address);
-  return { from: envelope.mailFrom.address, to, subject, text, html, messageId, headers, raw: String(raw) };
+  const files = attachments.map(({ filename, content }) => ({ filename, text: Buffer.from(content).toString() }));
+  return { from: envelope.mailFrom.address, to, subject, text, html, messageId, headers, files, raw: String(raw) };
 }
 
-/** A stand-in for SMTP_URL. `mails` are the {from, to: [address], subject, text, html, messageId, headers, raw} it took. */
+/**
+ * A stand-in for SMTP_URL. `mails` are the {from, to: [address], subject, text, html, messageId, headers, files, raw}
+ * that it took. `declines(address)` makes it answer that there is no such mailbox.
+ */
 export function startMailServer({ port, keep = Infinity, fault } = {}) {
   const gateway = { fault, mails: [] };
 
@@ -27,6 +31,8 @@ export function startMailServer({ port, keep = Infinity, fault } = {}) {
     const smtp = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
+      onRcptTo: ({ address }, _, answer) =>
+        answer(gateway.declines?.(address) ? Object.assign(new Error('No such mailbox'), { responseCode: 550 }) : null),
       onData: callbackify((stream, session) => take(stream, session, sockets)),
     });
     // A sender that hangs up mid-mail is reported here, and is the sender's to retry.

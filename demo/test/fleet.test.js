@@ -109,14 +109,17 @@ describe('the demo fleet', () => {
     const [{ paymentQr }] = await demo.visitor.get('/demo/cabs', { driverId });
     assert.match(await demo.visitor.get('/demo/qr', { text: paymentQr }), /^<svg /);
 
-    await rider.post('/payments', { bookingId: id, method: 'bharat_qr', qr: paymentQr });
+    const { openUrl } = await rider.post('/payments', { bookingId: id, method: 'bharat_qr', qr: paymentQr });
+    assert.match(await demo.visitor.get(openUrl), /Pay ₹\S+ to this cab/);
+    await demo.visitor.post(`${openUrl}/approve`);
     await rider.until({ id }, ({ paymentStatus }) => paymentStatus === 'paid');
   });
 
   test('charges play money less a sample promo, and shows the receipt as text in the outbox', async () => {
     const rider = await demo.signIn();
     await rider.put('/me', { name: '<b>Asha</b>', email: 'asha@example.com' });
-    const wallet = await rider.post('/wallets', { provider: 'Play Wallet' });
+    const { id, demoCode } = await rider.post('/wallets', { provider: 'Play Wallet' });
+    const wallet = await rider.post(`/wallets/${id}/confirm`, { code: demoCode });
     const booking = await book(rider, {}, { paymentMethod: 'wallet', walletId: wallet.id, promoCode: 'welcome20' });
     const paid = await rider.until(booking, ({ paymentStatus }) => paymentStatus === 'paid');
 

@@ -36,8 +36,8 @@ test('a reference is charged once, and a wallet declines what it cannot cover', 
   assert.equal((await send(charge('d', { provider: 'Empty Wallet', amount: 1 }))).status, 'failed');
 });
 
-test('pay-later has a limit, and a business trip leaves the rider’s money alone', async (t) => {
-  const { send } = await open(t, startPaymentGateway);
+test('pay-later has a limit, and a company that lists the rider leaves their money alone', async (t) => {
+  const { send } = await open(t, startPaymentGateway, { companiesOf: () => ['27AAACZ9999Z1ZC'] });
   assert.equal((await send(charge('a', { method: 'pay_later', amount: 10_000_00 }))).status, 'success');
   assert.equal((await send(charge('b', { method: 'pay_later', amount: 1 }))).status, 'failed');
   assert.equal((await send(charge('c', { gstin: '27AAACZ9999Z1ZC' }))).status, 'success');
@@ -45,6 +45,26 @@ test('pay-later has a limit, and a business trip leaves the rider’s money alon
   const { wallets, payLater } = await send({ action: 'account', phone });
   assert.equal(wallets.find(({ provider }) => provider === 'Pocket Wallet').balance, 1_000_00);
   assert.equal(payLater.used, 10_000_00);
+});
+
+test('what a real gateway would refuse is refused', async (t) => {
+  const { send } = await open(t, startPaymentGateway, { asksRider: true });
+  await send(charge('paid'));
+  await send({ action: 'cancel', reference: 'cancelled' });
+  await send({ action: 'unlink', phone, provider: 'Play Wallet' });
+  for (const call of [
+    charge('cancelled'),
+    charge('a', { gstin: '27AAACZ9999Z1ZC' }),
+    charge('b', { provider: 'Play Wallet' }),
+    charge('c', { provider: 'No Such Wallet' }),
+    charge('d', { method: 'pay_later' }),
+    { action: 'refund', reference: 'e', chargeReference: 'paid', amount: 400_01 },
+    { action: 'refund', reference: 'f', chargeReference: 'a', amount: 1 },
+  ]) {
+    assert.equal((await send(call)).status, 'failed', call.reference);
+  }
+  assert.deepEqual(await send({ action: 'link', phone, provider: 'No Such Wallet' }), { linked: false });
+  assert.deepEqual(await send({ action: 'confirm', phone, provider: 'Play Wallet' }), { linked: false });
 });
 
 test('a gateway that is down does not act, one that drops its answer does, and reopening forgets nothing', async (t) => {

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { formatPlate } from '../../core/plate.js';
+import { SAMPLE_EMPLOYER_GSTIN } from '../sampleCompanies.js';
 
 const STYLE = `
   body { font: 16px/1.5 system-ui, sans-serif; color: #0d1b1e; background: #f9fafb; max-width: 44rem; margin: auto; padding: 1rem }
@@ -28,6 +29,8 @@ export const demoPage = ({ cabs, mails }) => `<!doctype html>
 <h2>Cabs</h2>
 <p>In the app, open Tag ride, then scan a cab's sticker or type its number. Pay at the end with its Bharat QR.</p>
 ${cabs.map(cabCard).join('\n') || '<p>No cab is waiting. Reload in a moment.</p>'}
+<h2>Business trips</h2>
+<p>Put the GSTIN ${SAMPLE_EMPLOYER_GSTIN} in Business profile, and that company pays. With any other, you pay and it is invoiced.</p>
 <h2 id="outbox">Mail outbox</h2>
 <p>Receipts stop here, and are never delivered. Reload to see new ones.</p>
 ${mails.toReversed().map(mailCard).join('\n') || '<p>Nothing yet. Add an e-mail address, then finish and pay for a trip.</p>'}

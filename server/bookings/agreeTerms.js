@@ -1,8 +1,8 @@
 import { discountOn } from '../../core/fares.js';
 import { choosePayment } from '../accounts/paymentChoice.js';
-import { requirePhone } from '../accounts/users.js';
+import { lockRider, requirePhone } from '../accounts/users.js';
 import { withMeansToPay } from '../accounts/withMeansToPay.js';
-import { requirePromo } from '../pricing/promos.js';
+import { requirePromo, requireUseLeft } from '../pricing/promos.js';
 import { refuse } from '../Refusal.js';
 
 export function amountsFor(fare, promo) {
@@ -10,9 +10,11 @@ export function amountsFor(fare, promo) {
   return { discount, amountDue: fare - discount };
 }
 
-function promoChosen(services, { promoCode }, cityId) {
+async function promoChosen(services, tx, rider, { promoCode }, cityId) {
   if (!promoCode?.trim()) return null;
-  const { code, discountPct, maxDiscount } = requirePromo(services, promoCode, cityId);
+  const promo = requirePromo(services, promoCode, cityId);
+  if (promo.usesPerRider) await lockRider(tx, rider);
+  const { code, discountPct, maxDiscount } = await requireUseLeft(tx, promo, rider);
   return { code, discountPct, maxDiscount };
 }
 
@@ -32,7 +34,7 @@ export const choicesIn = ({ paymentMethod, walletId, promoCode, isBusiness, paye
 /** The changes that fix a booking's class, its fare (null if metered) and the rider's choices. */
 export async function agreeTerms(services, tx, { booking, rider, fare, quotedFare, choices }) {
   const means = await withMeansToPay(tx, rider, choices);
-  const promo = promoChosen(services, choices, booking.cityId);
+  const promo = await promoChosen(services, tx, rider, choices, booking.cityId);
   const business = choices.isBusiness
     ? (means.business ?? refuse('BUSINESS_PROFILE_MISSING', { field: 'isBusiness' }))
     : null;

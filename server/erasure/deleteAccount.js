@@ -3,7 +3,7 @@ import { endSessionsOf } from '../accounts/sessions.js';
 import { deleteCodes } from '../accounts/signInCodes.js';
 import { changeUser, lockRider } from '../accounts/users.js';
 import { listWallets } from '../accounts/walletLinks.js';
-import { tellGateway } from '../payments/accountGateway.js';
+import { askGateway } from '../payments/gateway.js';
 import { refuse } from '../Refusal.js';
 import { endUnserved } from '../requests/endUnserved.js';
 import { isoTime, newId } from '../stamps.js';
@@ -34,7 +34,7 @@ export async function deleteAccount(services, { rider, write }) {
   const { jobId, wallets } = await write((tx) => closeAccount(services, tx, rider));
   await Promise.all([
     Promise.race([services.jobs.tried(jobId), wait(LONGEST_WAIT_MS, null, { ref: false })]),
-    ...wallets.map(({ provider }) => tellGateway(services, { action: 'unlink', phone: rider.phone, provider })),
+    ...wallets.map(({ provider }) => askGateway(services, { action: 'unlink', phone: rider.phone, provider })),
   ]);
   return {};
 }

@@ -14,7 +14,9 @@ export const lockUnsettledOf = defineQuery(
 const deletionFrom = (table) => defineWrite((db, p) => db.deleteFrom(table).where('user_id', '=', p.userId));
 
 /** For the tables in which a rider has only a few rows. */
-export const ACCOUNT_DELETIONS = ['contacts', 'wallets', 'business_profiles', 'saved_places'].map(deletionFrom);
+export const ACCOUNT_DELETIONS = ['contacts', 'wallets', 'business_profiles', 'saved_places', 'link_requests'].map(
+  deletionFrom,
+);
 
 /** Gives a page of a rider's rows after the cursor `p.id`, in the order of an index on (user_id, id). */
 const pageOfIds = (db, p, table) =>

@@ -3,6 +3,7 @@ import { agreeTerms } from '../bookings/agreeTerms.js';
 import { lockBooking } from '../bookings/queries.js';
 import { requireOwnBooking } from '../bookings/records.js';
 import { riderView } from '../bookings/views.js';
+import { withPayer } from '../payments/payer.js';
 import { refuse } from '../Refusal.js';
 import { isoTime } from '../stamps.js';
 import { findOffer } from './queries.js';
@@ -28,8 +29,9 @@ function asExpired(error) {
   throw error;
 }
 
-export const acceptOffer = (services, { rider, params, body, write }) =>
-  write(async (tx) => {
+export async function acceptOffer(services, { rider, params, body, write }) {
+  const choices = await withPayer(services, rider, body);
+  return write(async (tx) => {
     const [found, offer] = await Promise.all([
       lockBooking(tx, params),
       findOffer(tx, { bookingId: params.id, id: body.offerId }),
@@ -37,5 +39,6 @@ export const acceptOffer = (services, { rider, params, body, write }) =>
     const booking = requireOwnBooking(found, rider);
     if (booking.status !== 'searching') refuse('INVALID_STATE');
     if (!offer) refuse('OFFER_EXPIRED');
-    return riderView(await bookOffer(services, tx, { booking, offer, rider, choices: body }));
+    return riderView(await bookOffer(services, tx, { booking, offer, rider, choices }));
   });
+}

@@ -5,6 +5,7 @@ import { lockBooking } from '../bookings/queries.js';
 import { announceAgain, changeBooking, requireOwnBooking } from '../bookings/records.js';
 import { riderView } from '../bookings/views.js';
 import { createRota } from '../jobs/createRota.js';
+import { withPayer } from '../payments/payer.js';
 import { Refusal, refuse } from '../Refusal.js';
 import { bookOffer } from './acceptOffer.js';
 import { listAutoAccepting, listLiveOffers } from './queries.js';
@@ -13,8 +14,9 @@ import { listAutoAccepting, listLiveOffers } from './queries.js';
 const WAIT_FOR_BIDS_MS = 10_000;
 const OFFER_IS_GONE = ['OFFER_EXPIRED', 'DRIVER_UNAVAILABLE'];
 
-export const startAutoAccept = (services, { rider, params, body: { maxFare, maxEtaMin, ...choices }, write }) =>
-  write(async (tx) => {
+export async function startAutoAccept(services, { rider, params, body, write }) {
+  const { maxFare, maxEtaMin, ...choices } = await withPayer(services, rider, body);
+  return write(async (tx) => {
     const booking = requireOwnBooking(await lockBooking(tx, params), rider);
     if (booking.status !== 'searching' || hasRunOut(booking, services.clock.now())) refuse('INVALID_STATE');
     // Checked now, while the rider is looking, and kept as they came out: a default may change before an offer fits.
@@ -22,6 +24,7 @@ export const startAutoAccept = (services, { rider, params, body: { maxFare, maxE
     const autoAccept = { maxFare, maxEtaMin, choices: choicesIn(terms) };
     return riderView(changeBooking(tx, booking, { autoAccept, autoAcceptRefusal: null }));
   });
+}
 
 /** Too late, it changes nothing, and the answer shows the driver who was booked. */
 export const stopAutoAccept = (_, { rider, params, write }) =>

@@ -1,10 +1,11 @@
-import { choosePayment } from '../accounts/paymentChoice.js';
+import { choosePayment, requireMethod } from '../accounts/paymentChoice.js';
 import { withWallets } from '../accounts/withMeansToPay.js';
 import { lockBooking } from '../bookings/queries.js';
 import { requireOwnBooking } from '../bookings/records.js';
 import { spendAllowance } from '../db/allowances.js';
 import { refuse } from '../Refusal.js';
-import { findPayment } from './queries.js';
+import { ON_COMPANY_ACCOUNT } from './payer.js';
+import { listTries, showPayment } from './queries.js';
 import { readPaymentQr } from './readPaymentQr.js';
 import { openPayment } from './recordPayment.js';
 
@@ -17,6 +18,25 @@ function requireCabCode(scanned, { amountDue, internal }) {
   return scanned.trim();
 }
 
+/** Cash and a UPI app are always the rider's own. Otherwise a company that was to pay does, until it has declined. */
+async function isCompanyPaying(tx, booking, { method, payer }) {
+  if (method === 'cash' || method === 'bharat_qr') {
+    return payer === 'company' && refuse('INVALID_INPUT', { field: 'method', message: 'A company pays by pay_later.' });
+  }
+  if (payer) return payer === 'company';
+  if (booking.payer !== 'company') return false;
+  return (await listTries(tx, { bookingId: booking.id })).every((earlier) => earlier.payer !== 'company');
+}
+
+async function wayAsked(services, tx, { rider, booking, body }) {
+  if (await isCompanyPaying(tx, booking, body)) {
+    requireMethod(services.settings, ON_COMPANY_ACCOUNT.method);
+    return booking.isBusiness ? ON_COMPANY_ACCOUNT : refuse('COMPANY_NOT_LISTED', { field: 'payer' });
+  }
+  const way = choosePayment(services, await withWallets(tx, rider), body.method, body.walletId);
+  return { ...way, payer: 'rider', qr: way.method === 'bharat_qr' ? requireCabCode(body.qr, booking) : undefined };
+}
+
 export const payForTrip = (services, { rider, body, write }) =>
   write(async (tx) => {
     const booking = requireOwnBooking(await lockBooking(tx, { id: body.bookingId }), rider);
@@ -24,14 +44,14 @@ export const payForTrip = (services, { rider, body, write }) =>
       refuse('INVALID_STATE', { message: 'A trip is paid for once it is completed.' });
     if (booking.paymentStatus === 'paid') refuse('ALREADY_PAID');
     if (booking.paymentStatus === 'pending') refuse('PAYMENT_PENDING');
-    const { method, wallet } = choosePayment(services, await withWallets(tx, rider), body.method, body.walletId);
-    const qr = method === 'bharat_qr' ? requireCabCode(body.qr, booking) : undefined;
-    if (method !== 'cash')
+    const way = await wayAsked(services, tx, { rider, booking, body });
+    if (way.method !== 'cash')
       await spendAllowance(tx, { key: `pay ${booking.id}`, ...GATEWAY_TRIES }, services.clock.now());
-    return (await openPayment(services, tx, booking, { rider, method, wallet, qr })).payment;
+    const { payment } = await openPayment(services, tx, booking, way);
+    return { id: payment.id };
   });
 
 export async function paymentAfterFirstTry({ db, jobs }, { id }) {
   await jobs.tried(id);
-  return findPayment(db, { id });
+  return showPayment(db, { id });
 }

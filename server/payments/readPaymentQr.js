@@ -37,5 +37,6 @@ export function readPaymentQr(scanned) {
   const code = /^upi:\/\/pay\/?\?/i.test(text) ? readUpiLink(text) : readBharatQr(text);
   if (!code?.payee) return null;
   const amount = code.rupees ? parseRupees(code.rupees) : null;
-  return code.rupees && amount === null ? null : { payee: code.payee.toLowerCase(), amount };
+  // Printed codes often say zero where they mean any amount.
+  return code.rupees && amount === null ? null : { payee: code.payee.toLowerCase(), amount: amount || null };
 }

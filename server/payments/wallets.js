@@ -1,13 +1,13 @@
-import { requireMethod } from '../accounts/paymentChoice.js';
 import { changeUser, lockRider } from '../accounts/users.js';
-import { deleteWallet, listWallets, walletLinks } from '../accounts/walletLinks.js';
+import { deleteWallet, listWallets } from '../accounts/walletLinks.js';
+import { lockBooking, unsettled } from '../bookings/queries.js';
+import { changeBooking } from '../bookings/records.js';
+import { defineQuery } from '../db/defineQuery.js';
 import { refuse } from '../Refusal.js';
-import { isoTime, newId } from '../stamps.js';
-import { accountOf, tellGateway } from './accountGateway.js';
+import { accountOf, askGateway } from './gateway.js';
 
-const MAX_WALLETS = 10;
-
-const fromProvider = (wallets, name) => wallets.find(({ provider }) => provider.toLowerCase() === name.toLowerCase());
+export const fromProvider = (wallets, name) =>
+  wallets.find(({ provider }) => provider.toLowerCase() === name.toLowerCase());
 
 export async function withBalances(services, rider, wallets) {
   if (wallets.length === 0) return [];
@@ -18,24 +18,24 @@ export async function withBalances(services, rider, wallets) {
   }));
 }
 
-export async function linkWallet(services, { rider, body, write }) {
-  requireMethod(services.settings, 'wallet');
-  const provider = body.provider.trim();
-  const answer = await tellGateway(services, { action: 'link', phone: rider.phone, provider });
-  if (answer?.linked === false) refuse('WALLET_REFUSED', { field: 'provider' });
-  const link = { id: newId(), userId: rider.id, provider, linked: true, linkedAt: isoTime(services.clock.now()) };
-  const [{ balance }] = await withBalances(services, rider, [link]);
+const listTripsOnWallet = defineQuery((db, p) =>
+  db
+    .selectFrom('bookings')
+    .select('id')
+    .where('user_id', '=', p.userId)
+    .where(unsettled)
+    .where('wallet_id', '=', p.id)
+    .orderBy('id'),
+);
 
-  return write(async (tx) => {
-    const [user, wallets] = await Promise.all([lockRider(tx, rider), listWallets(tx, link)]);
-    const linked = fromProvider(wallets, provider);
-    if (linked) return { ...linked, balance };
-    if (wallets.length === MAX_WALLETS)
-      refuse('WALLET_REFUSED', { message: `You can link up to ${MAX_WALLETS} wallets.` });
-    walletLinks.insert(tx, link);
-    changeUser(tx, user, { defaultWalletId: user.defaultWalletId ?? link.id });
-    return { ...link, balance };
-  });
+/** The rides that the wallet was to pay become cash rides, which their riders and drivers are told. */
+async function moveTripsToCash(tx, wallet) {
+  for (const trip of await listTripsOnWallet(tx, wallet)) {
+    const booking = await lockBooking(tx, trip);
+    // A charge that is under way can no longer be called back.
+    if (booking.walletId !== wallet.id || ['pending', 'paid'].includes(booking.paymentStatus)) continue;
+    changeBooking(tx, booking, { paymentMethod: 'cash', walletId: null });
+  }
 }
 
 export async function unlinkWallet(services, { rider, params, write }) {
@@ -45,8 +45,9 @@ export async function unlinkWallet(services, { rider, params, write }) {
     // Another wallet is never charged by default unless the rider chooses it.
     if (user.defaultWalletId === found.id) changeUser(tx, user, { defaultWalletId: null, defaultPayment: 'cash' });
     deleteWallet(tx, found);
+    await moveTripsToCash(tx, found);
     return found;
   });
-  await tellGateway(services, { action: 'unlink', phone: rider.phone, provider: wallet.provider });
+  await askGateway(services, { action: 'unlink', phone: rider.phone, provider: wallet.provider });
   return { ...wallet, linked: false, balance: null };
 }

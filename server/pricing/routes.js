@@ -1,7 +1,7 @@
 import { LIMITS } from '../../core/limits.js';
 import * as t from '../http/schemaTypes.js';
 import { checkTrip, tripFrom } from './checkTrip.js';
-import { activePromos, requirePromo } from './promos.js';
+import { listedPromos, requirePromo, requireUseLeft } from './promos.js';
 import { quoteTrip } from './quoteTrip.js';
 import { City, FareRule, Promo, Quote, RentalPackage, TRIP_FIELDS } from './schemas.js';
 
@@ -24,7 +24,7 @@ export const pricingRoutes = [
   },
   listByCity('GET /fare-rules', 'Tariffs and bands', FareRule, 'fareRules'),
   listByCity('GET /rental-packages', 'Rental packages', RentalPackage, 'rentalPackages'),
-  { call: 'GET /promos', door: 'anyone', summary: 'Promos valid now', answer: t.listOf(Promo), act: activePromos },
+  { call: 'GET /promos', door: 'anyone', summary: 'Listed promos', answer: t.listOf(Promo), act: listedPromos },
   {
     call: 'GET /promos/:code',
     door: 'rider',
@@ -32,7 +32,8 @@ export const pricingRoutes = [
     params: t.object({ code: t.text(LIMITS.promoCode) }),
     query: t.object({ cityId: t.id }),
     answer: Promo,
-    act: (services, { params, query }) => requirePromo(services, params.code, query.cityId),
+    act: (services, { rider, params, query }) =>
+      requireUseLeft(services.db, requirePromo(services, params.code, query.cityId), rider),
   },
   {
     call: 'POST /quotes',

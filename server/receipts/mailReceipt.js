@@ -1,19 +1,21 @@
 import { findBusinessProfile } from '../accounts/businessProfiles.js';
 import { findUser } from '../accounts/queries.js';
 import { newId } from '../stamps.js';
-import { writeReceipt } from './writeReceipt.js';
 
-/** Puts a receipt in the outbox. Resolves to `{jobId, sentTo}`, or to null with no mail server or no address. */
-export async function mailReceiptIfPossible({ settings, jobs }, tx, booking, payment) {
-  if (!settings.smtpUrl) return null;
-  const rider = await findUser(tx, { id: booking.userId });
-  const { business } = booking.internal;
-  // The company is the one booked for; its address may have been corrected since.
-  const current = business && (await findBusinessProfile(tx, { userId: rider.id }));
-  const billing = business && (current?.gstin === business.gstin ? current : business);
-  const to = billing?.billingEmail ?? rider.email;
-  if (!to) return null;
+/** Where a trip's receipt goes as things stand now, and the field that holds that address; or null. */
+export async function receiptAddressOf(session, { userId, isBusiness }) {
+  if (userId === null) return null;
+  const business = isBusiness && (await findBusinessProfile(session, { userId }));
+  if (business) return { sentTo: business.billingEmail, field: 'billingEmail' };
+  const { email } = await findUser(session, { id: userId });
+  return email ? { sentTo: email, field: 'email' } : null;
+}
+
+/** Puts a receipt in the outbox. Resolves to `{jobId, sentTo, field}`, or to null with no mail server or no address. */
+export async function mailReceiptIfPossible({ settings, jobs }, tx, booking) {
+  const address = settings.smtpUrl && (await receiptAddressOf(tx, booking));
+  if (!address) return null;
   const jobId = newId();
-  jobs.add(tx, 'mail', jobId, { to, ...writeReceipt(booking, payment) });
-  return { jobId, sentTo: to };
+  jobs.add(tx, 'mail', jobId, { bookingId: booking.id });
+  return { jobId, ...address };
 }

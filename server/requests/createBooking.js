@@ -5,6 +5,7 @@ import { hasRunOut } from '../bookings/phases.js';
 import { lockBooking } from '../bookings/queries.js';
 import { addBooking, draftBooking } from '../bookings/records.js';
 import { riderView } from '../bookings/views.js';
+import { withPayer } from '../payments/payer.js';
 import { checkTrip, tripFrom } from '../pricing/checkTrip.js';
 import { faresOfClasses, quoteTrip } from '../pricing/quoteTrip.js';
 import { refuse, refuseMissing } from '../Refusal.js';
@@ -42,16 +43,17 @@ function startSearch({ settings, presence, clock }, draft, { rider, body, write 
   });
 }
 
-function bookAhead(services, draft, { rider, body, write }) {
+async function bookAhead(services, draft, { rider, body, write }) {
   const [fare] = draft.fares;
   const fareMode = body.fareMode ?? refuseMissing('fareMode');
   if ((body.expectedFare ?? fare.estimate) !== fare.estimate) refuse('FARE_CHANGED');
   const quotedFare = fareMode === 'exact' ? fare.estimate : null;
   const range = fareMode === 'estimate' && { estimateLow: fare.low, estimateHigh: fare.high };
+  const choices = await withPayer(services, rider, body);
   return write(async (tx) => {
     const { upcoming } = await requireStanding(tx, rider);
     if (upcoming >= LIMITS.upcomingRides) refuse('TOO_MANY_UPCOMING');
-    const terms = await agreeTerms(services, tx, { booking: draft, rider, fare, quotedFare, choices: body });
+    const terms = await agreeTerms(services, tx, { booking: draft, rider, fare, quotedFare, choices });
     return addBooking(tx, { ...draft, fareMode, ...range, ...terms });
   });
 }

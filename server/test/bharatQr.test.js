@@ -27,6 +27,9 @@ const ACCEPTED = [
   ['a UPI code with the amount due', 'upi://pay?pa=testcab@example&am=199.99', { fare: 19_999 }],
   ['a UPI code as other apps write it', 'UPI://pay?pn=Test%20Cab&pa=TestCab%40example&am=262.5&cu=INR'],
   ['a UPI code whose amount is left blank', 'upi://pay?pa=testcab@example&am=&cu=INR'],
+  ['a UPI code whose amount is 0', 'upi://pay?pa=testcab@example&am=0&cu=INR'],
+  ['a UPI code whose amount is 0.00', 'upi://pay?pa=testcab@example&am=0.00'],
+  ['a code whose amount is zero', signed(DYNAMIC.slice(0, -8).replace('5406262.50', '54040.00'))],
   ['a UPI code with the discounted amount', 'upi://pay?pa=testcab@example&am=237.50', { promoCode: 'HALF' }],
 ];
 

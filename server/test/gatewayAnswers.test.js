@@ -51,6 +51,19 @@ test('a success counts whether its reference is a number or missing', async () =
   has(await paymentOf('{"status":"success"}'), { status: 'success', providerRef: null });
 });
 
+test('only a web or UPI address is passed on for the app to open', async () => {
+  const opened = async (openUrl) =>
+    (await paymentAnswered({ text: JSON.stringify({ status: 'pending', openUrl }) })).payment.openUrl;
+  for (const url of ['upi://pay?pa=testcab@example&tr=1', 'https://pay.example/1'])
+    assert.equal(await opened(url), url);
+  for (const url of ['javascript:alert(1)', 'data:text/html,x', 7]) assert.equal(await opened(url), null);
+});
+
+test('a gateway that has no "link" action still has its wallets linked', async () => {
+  reply = { status: 404, text: '' };
+  has(await (await server.signIn()).post('/wallets', { provider: 'A' }), { linked: true });
+});
+
 test('the name and password in its address are sent as Basic credentials', async () => {
   await paymentAnswered({ text: '{"status":"failed"}' });
   assert.equal(authorization, `Basic ${btoa('operator:100%sure@')}`);

@@ -54,9 +54,18 @@ serverSuite('wallets', (server) => {
     has(await rider.post('/wallets', { provider: wallet.provider }), { linked: true });
   });
 
+  for (const fault of ['down', 'drop']) {
+    test(`a link that meets "${fault}" is not made, since the provider may want its code`, async () => {
+      const rider = await server.signIn();
+      server.gateways.payment.fault = fault;
+      await refuses(rider.post('/wallets', { provider: 'Play Wallet' }), 'GATEWAY_UNAVAILABLE');
+      assert.deepEqual(await rider.get('/wallets'), []);
+    });
+  }
+
   test('a gateway that answers nothing but charges gives no balances, and gates no payment', async () => {
-    server.gateways.payment.fault = ({ action }) => action !== 'charge' && 'down';
     const { rider, wallet } = await riderWithWallet(server);
+    server.gateways.payment.fault = ({ action }) => action !== 'charge' && 'down';
     has((await rider.get('/wallets'))[0], { id: wallet.id, balance: null });
     has(await rider.get('/payment-account'), { reachable: false, payLater: null });
     const { booking } = await rideAt(server, 'completed', { rider, choices: { paymentMethod: 'cash' } });

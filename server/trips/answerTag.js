@@ -1,12 +1,12 @@
 import { isUncharged } from '../../core/tripRules.js';
 import { changeBooking } from '../bookings/records.js';
+import { chargeIfAgreed } from '../payments/billTrip.js';
 import { refuse } from '../Refusal.js';
 import { detachRider } from './detachRider.js';
 
 function confirmRider(services, tx, trip) {
   if (trip.tagConfirmed) return trip;
-  const confirmed = changeBooking(tx, trip, { placesHidden: false, tagConfirmed: true });
-  return confirmed;
+  return chargeIfAgreed(services, tx, changeBooking(tx, trip, { placesHidden: false, tagConfirmed: true }));
 }
 
 function refuseRider(tx, trip) {

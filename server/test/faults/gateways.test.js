@@ -86,6 +86,43 @@ async function paymentFaults(t, { here, there, gateways: { payment: gateway } })
     await assertChargedOnce(rider, booking);
   });
 
+  await t.test('waits for approval: any server gives it up, even if the cancel’s answer is lost', async (t) => {
+    const { rider, booking } = await rideAt(here, 'completed');
+    gateway.asksRider = true;
+    t.after(() => (gateway.asksRider = false));
+    const qr = 'upi://pay?pa=testcab@example';
+    const { id, openUrl } = await rider.post('/payments', { bookingId: booking.id, method: 'bharat_qr', qr });
+    const mendAfter = breakGateway(gateway, 'drop');
+    assert.equal((await there.riderFor(rider).post(`/payments/${id}/cancel`)).status, 'pending');
+    await mendAfter(1);
+    assert.equal((await settled(rider, booking)).paymentStatus, 'unpaid');
+    assert.equal(gateway.approvals.has(openUrl), false);
+    assert.equal((await pay(rider, booking, 'cash')).status, 'success');
+  });
+
+  await t.test('is slow to refund, and acts on the first try late: one refund', async () => {
+    const { rider, booking } = await rideAt(here, 'completed');
+    const { id } = await pay(rider, booking, 'pay_later');
+    const held = holdNextCall(gateway);
+    const call = [`/dispatch/payments/${id}/refund`, { reason: 'A detour' }, { key: 'refund' }];
+    assert.equal((await here.dispatch.post(...call)).refunds[0].status, 'pending');
+    await waitFor(async () => (await there.dispatch.post(...call)).status === 'refunded', 'the refund');
+    held.release();
+    const ofCharge = (list) => list.filter(({ chargeReference }) => chargeReference === id);
+    await waitFor(() => ofCharge(gateway.calls).length >= 2, 'both tries');
+    assert.equal(ofCharge(gateway.refunds).length, 1);
+  });
+
+  await t.test('is slow to link: nothing is linked until it answers in time', async () => {
+    const rider = await here.signIn();
+    const link = () => rider.post('/wallets', { provider: 'Play Wallet' });
+    const held = holdNextCall(gateway);
+    await assert.rejects(link(), { code: 'GATEWAY_UNAVAILABLE' });
+    held.release();
+    assert.deepEqual(await rider.get('/wallets'), []);
+    assert.equal((await link()).linked, true);
+  });
+
   await t.test('cannot be reached: the payment fails at once, and cash is taken', async () => {
     const { rider, booking } = await rideAt(here, 'completed');
     await gateway.close();

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../../../test-support/movableClock.js';
 import { METER, rideAt, schedule, search, walkUpTrip } from '../../../test-support/rides.js';
 import { BUSINESS, LOCAL_TRIP, newDriver, newPhone, OUTSTATION_TRIP, PLACES } from '../../../test-support/samples.js';
-import { pay } from './riders.js';
+import { pay, refund } from './riders.js';
 
 const { lat, lng } = PLACES.bandra;
 const CONTACT = { name: 'Ravi', phone: '9876543210' };
@@ -14,6 +14,8 @@ const after = (setUp, call) => async (server, rider) => (await setUp(server, rid
 const addContact = (_, rider) => rider.put('/me/contacts/1', CONTACT);
 const addPlace = (_, rider) => rider.put('/me/places/home', PLACES.bandra);
 const addWallet = (_, rider) => rider.post('/wallets', { provider: 'Play Wallet' });
+const paidRide = async (server, rider, method = 'cash') =>
+  pay(rider, (await rideAt(server, 'completed', { rider })).booking, method);
 const addSearch = (_, rider) => search(rider);
 const addProblem = async (_, rider) => rider.post(`/bookings/${(await search(rider)).id}/problems`, PROBLEM);
 
@@ -103,6 +105,17 @@ const SET_UPS = {
   'POST /payments': onRide('completed', ({ booking }) => ({
     body: { bookingId: booking.id, method: 'bharat_qr', qr: 'upi://pay?pa=testcab@example' },
   })),
+  async 'POST /payments/{id}/cancel'(server, rider) {
+    return { params: { id: (await paidRide(server, rider)).id }, body: {}, isPrivate: true };
+  },
+  async 'GET /bookings/{id}/invoice'(server, rider) {
+    return { params: { id: (await paidRide(server, rider)).bookingId }, isPrivate: true };
+  },
+  async 'POST /wallets/{id}/confirm'({ gateways: { payment } }, rider) {
+    payment.asksRider = true;
+    const { id } = await addWallet(null, rider).finally(() => (payment.asksRider = false));
+    return { params: { id }, body: { code: payment.codeFor(rider.phone) }, isPrivate: true };
+  },
   'GET /payment-account': fixed({}),
   'GET /wallets': after(addWallet, {}),
   'POST /wallets': fixed({ body: { provider: 'Play Wallet' } }),
@@ -149,9 +162,18 @@ const SET_UPS = {
     const { pickup, drop } = LOCAL_TRIP;
     return { body: { driverId: (await server.dispatch.addDriver()).id, origin: 'counter', pickup, drop, phone } };
   },
+  async 'POST /dispatch/payments/{id}/refund'(server, rider) {
+    return {
+      params: { id: (await paidRide(server, rider, 'pay_later')).id },
+      body: { amount: 100, reason: 'A detour' },
+    };
+  },
+  async 'POST /dispatch/refunds/{id}'(server, rider) {
+    const { refunds } = await refund(server, await paidRide(server, rider));
+    return { params: { id: refunds[0].id }, body: { status: 'success' } };
+  },
   async 'POST /dispatch/payments/{id}'(server, rider) {
-    const { booking } = await rideAt(server, 'completed', { rider });
-    return { params: { id: (await pay(rider, booking, 'cash')).id }, body: { status: 'failed' } };
+    return { params: { id: (await paidRide(server, rider)).id }, body: { status: 'failed' } };
   },
 };
 
