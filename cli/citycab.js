@@ -9,6 +9,7 @@ const { version, description } = JSON.parse(readFileSync(new URL('../package.jso
 const COMMANDS = [
   ['demo', 'try everything with a simulated fleet and play money', () => import('./demo.js')],
   ['serve', 'run production; needs DISPATCH_KEY and SMS_URL', () => import('./serve.js')],
+  ['check', 'list what a launch lacks, and compare planned trips with the meters', () => import('./check.js')],
   ['import-map <file>', 'load places and roads from an OpenStreetMap .osm.pbf extract', () => import('./importMap.js')],
   [
     'import-places <file>',
