@@ -59,7 +59,15 @@ serverSuite('a stuck trip', (server) => {
 
   test('the operator cancels any booking that has not begun, which frees its rider and its driver', async () => {
     const closed = { status: 'cancelled', cancelledBy: 'operator', closeReason: 'The driver’s phone died' };
-    has(await close(await schedule(server, await server.signIn())), closed);
+    const planner = await server.signIn();
+    const ahead = await schedule(server, planner);
+    for (const answer of [await close(ahead), await close(ahead)]) has(answer, closed);
+    await server.sweep();
+    const texts = server.gateways.sms.messages.filter(({ template }) => template === 'ride_closed');
+    assert.deepEqual(
+      texts.map(({ to }) => to),
+      [planner.phone],
+    );
     for (const stage of ['offered', 'driver_assigned', 'arriving']) {
       const { rider, driver, booking } = await rideAt(server, stage);
       has(await close(booking, { fare: 5000 }), { ...closed, amountDue: null });

@@ -7,6 +7,7 @@ export const TEMPLATES = {
     'City Cab: no driver has taken your ride of {time} yet. We are still looking. Keep another plan ready.',
   ride_failed:
     'City Cab: sorry, we found no driver for your ride of {time}. No cab is coming, and you are not charged.',
+  ride_closed: 'City Cab: sorry, we had to cancel your ride of {time}. No cab is coming, and you are not charged.',
   passenger_cab: 'City Cab: a cab is booked for you. {driver} is coming in {car}, {plate}.',
   passenger_cab_link: 'City Cab: a cab is booked for you. {driver} is coming in {car}, {plate}. Follow it: {link}',
   sos_alert:

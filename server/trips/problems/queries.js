@@ -1,3 +1,4 @@
+import { contactOf } from '../../bookings/records.js';
 import { defineQuery } from '../../db/defineQuery.js';
 import { defineTable, instant, plain } from '../../db/defineTable.js';
 
@@ -30,7 +31,7 @@ const pageWithRiders = (filter) =>
         .where('problems.id', '<', p.before)
         .orderBy('problems.id', 'desc')
         .limit(p.limit),
-    (rows) => rows.map((row) => ({ ...problems.read(row), rider: { name: row.name, phone: row.phone } })),
+    (rows) => rows.map((row) => ({ ...problems.read(row), rider: row.phone && contactOf(row) })),
   );
 export const listProblems = pageWithRiders((query) => query);
 export const listOpenProblems = pageWithRiders((query) => query.where('resolved_at', 'is', null));

@@ -1,7 +1,7 @@
 import { hasDriver } from '../../../core/bookingStates.js';
 import { countsAsSilentAt } from '../../../core/cabProgress.js';
 import { lockBooking } from '../../bookings/queries.js';
-import { changeBooking, requireOwnBooking } from '../../bookings/records.js';
+import { changeBooking, contactOf, requireOwnBooking } from '../../bookings/records.js';
 import { spendAllowance } from '../../db/allowances.js';
 import { refuseMissing } from '../../Refusal.js';
 import { endUnserved } from '../../requests/endUnserved.js';
@@ -36,6 +36,6 @@ export const reportProblem = (services, { rider, params, body: { kind, text }, w
     };
     problems.insert(tx, problem);
     if (kind === 'trip_over' && hasSilentCab(services, booking, now)) await leaveTrip(tx, booking, now);
-    tx.publish('problem', { ...problem, rider: { name: rider.name, phone: rider.phone } });
+    tx.publish('problem', { ...problem, rider: contactOf(rider) });
     return problem;
   });
