@@ -1,5 +1,5 @@
 import { daysTouched } from '../../core/cityClock.js';
-import { cityAt, metresBetween } from '../../core/geo.js';
+import { cityAt, encloses, metresBetween } from '../../core/geo.js';
 import { canSchedule } from '../../core/schedule.js';
 import { refuse, refuseMissing } from '../Refusal.js';
 import { isoTime } from '../stamps.js';
@@ -14,7 +14,7 @@ const inUtc = (instant) => (instant ? isoTime(Date.parse(instant)) : null);
 export const servingCity = ({ cities }, pickup) =>
   cityAt(cities, pickup) ?? refuse('NOT_SERVICED', { field: 'pickup' });
 
-export const isInside = (city, place) => cityAt([city], place) !== null;
+export const isInside = (city, place) => encloses(city.serviceArea, place);
 
 /** A trip with every field present, and none left over from another trip type. */
 export function tripFrom({
