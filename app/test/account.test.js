@@ -1,8 +1,8 @@
 /** @jest-environment ./test/support/serverEnvironment.js */
 import { screen } from '@testing-library/react-native';
 import { openFromMenu, whileOffline } from './support/account';
-import { samples, server } from './support/backend';
-import { fill, openApp, tap } from './support/openApp';
+import { rides, samples, server } from './support/backend';
+import { fill, openApp, savedOnPhone, tap } from './support/openApp';
 
 async function openAccount(item, prepare) {
   const rider = await server.signIn({ name: 'Asha', email: 'asha@example.com' });
@@ -34,6 +34,48 @@ describe('Profile', () => {
     await tap('Save');
     await screen.findByText('Profile saved.');
     expect(await rider.get('/me')).toMatchObject({ name: 'Asha Verma', email: null });
+  });
+
+  test('sends only what was edited, and shows what was added elsewhere', async () => {
+    const rider = await openAccount('Profile');
+    await screen.findByDisplayValue('asha@example.com');
+    await fill('Name', 'Asha Verma');
+    await rider.put('/me', { email: 'newer@example.com' });
+    await tap('Save');
+    await screen.findByText('Profile saved.');
+    await screen.findByDisplayValue('newer@example.com');
+    expect(await rider.get('/me')).toMatchObject({ name: 'Asha Verma', email: 'newer@example.com' });
+  });
+
+  test.each([
+    ['\u200b', 'Enter a name.'],
+    ['As\0ha', /hidden character/],
+  ])('refuses the name %j beside its field', async (name, refusal) => {
+    const rider = await openAccount('Profile');
+    await fill('Name', name);
+    await tap('Save');
+    await screen.findByText(refusal);
+    expect((await rider.get('/me')).name).toBe('Asha');
+  });
+
+  test('deletes the account once its debt is paid, and leaves nothing on the phone', async () => {
+    let booking;
+    const rider = await openAccount('Profile', async (me) => {
+      ({ booking } = await rides.rideAt(server, 'completed', { rider: me }));
+      await rides.schedule(server, me);
+    });
+    await tap('Delete account');
+    await screen.findByText('Your ride booked ahead will be cancelled.');
+    await tap('Delete my account');
+    await tap('Yes, delete it');
+    await screen.findByText(/pay for your trips first/);
+
+    await rider.post('/payments', { bookingId: booking.id, method: 'cash' });
+    await tap('Delete my account');
+    await tap('Yes, delete it');
+    await screen.findByText('Your account has been deleted.');
+    await expect(rider.get('/me')).rejects.toMatchObject({ status: 401 });
+    expect(await savedOnPhone()).not.toMatch(/Asha|asha@/);
   });
 
   test('shows a failed save, and keeps the text for another try', async () => {
@@ -80,6 +122,20 @@ describe('Business profile', () => {
     await screen.findByText('Business profile saved.');
     expect(await rider.get('/me/business')).toMatchObject({ gstin, billingEmail: 'accounts@example.com' });
     expect(screen.queryByText(/looks mistyped/) !== null).toBe(hinted);
+  });
+
+  test('takes an address, and can be removed', async () => {
+    const rider = await openAccount('Business profile', (me) => me.put('/me/business', samples.BUSINESS));
+    await fill('Company address (optional)', '12 Nariman Point\nMumbai');
+    await tap('Save');
+    await screen.findByText('Business profile saved.');
+    expect((await rider.get('/me/business')).address).toBe('12 Nariman Point\nMumbai');
+
+    await tap('Remove business profile');
+    await tap('Yes, remove');
+    await screen.findByText('Business profile removed.');
+    expect(screen.getByLabelText('Company name')).toHaveDisplayValue('');
+    await expect(rider.get('/me/business')).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
   test('refuses a GSTIN of 14 characters', async () => {

@@ -2,7 +2,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { api } from '../src/services/api';
 import { learnServerTime } from '../src/services/serverClock';
-import { askForCode, openFromMenu, signInOnScreen } from './support/account';
+import { askForCode, openFromMenu, signInOnScreen, whileOffline } from './support/account';
 import { rides, samples, server } from './support/backend';
 import { device } from './support/device';
 import { fill, openApp, restartApp, savedOnPhone, tap } from './support/openApp';
@@ -64,6 +64,50 @@ test('a new code can be asked for after 30 seconds', async () => {
   await screen.findByText('Profile setup');
 });
 
+test('a resend that fails says so, in place of the earlier error, and the first code still works', async () => {
+  const phone = samples.newPhone();
+  await openApp();
+  await askForCode(phone);
+  const code = sms.codeFor(phone);
+  await fill('6-digit code', code === '000000' ? '111111' : '000000');
+  await screen.findByText(/That code is wrong/);
+
+  const now = Date.now();
+  learnServerTime(new Date(now + 31_000).toISOString(), now, now);
+  sms.fault = 'down';
+  await tap('Send a new code');
+  await screen.findByText(/We could not send the code/).finally(() => (sms.fault = undefined));
+  await fill('6-digit code', code);
+  await screen.findByText('Profile setup');
+});
+
+test('too many codes says how long to wait, and the last one can still be typed', async () => {
+  const phone = samples.newPhone();
+  for (let count = 0; count < 5; count++) await server.visitor.post('/auth/otp', { phone });
+  await openApp();
+  await fill('Mobile number', phone);
+  await tap('Continue');
+  await screen.findByText('Too many tries. Try again in 10 min.');
+  await tap('I have a code');
+  await fill('6-digit code', sms.codeFor(phone));
+  await screen.findByText('Profile setup');
+});
+
+test('a sign-out made offline is sent when the network is back, even after a restart', async () => {
+  const rider = await server.signIn({ name: 'Asha' });
+  await openApp({ rider });
+  await openFromMenu('Profile');
+  await whileOffline(async () => {
+    await tap('Sign out');
+    await tap('Yes, sign out');
+    await screen.findByLabelText('Mobile number');
+    await restartApp();
+    await screen.findByLabelText('Mobile number');
+  });
+  await waitFor(() => expect(rider.get('/me')).rejects.toMatchObject({ status: 401 }));
+  await waitFor(() => expect(device.keystore.size).toBe(0));
+});
+
 test('an SMS gateway that is down is reported, and the number stays for another try', async () => {
   const phone = samples.newPhone();
   await openApp();
@@ -101,11 +145,11 @@ test('the language chosen on Sign-in words refusals too, and is kept', async () 
   expect(await screen.findByRole('alert')).toHaveTextContent(/मोबाइल नंबर/);
 });
 
-test('a 401 returns to Sign-in', async () => {
+test('a 401 returns to Sign-in, which says why', async () => {
   const rider = await server.signIn({ name: 'Asha' });
-  await rider.post('/auth/sign-out');
+  await server.signIn({ phone: rider.phone });
   await openApp({ rider });
-  await screen.findByLabelText('Mobile number');
+  await screen.findByText(/signs in on another phone/);
   expect(device.keystore.size).toBe(0);
 });
 

@@ -3,39 +3,56 @@ import { composeSms } from '../services/composeSms';
 import { serverNow } from '../services/serverClock';
 import { useRiderPosition } from '../store/locationStore';
 import { usePingStore } from '../store/pingStore';
+import { useTripLink } from '../store/resources/safety';
 import { useCity } from '../store/resources/service';
 import { useSessionStore } from '../store/sessionStore';
 import { queueSosEvent } from '../store/sosOutbox';
+import { rememberAlert, useSosStore } from '../store/sosStore';
+import { sosPosition } from '../utils/sosPosition';
 import { sosMessage } from '../utils/tripMessages';
 
 // India's single emergency number, for a phone that has not yet loaded its city.
 const NATIONAL_HOTLINE = '112';
+// Tapping again, or texting the same people one by one, is still the same alert.
+const SAME_ALERT_MS = 60_000;
+
+const isoTime = (ms) => new Date(ms).toISOString();
+
+function whereRiderIs(booking) {
+  const { position } = useRiderPosition.getState();
+  const now = serverNow();
+  const fix = position && { ...position, at: isoTime(Date.parse(position.at) + now - Date.now()) };
+  return sosPosition({ booking, fix, ping: usePingStore.getState()[booking.id], now });
+}
+
+function tellOperator({ id: bookingId }, sentTo, { best }) {
+  const { lastAlert: last } = useSosStore.getState();
+  const isRecent = last?.bookingId === bookingId && serverNow() - Date.parse(last.at) < SAME_ALERT_MS;
+  if (isRecent && sentTo.every((phone) => last.sentTo.includes(phone))) return;
+  const event = { bookingId, lat: best?.lat, lng: best?.lng, positionAt: best?.at, at: isoTime(serverNow()), sentTo };
+  const key = queueSosEvent(useSessionStore.getState().user.id, event);
+  rememberAlert({ key, bookingId, sentTo, at: event.at });
+}
 
 /**
- * `alert(contacts)` opens the composer from what is already on the phone, waiting on neither network nor location.
+ * `alert(contacts)` tells the operator and opens the composer, from what is already on the phone: it waits on neither
+ * network nor location. With no contacts it tells the operator alone.
  * `outcome` is null at first, then "unknown", "sent", "cancelled", or "failed" on a device that cannot text.
  */
 export function useSos(booking) {
   const city = useCity(booking.cityId);
+  const link = useTripLink(booking);
   const [outcome, setOutcome] = useState(null);
 
   async function alert(contacts) {
-    const { position } = useRiderPosition.getState();
-    const ping = usePingStore.getState()[booking.id];
-    const { id: riderId, name: riderName } = useSessionStore.getState().user;
+    const where = whereRiderIs(booking);
     const sentTo = contacts.map(({ phone }) => phone);
-    // Queued first: the composer answers only when the rider comes back, which may be never.
-    queueSosEvent(riderId, {
-      bookingId: booking.id,
-      lat: position?.lat,
-      lng: position?.lng,
-      at: new Date(serverNow()).toISOString(),
-      sentTo,
-    });
+    // First, since the composer answers only when the rider comes back, which may be never.
+    tellOperator(booking, sentTo, where);
+    if (sentTo.length === 0) return;
     setOutcome('unknown');
-    setOutcome(
-      await composeSms(sentTo, sosMessage({ riderName, booking, position, ping, city })).catch(() => 'failed'),
-    );
+    const text = sosMessage({ riderName: useSessionStore.getState().user.name, booking, where, link, city });
+    setOutcome(await composeSms(sentTo, text).catch(() => 'failed'));
   }
 
   return { alert, outcome, hotline: city?.policeHotline ?? NATIONAL_HOTLINE };

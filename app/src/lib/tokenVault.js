@@ -1,9 +1,10 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'session.v1';
+const vault = (key) => ({
+  read: () => SecureStore.getItemAsync(key),
+  write: (text) => SecureStore.setItemAsync(key, text),
+  erase: () => SecureStore.deleteItemAsync(key),
+});
 
-export const tokenVault = {
-  read: () => SecureStore.getItemAsync(KEY),
-  write: (token) => SecureStore.setItemAsync(KEY, token),
-  erase: () => SecureStore.deleteItemAsync(KEY),
-};
+export const tokenVault = vault('session.v1');
+export const signOutVault = vault('signOuts.v1');

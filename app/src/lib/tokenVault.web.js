@@ -1,7 +1,8 @@
-const KEY = 'session.v1';
+const vault = (key) => ({
+  read: async () => localStorage.getItem(key),
+  write: async (text) => localStorage.setItem(key, text),
+  erase: async () => localStorage.removeItem(key),
+});
 
-export const tokenVault = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  erase: async () => localStorage.removeItem(KEY),
-};
+export const tokenVault = vault('session.v1');
+export const signOutVault = vault('signOuts.v1');

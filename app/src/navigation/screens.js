@@ -1,5 +1,7 @@
 import { BusinessProfileScreen } from '../screens/account/BusinessProfileScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EmergencyContactsScreen } from '../screens/account/EmergencyContactsScreen';
+import { HelpScreen } from '../screens/account/HelpScreen';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { ConfirmScreen } from '../screens/booking/ConfirmScreen';
 import { OffersScreen } from '../screens/booking/OffersScreen';
@@ -45,6 +47,8 @@ export const STAGES = {
     Payments: PaymentsScreen,
     Promos: PromosScreen,
     Profile: ProfileScreen,
+    DeleteAccount: DeleteAccountScreen,
+    Help: HelpScreen,
     BusinessProfile: BusinessProfileScreen,
     EmergencyContacts: EmergencyContactsScreen,
   },

@@ -20,14 +20,16 @@ function refusalFor({ response }) {
   return new Refusal({ ...body, status: response.status });
 }
 
-async function request({ headers, ...options }) {
-  const sender = session;
+/** A call with a `token` of its own is not the session's: it outlives the session, and its 401 ends nothing. */
+async function request({ headers, token, ...options }) {
+  const sender = token ? null : session;
+  const bearer = token ?? sender?.token;
   const sentAt = Date.now();
   try {
     const answer = await axios.request({
       baseURL: serverOrigin(),
       timeout: TIMEOUT_MS,
-      headers: sender ? { ...headers, Authorization: `Bearer ${sender.token}` } : headers,
+      headers: bearer ? { ...headers, Authorization: `Bearer ${bearer}` } : headers,
       ...options,
       data: options.method === 'post' ? (options.data ?? {}) : options.data,
     });

@@ -1,5 +1,6 @@
+import { create } from 'zustand';
 import { tokenVault } from '../lib/tokenVault';
-import { api, setApiSession } from '../services/api';
+import { setApiSession } from '../services/api';
 import { closeRealtime, openRealtime } from '../services/realtime';
 import { resumeChanges } from './changes';
 import { setSocketConnected } from './connectionStore';
@@ -7,6 +8,7 @@ import { endOffer, rememberOffer } from './offersStore';
 import { rememberPing } from './pingStore';
 import { hearBooking, refreshBooking, refreshBookingLists } from './resources/bookings';
 import { createRiderStore, loadSavedData, wipeRiderData } from './riderData';
+import { queueSignOut, sendSignOuts } from './unsentSignOuts';
 
 export const useSessionStore = createRiderStore(() => ({ token: null, user: null }), {
   name: 'session',
@@ -14,10 +16,15 @@ export const useSessionStore = createRiderStore(() => ({ token: null, user: null
   partialize: ({ user }) => ({ user }),
 });
 
+/** Why the rider is back at Sign-in, if they did not simply sign out: "rejected" or "deleted". */
+export const useSessionEnd = create(() => ({ cause: null }));
+
 export const setUser = (user) => useSessionStore.setState({ user });
 
 function beginSession(token, user) {
-  setApiSession({ token, onRejected: endSession });
+  const onRejected = () => endSession('rejected');
+  useSessionEnd.setState({ cause: null });
+  setApiSession({ token, onRejected });
   openRealtime({
     token,
     events: {
@@ -33,12 +40,13 @@ function beginSession(token, user) {
       setSocketConnected(connected);
       if (connected) refreshBookingLists();
     },
-    onRejected: endSession,
+    onRejected,
   });
   useSessionStore.setState({ token, user });
 }
 
-async function endSession() {
+export async function endSession(cause) {
+  useSessionEnd.setState({ cause });
   setApiSession(null);
   closeRealtime();
   setSocketConnected(false);
@@ -52,20 +60,19 @@ export async function restoreSession() {
   const { user } = useSessionStore.getState();
   closeRealtime();
   if (token && user) beginSession(token, user);
-  else if (token || user) await endSession();
+  else if (token || user) await endSession(null);
   resumeChanges();
+  sendSignOuts();
 }
 
 export async function signIn({ token, user }) {
   await tokenVault.write(token);
   closeRealtime();
   beginSession(token, user);
+  sendSignOuts();
 }
 
-/** Signs out on this phone at once, whether or not the server can be told. */
+/** Signs out on this phone at once. The server is told as soon as it can be. */
 export async function signOut() {
-  api.post('/auth/sign-out').catch((refusal) => {
-    if (refusal.status !== 401) console.warn('The server was not told of the sign-out.', refusal);
-  });
-  await endSession();
+  await Promise.all([queueSignOut(useSessionStore.getState().token), endSession(null)]);
 }

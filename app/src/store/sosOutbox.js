@@ -1,6 +1,7 @@
 import { randomKey } from '../lib/randomKey';
 import { api } from '../services/api';
 import { createDeviceStore } from './riderData';
+import { amendAlert } from './sosStore';
 
 /**
  * SosEvents that the server has not yet stored, oldest first, each `{key, userId, event}`.
@@ -10,7 +11,14 @@ export const useSosOutbox = createDeviceStore(() => ({ waiting: [] }), { name: '
 
 const change = (edit) => useSosOutbox.setState(({ waiting }) => ({ waiting: edit(waiting) }));
 
-export const queueSosEvent = (userId, event) => change((waiting) => [...waiting, { key: randomKey(), userId, event }]);
+/** Returns the event's key. */
+export function queueSosEvent(userId, event) {
+  const key = randomKey();
+  change((waiting) => [...waiting, { key, userId, event }]);
+  return key;
+}
+
+export const forgetSosEventsOf = (riderId) => change((waiting) => waiting.filter(({ userId }) => userId !== riderId));
 
 async function store(key, { bookingId, ...event }) {
   const post = (body, suffix = '') => api.post('/sos', body, { headers: { 'Idempotency-Key': key + suffix } });
@@ -27,6 +35,7 @@ async function store(key, { bookingId, ...event }) {
 export async function deliverSosEvent({ key, event }) {
   try {
     await store(key, event);
+    amendAlert(key, { stored: true });
   } catch (refusal) {
     if (refusal.retryable || refusal.status === 401) return;
     console.warn('The server refused an SOS event.', refusal);

@@ -2,15 +2,18 @@ import { parseEmail } from '@citycab/core/email.js';
 import { parseGstin } from '@citycab/core/gstin.js';
 import { LIMITS, textLength } from '@citycab/core/limits.js';
 import { parsePhone } from '@citycab/core/phone.js';
+import { isFilledText, isUsableText } from '@citycab/core/typedText.js';
 import { object, string } from 'yup';
 
 // Each message is a translation key. Fields are judged by the parsers and limits that the server uses.
 export const readBy = (parse, message) => string().test('parses', message, (text = '') => parse(text) !== null);
 
-const words = (limit, missing) =>
+/** Free text. With a `missing` message, it must have something in it that can be seen. */
+export const typedText = (limit, missing) =>
   string()
     .trim()
-    .required(missing)
+    .test('usable', 'form.hiddenCharacter', (text = '') => isUsableText(text))
+    .test('filled', missing, (text = '') => !missing || isFilledText(text))
     .test('fits', 'form.tooLong', (text = '') => textLength(text) <= limit);
 
 const phone = readBy(parsePhone, 'refusal.INVALID_PHONE');
@@ -18,19 +21,20 @@ const phone = readBy(parsePhone, 'refusal.INVALID_PHONE');
 export const signInRules = object({ phone });
 
 export const profileRules = object({
-  name: words(LIMITS.name, 'form.nameMissing'),
+  name: typedText(LIMITS.name, 'form.nameMissing'),
   email: readBy((text) => text.trim() && parseEmail(text), 'refusal.INVALID_EMAIL'),
 });
 
 export const businessRules = object({
-  company: words(LIMITS.company, 'form.companyMissing'),
+  company: typedText(LIMITS.company, 'form.companyMissing'),
+  address: typedText(LIMITS.companyAddress),
   gstin: readBy(parseGstin, 'refusal.INVALID_GSTIN'),
   billingEmail: readBy(parseEmail, 'refusal.INVALID_EMAIL'),
 });
 
 export const contactRules = ({ ownPhone, otherPhones }) =>
   object({
-    name: words(LIMITS.contactName, 'form.nameMissing'),
+    name: typedText(LIMITS.contactName, 'form.nameMissing'),
     phone: phone
       .test('notOwn', 'form.ownPhone', (text = '') => parsePhone(text) !== ownPhone)
       .test('notTwice', 'form.phoneTwice', (text = '') => !otherPhones.includes(parsePhone(text))),

@@ -2,8 +2,6 @@ import { formatPlate } from '@citycab/core/plate.js';
 import { i18n } from '../i18n';
 import { formatCityDateTime } from './cityTime';
 
-const FRESH_MS = 60_000;
-
 const mapLink = ({ lat, lng }) => `https://maps.google.com/?q=${lat.toFixed(5)},${lng.toFixed(5)}`;
 const sighting = (position, city) => ({ link: mapLink(position), time: formatCityDateTime(position.at, city) });
 const lines = (...parts) => parts.filter(Boolean).join('\n');
@@ -11,19 +9,19 @@ const lines = (...parts) => parts.filter(Boolean).join('\n');
 /** A driver and their cab, as the values of a translated text. */
 export const cabOf = ({ name, carModel, plate }) => ({ driver: name, car: carModel, plate: formatPlate(plate) });
 
-function whereRiderIs(position, isFresh, city) {
-  if (!position) return i18n.t('message.locationUnknown');
-  return i18n.t(isFresh ? 'message.location' : 'message.lastLocation', sighting(position, city));
-}
+const placeLine = (key, place) => place && i18n.t(key, { place: place.label, link: mapLink(place) });
 
-/** The text of an emergency alert. `position` is the phone's last, `ping` the cab's; either may be missing. */
-export function sosMessage({ riderName, booking, position, ping, city, now = Date.now() }) {
-  const isFresh = Boolean(position) && now - Date.parse(position.at) < FRESH_MS;
+/** The text of an emergency alert. `where` is an `sosPosition`, and `link` the trip's page, if it has one. */
+export function sosMessage({ riderName, booking, where: { fix, isFixCurrent, ping, needsPlaces }, link, city }) {
   return lines(
     i18n.t('message.sos', { name: riderName }),
-    whereRiderIs(position, isFresh, city),
+    fix && i18n.t(isFixCurrent ? 'message.location' : 'message.lastLocation', sighting(fix, city)),
+    !fix && !ping && i18n.t('message.locationUnknown'),
     booking.driver && i18n.t('message.cab', cabOf(booking.driver)),
-    !isFresh && ping && i18n.t('message.cabLocation', sighting(ping, city)),
+    !isFixCurrent && ping && i18n.t('message.cabLocation', sighting(ping, city)),
+    needsPlaces && placeLine('message.pickup', booking.pickup),
+    needsPlaces && placeLine('message.drop', booking.drop),
+    link && i18n.t('message.followSos', { link }),
   );
 }
 

@@ -5,13 +5,13 @@ import { Notice } from '../common/Notice';
 import { RefusalNotice } from '../common/RefusalNotice';
 
 /** A form's main button, under what became of its last save. */
-export function SaveForm({ save, title, savedText }) {
+export function SaveForm({ save, title, savedText, errorAction }) {
   const { t } = useTranslation();
   const { dirty, submitForm } = useFormikContext();
 
   return (
     <>
-      <RefusalNotice error={save.error} />
+      <RefusalNotice error={save.error} action={errorAction} />
       {savedText && save.result && !dirty ? <Notice tone="success" text={savedText} /> : null}
       <Button title={title ?? t('common.save')} busy={save.busy} onPress={submitForm} />
     </>

@@ -1,11 +1,15 @@
+import { isUsableText } from '@citycab/core/typedText.js';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { size, space } from '../../constants/layout';
 import { AppText } from './AppText';
 import { fieldStyles } from './fieldStyles';
 
-export function TextField({ label, error, hint, right, onFocus, onBlur, style, ...input }) {
+export function TextField({ label, error: given, hint, right, onFocus, onBlur, style, ...input }) {
+  const { t } = useTranslation();
+  const error = isUsableText(input.value ?? '') ? given : t('form.hiddenCharacter');
   const [focused, setFocused] = useState(false);
 
   return (

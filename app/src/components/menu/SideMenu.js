@@ -1,6 +1,7 @@
 import { formatPhone } from '@citycab/core/phone.js';
 import { useNavigation } from '@react-navigation/native';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Route from 'lucide-react-native/icons/route';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldPlus from 'lucide-react-native/icons/shield-plus';
@@ -31,6 +32,7 @@ const ITEMS = [
   { screen: 'EmergencyContacts', icon: ShieldPlus, title: 'contacts.title' },
   { screen: 'BusinessProfile', icon: BriefcaseBusiness, title: 'business.title' },
   { screen: 'Profile', icon: UserRound, title: 'profile.title' },
+  { screen: 'Help', icon: LifeBuoy, title: 'help.title' },
 ];
 
 function Header({ onClose }) {

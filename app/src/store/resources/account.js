@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { amend, refresh } from '../../lib/queryClient';
 import { api } from '../../services/api';
 import { defineChange } from '../changes';
-import { setUser, signIn } from '../sessionStore';
+import { endSession, setUser, signIn, useSessionStore } from '../sessionStore';
+import { forgetSosEventsOf } from '../sosOutbox';
 
 const PROFILE_KEY = ['profile'];
 const BUSINESS_KEY = ['business'];
@@ -35,6 +36,17 @@ export const saveProfile = defineChange({
   },
 });
 
+/** Takes the rider's id. The server ends the session first, so the call has its own token, to hear its answer. */
+export const deleteAccount = defineChange({
+  name: 'deleteAccount',
+  call: () => ({ method: 'delete', url: '/me', token: useSessionStore.getState().token }),
+  onAnswer(_, userId) {
+    forgetSosEventsOf(userId);
+    return endSession('deleted');
+  },
+  onRefusal: ({ status }) => status === 401 && endSession('rejected'),
+});
+
 function nullIfNone(refusal) {
   if (refusal.code !== 'NOT_FOUND') throw refusal;
   return null;
@@ -48,4 +60,10 @@ export const saveBusinessProfile = defineChange({
   name: 'saveBusinessProfile',
   call: (data) => ({ method: 'put', url: '/me/business', data }),
   onAnswer: (profile) => amend(BUSINESS_KEY, profile),
+});
+
+export const removeBusinessProfile = defineChange({
+  name: 'removeBusinessProfile',
+  call: () => ({ method: 'delete', url: '/me/business' }),
+  onAnswer: () => amend(BUSINESS_KEY, null),
 });

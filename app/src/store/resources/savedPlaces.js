@@ -7,10 +7,9 @@ import { defineChange } from '../changes';
 const KEY = ['savedPlaces'];
 
 const urlOf = (name) => `/me/places/${encodeURIComponent(name)}`;
+const isNamed = (saved, name) => savedPlaceKey(saved.name) === savedPlaceKey(name);
 const replace = (name, replacements) =>
-  amend(KEY, (places = []) =>
-    sortSavedPlaces([...places.filter((saved) => savedPlaceKey(saved.name) !== savedPlaceKey(name)), ...replacements]),
-  );
+  amend(KEY, (places = []) => sortSavedPlaces([...places.filter((saved) => !isNamed(saved, name)), ...replacements]));
 
 /** The query of the rider's `{name, place}`s, home and work first. */
 export const useSavedPlaces = () => useQuery({ ...KEPT_ON_PHONE, queryKey: KEY, queryFn: () => api.get('/me/places') });
@@ -18,6 +17,7 @@ export const useSavedPlaces = () => useQuery({ ...KEPT_ON_PHONE, queryKey: KEY, 
 export const savePlace = defineChange({
   name: 'savePlace',
   call: ({ name, place }) => ({ method: 'put', url: urlOf(name), data: place }),
+  reread: async ({ name }) => (await api.get('/me/places')).find((saved) => isNamed(saved, name)),
   onAnswer: (saved) => replace(saved.name, [saved]),
 });
 
