@@ -31,6 +31,13 @@ browserTest(
     await page.getByRole('radio', { name: /^Bharat QR/ }).click();
     await button(page, /^Scan to pay/).click();
     await useShownCode('demo payment code');
+    const [bank] = await Promise.all([page.context().waitForEvent('page'), button(page, 'Open UPI app').click()]);
+    await button(bank, 'Approve').waitFor();
+    await expectAccessible(bank);
+    await saveScreenshot(bank, 'demo bank');
+    await button(bank, 'Approve').click();
+    await sees(bank, 'Approved');
+    await bank.close();
     await sees(page, 'paid by Bharat QR');
   },
   { server: () => startTestDemo({ WEB_ROOT }), browserArgs: ['--use-fake-device-for-media-stream'] },

@@ -99,13 +99,17 @@ browserTest('a pending payment cannot be paid again, and resolves by itself', as
   assert.equal((await rider.get(`/bookings/${booking.id}`)).rating, null);
 });
 
-browserTest('a payment whose answer is lost is shown as paid, and charged once', async (run) => {
+browserTest('a payment whose answer is lost is unknown, then shown as paid, and charged once', async (run) => {
   const rider = await riderWith(run.server, ['Play Wallet']);
-  const { page, booking, amount } = await endTrip(run, rider, { paymentMethod: 'cash' });
-  await page.route('**/payments', (route) => route.fetch().then(() => route.abort()));
-
+  const beDeaf = (page) => page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  const { page, booking, amount } = await endTrip(run, rider, { paymentMethod: 'cash' }, { before: beDeaf });
   await chooseMode(page, /^Play Wallet/);
+  await page.route(/\/(payments|bookings|socket\.io)/, (route) => route.fetch().then(() => route.abort()));
+
   await button(page, `Pay ${amount} by wallet`).click();
+  await sees(page, /cannot tell yet/);
+  assert.equal(await button(page, /^Payment mode/).isDisabled(), true);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await sees(page, `${amount} paid from Play Wallet`);
   assert.deepEqual(await paymentsOf(rider, booking), ['wallet success']);
 });

@@ -5,11 +5,17 @@ export const choiceOf = (paymentMethod, walletId = null) => ({ paymentMethod, wa
 
 export const CASH = choiceOf('cash');
 
+/** Offered as a way to pay of its own. The API takes it as pay-later, with the company as `payer`. */
+export const BY_COMPANY = choiceOf('company');
+
+/** A Payment's method, or "company". */
+export const wayOf = ({ payer, method }) => (payer === 'company' ? BY_COMPANY.paymentMethod : method);
+
 export const isSameChoice = (a, b) =>
   a.paymentMethod === b.paymentMethod && (a.paymentMethod !== 'wallet' || a.walletId === b.walletId);
 
 /** One option for each method on offer and each linked wallet, with the paise `available` where that is known. */
-export function paymentOptions({ methods, wallets = [], payLater }) {
+export function paymentOptions({ methods, wallets = [], payLater, hasCompany }) {
   function optionsFor(method) {
     if (method === 'wallet') {
       return wallets.map(({ id, provider, balance }) => ({
@@ -24,7 +30,8 @@ export function paymentOptions({ methods, wallets = [], payLater }) {
     }
     return [{ choice: choiceOf(method) }];
   }
-  return PAYMENT_METHODS.filter((method) => methods.includes(method)).flatMap(optionsFor);
+  const own = PAYMENT_METHODS.filter((method) => methods.includes(method)).flatMap(optionsFor);
+  return hasCompany ? [{ choice: BY_COMPANY }, ...own] : own;
 }
 
 /** Null where the gateway does not give both figures. */

@@ -1,5 +1,6 @@
 import { i18n } from '../i18n';
 import { formatMoney } from './format';
+import { wayOf } from './paymentChoices';
 
 /** What there is to spend by a method or, where that is unknown or has no meaning, how the method works. */
 export const availableText = (method, available) =>
@@ -7,8 +8,11 @@ export const availableText = (method, available) =>
     ? i18n.t(`payment.about.${method}`)
     : i18n.t(`payment.available.${method}`, { amount: formatMoney(available) });
 
+export const wayName = (way, provider) =>
+  provider && way === 'wallet' ? provider : i18n.t(way === 'company' ? 'payment.company' : `paymentMethod.${way}`);
+
 export const optionText = ({ choice: { paymentMethod }, provider, available }) => ({
-  title: provider ?? i18n.t(`paymentMethod.${paymentMethod}`),
+  title: wayName(paymentMethod, provider),
   subtitle: availableText(paymentMethod, available),
 });
 
@@ -17,5 +21,5 @@ export function paidText({ amountDue }, payment) {
   if (amountDue === 0) return i18n.t('payment.nothingToPay');
   const amount = formatMoney(amountDue);
   if (!payment) return i18n.t('payment.paidPlain', { amount });
-  return i18n.t(`payment.paid.${payment.method}`, { amount, provider: payment.walletProvider });
+  return i18n.t(`payment.paid.${wayOf(payment)}`, { amount, provider: payment.walletProvider });
 }

@@ -7,7 +7,8 @@ import { TRIP_STATUS_AFTER_PAYMENT } from '@citycab/core/kinds.js';
 export function settlementOf({ paymentStatus, payments = [] }, answered) {
   const isNews = answered && paymentStatus !== 'paid' && !payments.some(({ id }) => id === answered.id);
   if (isNews) return { status: TRIP_STATUS_AFTER_PAYMENT[answered.status], payment: answered };
-  const last = payments.at(-1);
+  // A late success may be followed by a try that failed.
+  const last = payments.find(({ status }) => status !== 'failed') ?? payments.at(-1);
   return {
     status: paymentStatus,
     payment: TRIP_STATUS_AFTER_PAYMENT[last?.status] === paymentStatus ? last : undefined,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { useChange } from '../../store/changes';
 import { useOnline } from '../../store/connectionStore';
+import { useOpenBookings } from '../../store/resources/bookings';
 import { unlinkWallet } from '../../store/resources/payments';
 import { availableText } from '../../utils/paymentText';
 import { AppText } from '../common/AppText';
@@ -22,6 +23,7 @@ export function LinkedWallets({ wallets }) {
   const [leaving, setLeaving] = useState(null);
   const close = () => setSheet(null);
   const unlink = useChange(unlinkWallet, { onSuccess: close });
+  const rides = useOpenBookings().query.data?.filter(({ walletId }) => walletId && walletId === leaving?.id).length;
 
   function renderRow(wallet) {
     const { id, provider, balance } = wallet;
@@ -56,7 +58,9 @@ export function LinkedWallets({ wallets }) {
         danger
         visible={sheet === 'unlink'}
         title={t('wallets.unlinkTitle', { provider: leaving?.provider })}
-        text={t('wallets.unlinkText')}
+        text={[rides > 0 && t('wallets.unlinkRides', { count: rides }), t('wallets.unlinkText')]
+          .filter(Boolean)
+          .join(' ')}
         confirmTitle={t('wallets.unlink')}
         busy={unlink.busy}
         error={unlink.error}

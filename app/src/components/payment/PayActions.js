@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../store/connectionStore';
 import { formatMoney } from '../../utils/format';
-import { choiceOf, optionFor } from '../../utils/paymentChoices';
+import { choiceOf, optionFor, wayOf } from '../../utils/paymentChoices';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { RefusalNotice } from '../common/RefusalNotice';
@@ -33,7 +33,7 @@ export function PayActions({ booking, payment: { options, choice, choose, failed
         <Notice
           tone="danger"
           text={[
-            t(`payment.failed.${failed.method}`, { provider: failed.walletProvider }),
+            t(`payment.failed.${wayOf(failed)}`, { provider: failed.walletProvider }),
             t(takesQr ? 'payment.tryCashOrQr' : 'payment.tryCash'),
           ].join(' ')}
         />
@@ -42,7 +42,8 @@ export function PayActions({ booking, payment: { options, choice, choose, failed
         title={t(`payment.pay.${choice.paymentMethod}`, { amount })}
         icon={paysByQr ? ScanLine : undefined}
         busy={pay.busy}
-        disabled={!online}
+        meaning={`${choice.paymentMethod} ${choice.walletId} ${amount}`}
+        disabledReason={online ? undefined : t('payment.offline')}
         onPress={paysByQr ? scan : () => pay.run(choice)}
       />
       {showsFailure && takesQr && !paysByQr && (

@@ -1,12 +1,44 @@
+import { PAY_LATER } from '@citycab/core/kinds.js';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
-import { usePaymentAccount } from '../../store/resources/payments';
+import { useChange } from '../../store/changes';
+import { linkWallet, usePaymentAccount } from '../../store/resources/payments';
 import { formatMoney } from '../../utils/format';
 import { payLaterLeft } from '../../utils/paymentChoices';
+import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { QueryState } from '../common/QueryState';
+import { RefusalNotice } from '../common/RefusalNotice';
 import { Section } from '../common/Section';
 import { Skeleton } from '../common/Skeleton';
+import { LinkStep } from './LinkStep';
+
+function LinkPayLater() {
+  const { t } = useTranslation();
+  const link = useChange(linkWallet, { subject: PAY_LATER });
+  if (link.result && !link.result.linked) {
+    return (
+      <LinkStep
+        step={link.result}
+        provider={t('paymentMethod.pay_later')}
+        onLinked={link.reset}
+        onRestart={link.reset}
+      />
+    );
+  }
+  return (
+    <>
+      <RefusalNotice error={link.error} />
+      <Button
+        compact
+        variant="secondary"
+        title={t('wallets.setUpPayLater')}
+        busy={link.busy}
+        onPress={() => link.run(PAY_LATER)}
+      />
+    </>
+  );
+}
 
 export function PayLaterStatus() {
   const { t } = useTranslation();
@@ -23,7 +55,12 @@ export function PayLaterStatus() {
   return (
     <Section title={t('paymentMethod.pay_later')}>
       <QueryState query={account} skeleton={<Skeleton height={56} />}>
-        {({ payLater }) => <ListRow icon={CalendarClock} {...describe(payLater)} />}
+        {({ payLater }) => (
+          <>
+            <ListRow icon={CalendarClock} {...describe(payLater)} />
+            {payLater?.active === false && <LinkPayLater />}
+          </>
+        )}
       </QueryState>
     </Section>
   );

@@ -12,10 +12,10 @@ import { PaymentOptionList } from './PaymentOptionList';
 import { PaymentOptionRow } from './PaymentOptionRow';
 import { WalletsToLink } from './WalletsToLink';
 
-/** One row showing `value`, `{paymentMethod, walletId}`, that opens the other ways to pay. */
-export function PaymentMethodPicker({ value, onChange, disabled }) {
+/** One row showing `value`, `{paymentMethod, walletId}`, that opens the other ways to pay for `trip`, a booking or an offer. */
+export function PaymentMethodPicker({ value, trip, onChange, disabled }) {
   const { t } = useTranslation();
-  const { options, canLinkWallet, isComplete } = usePaymentOptions();
+  const { options, canLinkWallet, isComplete } = usePaymentOptions(trip);
   const [isOpen, setOpen] = useState(false);
   const [isLinking, setLinking] = useState(false);
   const option = optionFor(options, value);

@@ -9,11 +9,12 @@ import { Sheet } from '../common/Sheet';
 
 const RULES = object({ email: readBy(parseEmail, 'refusal.INVALID_EMAIL') });
 
-/** Asks for an e-mail address. What was typed is still there if it is opened again. */
-export function ReceiptEmailSheet({ visible, onClose, onSubmit }) {
+/** Asks for an e-mail address, or for a correction to one. What was typed is still there if it is opened again. */
+export function ReceiptEmailSheet({ visible, email: known = '', onClose, onSubmit }) {
   const { t } = useTranslation();
   const form = useFormik({
-    initialValues: { email: '' },
+    initialValues: { email: known },
+    enableReinitialize: true,
     validationSchema: RULES,
     onSubmit({ email }) {
       onClose();

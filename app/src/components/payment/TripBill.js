@@ -1,3 +1,4 @@
+import { isExtra, totalOf } from '@citycab/core/fares.js';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/colors';
 import { formatMoney } from '../../utils/format';
@@ -10,7 +11,8 @@ export function TripBill({ booking, status = booking.paymentStatus }) {
   const { t } = useTranslation();
   const { tripType, fareLines, quotedFare, finalFare, discount, promoCode, amountDue } = booking;
   // Its lines then give the planned distance and time, which the meter's will not match.
-  const isAsAgreed = tripType !== 'rental' && finalFare === quotedFare;
+  const isAsAgreed = tripType !== 'rental' && finalFare - totalOf(fareLines.filter(isExtra)) === quotedFare;
+  const rental = tripType === 'rental' && booking.fares[0].tariff;
   const discounted = [
     { label: t('payment.beforeDiscount'), value: formatMoney(finalFare) },
     { label: t('payment.discount', { code: promoCode }), value: formatMoney(-discount), color: colors.successText },
@@ -27,6 +29,17 @@ export function TripBill({ booking, status = booking.paymentStatus }) {
       {isAsAgreed && (
         <AppText variant="caption" color={colors.textMuted}>
           {t('payment.agreed')}
+        </AppText>
+      )}
+      {rental && (
+        <AppText variant="caption" color={colors.textMuted}>
+          {t('payment.package', {
+            kind: t(`packageKind.${rental.kind}`),
+            hours: rental.hours,
+            km: rental.includedKm,
+            extraKm: formatMoney(rental.extraKm),
+            extraHour: formatMoney(rental.extraHour),
+          })}
         </AppText>
       )}
     </Card>

@@ -6,6 +6,7 @@ import { linkWallet, usePaymentAccount, useWallets } from '../../store/resources
 import { AppText } from '../common/AppText';
 import { QueryState } from '../common/QueryState';
 import { RefusalNotice } from '../common/RefusalNotice';
+import { LinkStep } from './LinkStep';
 import { WalletRow } from './WalletRow';
 
 /** The wallets on offer that the rider has not linked, each with its Link button. */
@@ -13,7 +14,11 @@ export function WalletsToLink({ onLinked }) {
   const { t } = useTranslation();
   const account = usePaymentAccount();
   const linked = useWallets().data ?? [];
-  const link = useChange(linkWallet, { onSuccess: onLinked });
+  const link = useChange(linkWallet, { onSuccess: (answer) => answer.linked && onLinked(answer) });
+
+  if (link.result && !link.result.linked) {
+    return <LinkStep step={link.result} provider={link.variables} onLinked={onLinked} onRestart={link.reset} />;
+  }
 
   function renderRow(provider) {
     const action = {

@@ -3,6 +3,8 @@ import { ActionScreen } from '../../components/common/ActionScreen';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
+import { AmountDiffers } from '../../components/payment/AmountDiffers';
+import { AwaitApproval } from '../../components/payment/AwaitApproval';
 import { DoneHeading } from '../../components/payment/DoneHeading';
 import { PayActions } from '../../components/payment/PayActions';
 import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicker';
@@ -25,11 +27,15 @@ function TripPayment({ booking, navigation }) {
   const summaries = {
     unpaid: t('payment.due', { amount: formatMoney(booking.amountDue) }),
     pending: t('trips.pending'),
-    paid: meterText(booking.meter),
+    paid: booking.meter && meterText(booking.meter),
   };
   const actions = {
     unpaid: <PayActions booking={booking} payment={payment} />,
-    pending: <Notice tone="warning" text={t('payment.pending')} />,
+    pending: payment.payment?.expiresAt ? (
+      <AwaitApproval payment={payment.payment} />
+    ) : (
+      <Notice tone="warning" text={t('payment.pending')} />
+    ),
     paid: booking.rating ? (
       <Button title={t('common.done')} onPress={() => navigation.goBack()} />
     ) : (
@@ -45,14 +51,20 @@ function TripPayment({ booking, navigation }) {
         text={summaries[payment.status]}
         color={isPaid ? colors.successText : colors.primary}
       />
-      {isPaid && <Receipt booking={booking} />}
+      <AmountDiffers booking={booking} status={payment.status} />
+      <Receipt booking={booking} status={payment.status} />
       <Card>
         <RouteSummary trip={booking} />
       </Card>
       <TripBill booking={booking} status={payment.status} />
       {payment.status === 'unpaid' && (
         <Card style={{ paddingVertical: space.xs }}>
-          <PaymentMethodPicker value={payment.choice} onChange={payment.choose} disabled={payment.pay.busy} />
+          <PaymentMethodPicker
+            trip={booking}
+            value={payment.choice}
+            onChange={payment.choose}
+            disabled={payment.pay.busy}
+          />
         </Card>
       )}
     </ActionScreen>

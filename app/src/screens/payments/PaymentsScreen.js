@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -7,11 +8,12 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { DefaultPayment } from '../../components/payment/DefaultPayment';
 import { LinkedWallets } from '../../components/payment/LinkedWallets';
 import { PayLaterStatus } from '../../components/payment/PayLaterStatus';
-import { useWallets } from '../../store/resources/payments';
+import { keepBalancesFresh, useWallets } from '../../store/resources/payments';
 import { useConfig } from '../../store/resources/service';
 
 function OnlinePayments() {
   const query = useWallets();
+  useFocusEffect(keepBalancesFresh);
   return (
     <>
       <QueryState query={query} skeleton={<Skeleton height={160} />}>

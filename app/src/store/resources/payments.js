@@ -1,13 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
-import { amend, KEPT_ON_PHONE, refresh } from '../../lib/queryClient';
+import { PAY_LATER } from '@citycab/core/kinds.js';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { amend, KEPT_ON_PHONE, queryClient, refresh } from '../../lib/queryClient';
 import { Refusal } from '../../lib/Refusal';
 import { api } from '../../services/api';
+import { printPage } from '../../services/printPage';
+import { BY_COMPANY } from '../../utils/paymentChoices';
 import { defineChange } from '../changes';
 import { refreshProfile } from './account';
-import { refreshBooking } from './bookings';
+import { onBookingChange, refreshBooking, refreshBookingLists } from './bookings';
 import { useConfig } from './service';
 
 const WALLETS_KEY = ['wallets'];
+const ACCOUNT_KEY = ['paymentAccount'];
+const BALANCES_EVERY_MS = 15_000;
 const CASH_ONLY = ['cash'];
 
 /** The ways to pay that this operator has set up. */
@@ -19,13 +24,37 @@ async function fetchAccount({ signal }) {
   return account;
 }
 
-/** The query of the wallets on offer and the rider's pay-later status. It stays idle where there is no gateway. */
+/** The query of the wallets on offer, and the rider's pay-later status and companies. It stays idle where there is no gateway. */
 export const usePaymentAccount = () =>
-  useQuery({ queryKey: ['paymentAccount'], queryFn: fetchAccount, enabled: usePaymentMethods().includes('wallet') });
+  useQuery({ queryKey: ACCOUNT_KEY, queryFn: fetchAccount, enabled: usePaymentMethods().includes('wallet') });
 
-/** The query of the rider's linked wallets. A `balance` is null while the gateway is silent. */
-export const useWallets = () =>
-  useQuery({ ...KEPT_ON_PHONE, queryKey: WALLETS_KEY, queryFn: ({ signal }) => api.get('/wallets', { signal }) });
+/** The query of the rider's linked wallets. A `balance` is null while the gateway or the server is silent. */
+export function useWallets() {
+  const query = useQuery({
+    ...KEPT_ON_PHONE,
+    queryKey: WALLETS_KEY,
+    queryFn: ({ signal }) => api.get('/wallets', { signal }),
+  });
+  return query.isError ? { ...query, data: query.data?.map((wallet) => ({ ...wallet, balance: null })) } : query;
+}
+
+const refreshBalances = () => Promise.all([WALLETS_KEY, ACCOUNT_KEY].map((key) => refresh(key)));
+
+// A charge or a refund changes its trip, and a balance with it.
+onBookingChange(({ paymentStatus, paymentMethod }, previous) => {
+  if (previous && paymentStatus === 'paid' && paymentMethod !== 'cash') refreshBalances();
+});
+
+/** For as long as balances are in view: they also move outside the app. Returns how to stop. */
+export function keepBalancesFresh() {
+  const readAgain = () => {
+    for (const queryKey of [WALLETS_KEY, ACCOUNT_KEY])
+      queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
+  };
+  readAgain();
+  const timer = setInterval(readAgain, BALANCES_EVERY_MS);
+  return () => clearInterval(timer);
+}
 
 async function changeWallets(change) {
   await amend(WALLETS_KEY, (wallets = []) => change(wallets));
@@ -36,27 +65,62 @@ async function changeWallets(change) {
 
 const without = (wallets, walletId) => wallets.filter(({ id }) => id !== walletId);
 
+function rememberLink(link) {
+  if (link.provider === PAY_LATER) return refresh(ACCOUNT_KEY);
+  return changeWallets((wallets) => [...without(wallets, link.id), link]);
+}
+
+/** Answers the WalletLink, or else the step that its provider asks for. */
 export const linkWallet = defineChange({
   name: 'linkWallet',
   call: (provider) => ({ url: '/wallets', data: { provider } }),
-  onAnswer: (wallet) => changeWallets((wallets) => [...without(wallets, wallet.id), wallet]),
+  onAnswer: (answer) => answer.linked && rememberLink(answer),
+});
+
+export const confirmLink = defineChange({
+  name: 'confirmLink',
+  call: ({ id, code }) => ({ url: `/wallets/${id}/confirm`, data: { code } }),
+  onAnswer: rememberLink,
 });
 
 export const unlinkWallet = defineChange({
   name: 'unlinkWallet',
   call: (walletId) => ({ method: 'delete', url: `/wallets/${walletId}` }),
-  onAnswer: (_, walletId) => changeWallets((wallets) => without(wallets, walletId)),
+  onAnswer(_, walletId) {
+    refreshBookingLists();
+    return changeWallets((wallets) => without(wallets, walletId));
+  },
 });
+
+const andRefreshTrip = {
+  onAnswer: (_, { bookingId }) => refreshBooking(bookingId),
+  onRefusal: (_, { bookingId }) => refreshBooking(bookingId),
+};
 
 export const payTrip = defineChange({
   name: 'payTrip',
   call: ({ bookingId, paymentMethod, walletId, qr }) => ({
     url: '/payments',
-    data: { bookingId, method: paymentMethod, walletId: walletId ?? undefined, qr },
+    data:
+      paymentMethod === BY_COMPANY.paymentMethod
+        ? { bookingId, method: 'pay_later', payer: 'company' }
+        : { bookingId, method: paymentMethod, payer: 'rider', walletId, qr },
   }),
-  onAnswer: (_, { bookingId }) => refreshBooking(bookingId),
-  onRefusal: (_, { bookingId }) => refreshBooking(bookingId),
+  ...andRefreshTrip,
 });
+
+export const cancelPayment = defineChange({
+  name: 'cancelPayment',
+  call: ({ id }) => ({ url: `/payments/${id}/cancel` }),
+  ...andRefreshTrip,
+});
+
+/** `mutate(bookingId)` fetches a paid trip's invoice, and opens the print dialog on it. */
+export const usePrintInvoice = () =>
+  useMutation({
+    mutationFn: async (bookingId) => printPage(await api.get(`/bookings/${bookingId}/invoice`)),
+    networkMode: 'always',
+  });
 
 export const mailReceipt = defineChange({
   name: 'mailReceipt',
