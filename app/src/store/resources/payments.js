@@ -38,7 +38,7 @@ export function useWallets() {
   return query.isError ? { ...query, data: query.data?.map((wallet) => ({ ...wallet, balance: null })) } : query;
 }
 
-const refreshBalances = () => Promise.all([WALLETS_KEY, ACCOUNT_KEY].map((key) => refresh(key)));
+export const refreshBalances = () => Promise.all([WALLETS_KEY, ACCOUNT_KEY].map((key) => refresh(key)));
 
 // A charge or a refund changes its trip, and a balance with it.
 onBookingChange(({ paymentStatus, paymentMethod }, previous) => {
