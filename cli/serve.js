@@ -16,4 +16,10 @@ export async function run() {
   const url = await listen(app, settings);
   closeOnSignal(() => app.close());
   console.log(`City Cab is serving at ${url}`);
+  const unmapped = app.citiesWithoutMap().map((city) => city.name);
+  if (unmapped.length > 0) {
+    console.log(
+      `No map for ${unmapped.join(', ')}: streets are unknown and distances estimated. See citycab import-map.`,
+    );
+  }
 }

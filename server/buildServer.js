@@ -74,6 +74,7 @@ export async function buildServer({ settings, operator, clock = Date, webRoot })
   // Searches that ran out while no server was up have ended before anyone can look.
   await meetDeadlines(services);
   const stopSweeping = startSweeping(services);
+  app.decorate('citiesWithoutMap', services.geography.citiesWithoutMap);
   app.decorate('sweep', () => sweepOnce(services));
 
   app.addHook('onClose', async () => {
