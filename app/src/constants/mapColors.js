@@ -20,4 +20,4 @@ export const mapColors = {
   },
 };
 
-export const placeColors = { pickup: colors.primary, drop: colors.danger, stop: colors.text };
+export const placeColors = { pickup: colors.primary, drop: colors.danger, stop: colors.text, saved: colors.primary };

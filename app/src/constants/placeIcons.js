@@ -1,5 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import Bus from 'lucide-react-native/icons/bus-front';
+import Area from 'lucide-react-native/icons/circle-dashed';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plane from 'lucide-react-native/icons/plane';
@@ -17,4 +18,4 @@ const ICONS = {
   town: Signpost,
 };
 
-export const iconOfPlace = ({ kind }) => ICONS[kind] ?? MapPin;
+export const iconOfPlace = ({ kind, match }) => (match === 'area' ? Area : (ICONS[kind] ?? MapPin));

@@ -4,14 +4,14 @@ import { useRiderPosition } from '../store/locationStore';
 import { usePlaceAt } from '../store/resources/places';
 import { useCities, useCityAt } from '../store/resources/service';
 
-function knownPoint(field) {
-  const draft = useDraftStore.getState();
-  return draft[field] ?? draft.pickup ?? useRiderPosition.getState().position ?? draft.drop;
+function knownPoint({ field, area, near, returnTo }) {
+  const draft = returnTo ? {} : useDraftStore.getState();
+  return area ?? near ?? draft[field] ?? draft.pickup ?? useRiderPosition.getState().position ?? draft.drop;
 }
 
 /** A pin that the rider moves the map under. It starts at the nearest thing we know of, or else in a served city. */
-export function usePin(field) {
-  const [known] = useState(() => knownPoint(field));
+export function usePin(params) {
+  const [known] = useState(() => knownPoint(params));
   const fallback = useCities().data?.find(({ active }) => active)?.center;
   const start = useMemo(() => [known ?? fallback].filter(Boolean), [known, fallback]);
 

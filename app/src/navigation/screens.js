@@ -3,6 +3,7 @@ import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EmergencyContactsScreen } from '../screens/account/EmergencyContactsScreen';
 import { HelpScreen } from '../screens/account/HelpScreen';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { SavedPlacesScreen } from '../screens/account/SavedPlacesScreen';
 import { ConfirmScreen } from '../screens/booking/ConfirmScreen';
 import { OffersScreen } from '../screens/booking/OffersScreen';
 import { PaymentScreen } from '../screens/payments/PaymentScreen';
@@ -49,6 +50,7 @@ export const STAGES = {
     Profile: ProfileScreen,
     DeleteAccount: DeleteAccountScreen,
     Help: HelpScreen,
+    SavedPlaces: SavedPlacesScreen,
     BusinessProfile: BusinessProfileScreen,
     EmergencyContacts: EmergencyContactsScreen,
   },

@@ -39,3 +39,11 @@ export const contactRules = ({ ownPhone, otherPhones }) =>
       .test('notOwn', 'form.ownPhone', (text = '') => parsePhone(text) !== ownPhone)
       .test('notTwice', 'form.phoneTwice', (text = '') => !otherPhones.includes(parsePhone(text))),
   });
+
+export const savedPlaceRules = (isTaken) =>
+  object({
+    name: typedText(LIMITS.savedPlaceName, 'savedPlaces.nameMissing')
+      // In a web address, a name of dots alone would mean a folder.
+      .test('hasName', 'savedPlaces.nameMissing', (text = '') => /[^\s.]/.test(text))
+      .test('notTaken', 'savedPlaces.nameTaken', (text = '') => !isTaken(text)),
+  });

@@ -1,5 +1,6 @@
 import { formatPhone } from '@citycab/core/phone.js';
 import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Route from 'lucide-react-native/icons/route';
@@ -27,6 +28,7 @@ import { LanguageSwitch } from './LanguageSwitch';
 const ITEMS = [
   { screen: 'Trips', icon: Route, title: 'menu.trips' },
   { screen: 'TagRide', icon: ScanLine, title: 'menu.tagRide' },
+  { screen: 'SavedPlaces', icon: Bookmark, title: 'savedPlaces.title' },
   { screen: 'Payments', icon: Wallet, title: 'menu.payments' },
   { screen: 'Promos', icon: TicketPercent, title: 'menu.offers' },
   { screen: 'EmergencyContacts', icon: ShieldPlus, title: 'contacts.title' },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { refusalText } from '../../i18n/refusalText';
 import { currentPosition, useRiderPosition } from '../../store/locationStore';
 import { usePlaceAt } from '../../store/resources/places';
+import { placeName } from '../../utils/placeName';
 import { ListRow } from '../common/ListRow';
 
 /** Chooses where the rider is. Until that is known, a tap tries again. */
@@ -12,7 +13,7 @@ export function CurrentLocationRow({ onChoose }) {
   const here = usePlaceAt(currentPosition(location));
 
   function describe() {
-    if (here.data) return { subtitle: here.data.label, onPress: () => onChoose(here.data) };
+    if (here.data) return { subtitle: placeName(here.data), onPress: () => onChoose(here.data) };
     if (here.error) return { subtitle: refusalText(here.error), onPress: () => here.refetch() };
     const isOff = location.status === 'unavailable';
     return { subtitle: t(isOff ? 'places.hereOff' : 'home.locating'), onPress: location.locate };

@@ -4,8 +4,11 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { useDraftStore } from '../../store/draftStore';
+import { placeName } from '../../utils/placeName';
 import { AppText } from '../common/AppText';
+import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
+import { DriverNote } from './DriverNote';
 import { RouteBox } from './RouteBox';
 
 /** The draft's pickup, and its drop unless `pickupOnly`. A tap on either changes it. */
@@ -15,17 +18,27 @@ export function DraftRoute({ pickupOnly = false }) {
   const draft = useDraftStore();
 
   function renderField(field) {
-    const text = draft[field]?.label ?? t(`places.placeholder.${field}`);
+    const place = draft[field];
+    const text = placeName(place) ?? t(`places.placeholder.${field}`);
+    const hasNote = field === 'pickup' && Boolean(place?.note);
     return (
-      <Touchable
-        label={t('places.change', { field: t(`places.field.${field}`), place: text })}
-        onPress={() => navigation.navigate('PlaceSearch', { field, alone: pickupOnly })}
-        style={styles.field}
-      >
-        <AppText variant="strong" color={draft[field] ? colors.text : colors.textMuted}>
-          {text}
-        </AppText>
-      </Touchable>
+      <Row gap={0}>
+        <Touchable
+          label={t('places.change', { field: t(`places.field.${field}`), place: text })}
+          onPress={() => navigation.navigate('PlaceSearch', { field, alone: pickupOnly })}
+          style={styles.field}
+        >
+          <AppText variant="strong" color={place ? colors.text : colors.textMuted}>
+            {text}
+          </AppText>
+          {hasNote && (
+            <AppText variant="caption" color={colors.textMuted} numberOfLines={1}>
+              {place.note}
+            </AppText>
+          )}
+        </Touchable>
+        {field === 'pickup' && Boolean(place) && <DriverNote />}
+      </Row>
     );
   }
 
@@ -33,4 +46,4 @@ export function DraftRoute({ pickupOnly = false }) {
   return <RouteBox fields={fields} renderField={renderField} onSwap={draft.swapPlaces} />;
 }
 
-const styles = StyleSheet.create({ field: { justifyContent: 'center', paddingVertical: space.xs } });
+const styles = StyleSheet.create({ field: { flex: 1, justifyContent: 'center', paddingVertical: space.xs } });

@@ -1,8 +1,9 @@
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/layout';
+import { refusalText } from '../../i18n/refusalText';
 import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
 import { QueryState } from '../common/QueryState';
 import { Skeleton } from '../common/Skeleton';
 import { PlaceRow } from './PlaceRow';
@@ -17,11 +18,14 @@ export function PlaceResults({ search, typed, near, onChoose }) {
     </View>
   );
 
+  if (search.error?.code === 'LINK_WITHOUT_POINT')
+    return <Notice text={refusalText(search.error)} style={styles.link} />;
+
   return (
     <QueryState query={search} skeleton={skeleton}>
       {(places) =>
         places.length === 0 ? (
-          <EmptyState icon={MapPinOff} title={t('places.none', { text: typed })} text={t('places.noneText')} />
+          <EmptyState title={t('places.none', { text: typed })} text={t('places.noneText')} />
         ) : (
           <View
             role="group"
@@ -38,4 +42,7 @@ export function PlaceResults({ search, typed, near, onChoose }) {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: space.md, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  skeleton: { gap: space.md, paddingVertical: space.sm },
+  link: { marginVertical: space.sm },
+});

@@ -9,7 +9,7 @@ export function RecentPlaces({ places, onChoose, disabled }) {
     <View role="group" aria-label={t('places.recent')}>
       {places.map((place) => (
         <PlaceRow
-          key={`${place.lat} ${place.lng}`}
+          key={`${place.label} ${place.lat} ${place.lng}`}
           place={place}
           icon={History}
           disabled={disabled}

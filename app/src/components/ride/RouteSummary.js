@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
+import { placeAddress, placeName } from '../../utils/placeName';
 import { AppText } from '../common/AppText';
 
 /** A booking's or a draft's places, in order, joined by a line. */
@@ -23,6 +24,7 @@ export function RouteSummary({ trip: { pickup, stops, drop, placesHidden } }) {
     <View>
       {points.map(({ place, name, color }, index) => {
         const isLast = index === points.length - 1;
+        const details = placeAddress(place);
         return (
           <View key={name} style={styles.point}>
             <View style={styles.rail}>
@@ -30,10 +32,10 @@ export function RouteSummary({ trip: { pickup, stops, drop, placesHidden } }) {
               {!isLast && <View style={styles.line} />}
             </View>
             <View style={[styles.words, !isLast && styles.spaced]}>
-              <AppText variant="strong">{place.label}</AppText>
-              {place.address && place.address !== place.label ? (
+              <AppText variant="strong">{placeName(place)}</AppText>
+              {details ? (
                 <AppText variant="caption" color={colors.textMuted}>
-                  {place.address}
+                  {details}
                 </AppText>
               ) : null}
             </View>

@@ -15,23 +15,26 @@ import { placeColors } from '../../constants/mapColors';
 import { iconOfPlace } from '../../constants/placeIcons';
 import { usePin } from '../../hooks/usePin';
 import { usePlaceChoice } from '../../hooks/usePlaceChoice';
+import { placeAddress, placeName } from '../../utils/placeName';
 
-/** Takes PlaceSearch's params. */
+/** Takes PlaceSearch's params, with the `address` that was typed there and the `area` to start in, if any. */
 export function PickOnMapScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const { field } = params;
-  const pin = usePin(field);
+  const { area, address, ...asked } = params;
+  const { field } = asked;
+  const pin = usePin(params);
   const choice = usePlaceChoice(params);
-  const [name, setName] = useState('');
+  const [text, setText] = useState(address ?? '');
   const [isNaming, setIsNaming] = useState(false);
   const isUnserved = field === 'pickup' && !pin.city;
 
   function confirm() {
     const place = pin.place.data;
+    const typed = text.trim();
     // Under the rider's own name for it, the driver still needs ours.
-    const named = name.trim() && { label: name.trim(), address: `${place.label}, ${place.address}` };
-    const missing = choice.choose(field, { ...place, ...named });
-    if (missing) navigation.popTo('PlaceSearch', { ...params, field: missing });
+    const own = address ? { address: typed } : { label: typed, address: `${place.label}, ${place.address}` };
+    const missing = choice.choose(field, { ...place, ...(typed && own) });
+    if (missing) navigation.popTo('PlaceSearch', { ...asked, field: missing });
   }
 
   return (
@@ -60,25 +63,31 @@ export function PickOnMapScreen({ navigation, route: { params } }) {
         />
       }
     >
+      {area && <Notice tone="warning" text={t('places.pinInArea')} />}
       <View aria-live="polite" style={styles.place}>
         {isUnserved ? (
           <Notice tone="danger" text={t('refusal.NOT_SERVICED')} />
         ) : (
           <QueryState query={pin.place} skeleton={<Skeleton height={52} />}>
             {(place) => (
-              <ListRow testID="pinned" icon={iconOfPlace(place)} title={place.label} subtitle={place.address} />
+              <ListRow
+                testID="pinned"
+                icon={iconOfPlace(place)}
+                title={placeName(place)}
+                subtitle={placeAddress(place)}
+              />
             )}
           </QueryState>
         )}
       </View>
       <TextField
-        label={t('places.pinName')}
-        placeholder={t('places.pinNameExample')}
-        value={name}
-        onChangeText={setName}
+        label={t(address ? 'places.pinAddress' : 'places.pinName')}
+        placeholder={address ? undefined : t('places.pinNameExample')}
+        value={text}
+        onChangeText={setText}
         onFocus={() => setIsNaming(true)}
         onBlur={() => setIsNaming(false)}
-        maxLength={LIMITS.placeLabel}
+        maxLength={address ? LIMITS.placeAddress : LIMITS.placeLabel}
       />
     </MapScreen>
   );
