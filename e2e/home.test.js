@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { formatMoney } from '../core/money.js';
 import { signInToDemo, startTestDemo } from '../demo/test/startTestDemo.js';
-import { HOUR } from '../test-support/movableClock.js';
-import { bid, rideAt, schedule } from '../test-support/rides.js';
+import { HOUR, MINUTE } from '../test-support/movableClock.js';
+import { bid, claim, rideAt, schedule } from '../test-support/rides.js';
 import { PLACES } from '../test-support/samples.js';
 import { waitFor } from '../test-support/waitFor.js';
 import { confirmButton, UNHURRIED } from './support/auction.js';
@@ -23,6 +23,7 @@ import {
   settledMapNames,
 } from './support/planning.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
+import { translator } from './support/translator.js';
 
 const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
@@ -149,17 +150,22 @@ browserTest('offline, booking is disabled with a notice until the network is bac
 });
 
 browserTest(
-  'from Home a recent place is booked in four taps',
+  'Home offers recent and saved places, and a saved one is booked in four taps',
   async (tools) => {
     const { server } = tools;
     const { rider, page } = await openHome(tools);
     await button(page, 'Where to?').click();
     await choosePlace(page, 'Drop', 'Bandra');
     await classCard(page, 'sedan').waitFor();
+    await rider.put('/me/places/work', PLACES.dadarStation);
+    await rider.put('/me/places/home', PLACES.andheri);
     await page.reload();
     await page.getByRole('button', { name: /^Pickup: / }).waitFor();
 
-    await placeRows(page).filter({ hasText: 'Bandra' }).click();
+    await placeRows(page).filter({ hasText: 'Bandra' }).waitFor();
+    await button(page, 'Home').waitFor();
+    await saveScreenshot(page, 'state saved places');
+    await button(page, 'Work').click();
     await button(page, 'See offers').click();
     await bid(server, await openBookingOf(rider), await server.dispatch.addDriver());
     await page.getByTestId('offer').click();
@@ -167,7 +173,7 @@ browserTest(
 
     await heading(page, 'Your driver is on the way').waitFor();
     const [booking] = await rider.get('/bookings');
-    assert.match(booking.drop.label, /Bandra/);
+    assert.equal(booking.drop.label, PLACES.dadarStation.label);
   },
   UNHURRIED,
 );
@@ -194,4 +200,34 @@ browserTest('Home keeps the live trip and its SOS, an unpaid trip and an upcomin
   await button(page, 'Close').click();
   await page.getByRole('button', { name: /^On trip/ }).click();
   await heading(page, 'On trip').waitFor();
+});
+
+browserTest('Home shows both of two live rides', async ({ server, open }) => {
+  const rider = await server.signIn({ name: 'Asha' });
+  const ahead = await schedule(server, rider, { scheduledAt: server.clock.iso(31 * MINUTE) });
+  await server.advance(2 * MINUTE);
+  await claim(server, ahead, await server.dispatch.addDriver({ carClass: ahead.carClass }));
+  await rideAt(server, 'on_trip', { rider });
+  const page = await open({ rider });
+  await heading(page, 'On trip').waitFor();
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: /^On trip/ }).waitFor();
+  await page.getByRole('button', { name: /^Driver assigned · pickup at/ }).waitFor();
+  await saveScreenshot(page, 'state two rides');
+});
+
+browserTest('in Hindi at 320 px "Where to?" is clear of the buttons, and the console stays quiet', async (tools) => {
+  const logged = [];
+  const before = (page) => page.on('console', (message) => logged.push(message.text()));
+  const { page } = await openHome(tools, { language: 'hi', viewport: { width: 320, height: 568 }, before });
+  const t = await translator('hi');
+  await saveScreenshot(page, 'state home hindi narrow');
+  const [prompt, later, now] = await Promise.all(
+    ['home.prompt.local', 'common.bookLater', 'common.bookNow'].map((key) => button(page, t(key)).boundingBox()),
+  );
+  assert.ok(prompt.y + prompt.height < Math.min(later.y, now.y) - 12);
+  assert.deepEqual(
+    logged.filter((text) => text.includes('BackHandler')),
+    [],
+  );
 });

@@ -114,15 +114,19 @@ browserTest(
 );
 
 browserTest(
-  'a return that is not after its start is refused beside the field',
+  'a return is asked for after its start, and one too early is refused beside the field with the earliest time',
   async (tools) => {
     const { page, rider } = await openLater(tools, { tripType: 'Outstation', drop: 'Pune' });
     await radio(page, 'Return').click();
-    await pickTime(page, RETURN, { Date: 'Fri, 7 Mar', Hour: '6 pm', Minute: ':00' });
+    assert.equal(await page.getByRole('group', { name: RETURN }).count(), 0);
     await button(page, 'Choose a time').click();
 
+    await pickTime(page, RETURN, { Date: 'Fri, 7 Mar', Hour: '6 pm', Minute: ':00' });
     await pickTime(page, PICKUP, { Date: 'Fri, 7 Mar', Hour: '6 pm', Minute: ':00' });
-    await page.getByRole('group', { name: RETURN }).getByText('The return must be after').waitFor();
+    await page
+      .getByRole('group', { name: RETURN })
+      .getByText(/The earliest is Fri, 7 Mar, \d+:\d\d pm/)
+      .waitFor();
     assert.ok(await button(page, 'Continue').isDisabled());
     await saveScreenshot(page, 'state return too early');
 

@@ -62,7 +62,8 @@ async function bookNow({ server, rider, page }, carClass, fare) {
 async function bookLater({ server, rider, page }, carClass, fareMode, amount) {
   await classCard(page, carClass, 'radio').check();
   await button(page, 'Choose a time').click();
-  await named(page, 'radio', fareMode).getByText(amount, { exact: true }).click();
+  if (fareMode) await named(page, 'radio', fareMode).getByText(amount, { exact: true }).click();
+  else assert.equal(await page.getByRole('radio', { name: /fare/i }).count(), 0);
   await button(page, 'Continue').click();
   await button(page, `Confirm · ${amount}`).click();
   await heading(page, 'Trips').waitFor();
@@ -126,7 +127,7 @@ browserTest('a full-day SUV rental later, within its package: the SUV’s own pa
   await requote(trip, named(trip.page, 'radio', 'Full day'));
   assert.equal((await quotedFare(trip, 'suv')).estimate, price);
 
-  const booking = await bookLater(trip, 'suv', 'Exact fare', formatMoney(price));
+  const booking = await bookLater(trip, 'suv', null, formatMoney(price));
   await expectFinalFare(trip, booking, meterOf(80, 480), price);
 });
 

@@ -1,4 +1,8 @@
-import { useChoicesStore } from '../store/choicesStore';
+import { useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../store/connectionStore';
+import { useDraftStore } from '../store/draftStore';
+import { useBusinessProfile } from '../store/resources/account';
 import { useSessionStore } from '../store/sessionStore';
 import { choiceOf } from '../utils/paymentChoices';
 import { usePromoCheck } from './usePromoCheck';
@@ -6,18 +10,52 @@ import { usePromoCheck } from './usePromoCheck';
 const usualPayment = ({ defaultPayment, defaultWalletId }) =>
   choiceOf(defaultPayment, defaultPayment === 'wallet' ? defaultWalletId : null);
 
-/** The rider's payment mode, promo code and business switch, and in `body` the same as the server takes them. */
-export function useChoices(cityId) {
-  const { payment: chosen, promoText, isBusiness } = useChoicesStore();
-  const user = useSessionStore((state) => state.user);
-  const payment = chosen ?? usualPayment(user ?? { defaultPayment: 'cash' });
-  const promoCheck = usePromoCheck(promoText, cityId);
+/** A typed code is never passed over: it is applied, or the rider removes it. */
+function promoProblem({ checking, unanswered, invalid }) {
+  if (checking) return 'confirm.checkingCode';
+  if (unanswered) return 'confirm.whyNot.codeUnchecked';
+  return invalid ? 'confirm.whyNot.codeInvalid' : null;
+}
 
-  const body = {
-    paymentMethod: payment.paymentMethod,
-    walletId: payment.walletId ?? undefined,
-    promoCode: promoCheck.promo?.code,
-    isBusiness,
+/**
+ * The draft's choices for a search (a Booking) or a ride for later (its quote), to give to <Choices>.
+ * `body` is the same as the server takes them, and `whyNot` says why they cannot be sent yet, if so.
+ */
+export function useChoices(route) {
+  const { t } = useTranslation();
+  const { payment: chosen, promoText, isBusiness, passenger, change } = useDraftStore();
+  const user = useSessionStore((state) => state.user);
+  const online = useOnline();
+  const business = useBusinessProfile().data;
+  const payment = chosen ?? usualPayment(user ?? { defaultPayment: 'cash' });
+  const promoCheck = usePromoCheck(promoText, route.cityId);
+
+  // A search can be opened from Home while the draft is of another trip.
+  const [search] = useState(route.status === 'searching' ? route : null);
+  useLayoutEffect(() => {
+    const draft = useDraftStore.getState();
+    if (search && draft.bookingId !== search.id) draft.takeUp(search);
+  }, [search]);
+
+  const problem = [
+    !online && 'common.needsNetwork',
+    promoProblem(promoCheck),
+    isBusiness && business === null && 'confirm.whyNot.noBusiness',
+  ].find(Boolean);
+
+  return {
+    ...{ payment, promoText, isBusiness, passenger, business, promoCheck, choose: change },
+    promo: promoCheck.promo,
+    whyNot: problem && t(problem),
+    body: {
+      paymentMethod: payment.paymentMethod,
+      walletId: payment.walletId ?? undefined,
+      promoCode: promoCheck.promo?.code,
+      isBusiness,
+      passenger: passenger ?? undefined,
+    },
+    /** Give it any refusal of `body`: a code that was valid a moment ago is then checked again. */
+    onRefusal: ({ code }) =>
+      promoCheck.promo && ['PROMO_INVALID', 'FARE_CHANGED'].includes(code) && promoCheck.recheck(),
   };
-  return { payment, promoText, isBusiness, promoCheck, promo: promoCheck.promo, body };
 }

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDraftStore } from '../store/draftStore';
 import { currentPosition, useRiderPosition } from '../store/locationStore';
-import { useOpenBookings } from '../store/resources/bookings';
 import { useCities, useCityAt } from '../store/resources/service';
-import { setupScreenFor } from '../utils/setupScreenFor';
+import { setupScreenFor, tripTypeTo } from '../utils/setupScreenFor';
 import { useRiderPickup } from './useRiderPickup';
 
 function whereaboutsOf({ city, point, cities, status }) {
@@ -30,18 +29,14 @@ export function useHome() {
   }, [locate, stopLocating]);
   useRiderPickup();
 
-  // A typed pickup was for the ride now under way; the next one starts from wherever the rider then is.
-  const driverId = useOpenBookings().live?.driverId;
-  useEffect(() => {
-    if (driverId) change({ pickupFollowsRider: true });
-  }, [driverId, change]);
-
   function startTrip(mode, drop = null) {
+    // A saved place is offered under every tab, and where it lies settles the kind of trip.
+    const type = drop && city ? tripTypeTo(city, drop) : tripType;
     reset();
     setMode(mode);
-    change({ drop });
-    const next = setupScreenFor(tripType);
-    const alone = tripType === 'rental';
+    change({ drop, tripType: type });
+    const next = setupScreenFor(type);
+    const alone = type === 'rental';
     const wantsDrop = !alone && !drop;
     // While the phone is still finding the rider, the drop is asked for first.
     const pickupInSight = whereabouts === 'served' || whereabouts === 'locating';

@@ -15,5 +15,6 @@ export function usePromoCheck(typed, cityId) {
   // A code made of dots reads as another path, whose answer is no promo.
   const promo = answered && query.isSuccess && query.data.code === code ? query.data : null;
   const unanswered = answered && query.error?.retryable ? query.error : null;
-  return { promo, checking, unanswered, invalid: answered && !promo && !unanswered, recheck: query.refetch };
+  const invalid = answered && !promo && !unanswered;
+  return { promo, checking, unanswered, invalid, reason: query.error?.reason ?? 'unknown', recheck: query.refetch };
 }

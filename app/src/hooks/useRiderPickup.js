@@ -1,21 +1,30 @@
+import { metresBetween } from '@citycab/core/geo.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDraftStore } from '../store/draftStore';
 import { currentPosition, useRiderPosition } from '../store/locationStore';
 import { usePlaceAt } from '../store/resources/places';
 import { useCityAt } from '../store/resources/service';
 
+// A place's name still fits this close to it.
+const NAME_REACH_M = 150;
+
 /** Keeps the draft's pickup where the rider is, but only while this screen is on top: a quoted trip must not drift. */
 export function useRiderPickup() {
+  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isFollowing = useDraftStore((draft) => draft.pickupFollowsRider) && isFocused;
   const position = useRiderPosition((location) => (isFollowing ? currentPosition(location) : null));
   const city = useCityAt(position);
-  const here = usePlaceAt(city && position).data;
-  const isOutside = Boolean(position && !city);
+  const { data: here, isError } = usePlaceAt(city && position);
 
   useEffect(() => {
-    if (here) useDraftStore.setState({ pickup: here });
-    else if (isOutside) useDraftStore.setState({ pickup: null });
-  }, [here, isOutside]);
+    if (!position) return;
+    const { pickup, change } = useDraftStore.getState();
+    const { lat, lng } = position;
+    if (here) change({ pickup: here });
+    else if (city && isError) change({ pickup: { lat, lng, label: t('home.unnamedPickup'), address: city.name } });
+    else if (!city || (pickup && metresBetween(pickup, position) > NAME_REACH_M)) change({ pickup: null });
+  }, [position, city, here, isError, t]);
 }

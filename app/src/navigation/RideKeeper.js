@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { useKeepRideNews } from '../hooks/useKeepRideNews';
 import { useProfile } from '../store/resources/account';
 import { useBooking, useKeepOpenBookings, useOpenBookings } from '../store/resources/bookings';
 import { useKeepPastTrips } from '../store/resources/trips';
@@ -22,6 +23,7 @@ export function RideKeeper() {
   const heardFromServer = query.isFetchedAfterMount && query.isSuccess && !query.isFetching;
   const resumed = useRef(false);
   useKeepPastTrips();
+  useKeepRideNews();
 
   useEffect(() => {
     if (!heardFromServer || resumed.current) return;

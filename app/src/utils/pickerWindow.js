@@ -20,6 +20,10 @@ export const returnWindow = (start) => ({ earliest: start + MINUTE_MS, latest: s
 
 export const nearestIn = ({ earliest, latest }, instant) => Math.min(latest, Math.max(earliest, instant));
 
+export const isIn = (window, instant) => nearestIn(window, instant) === instant;
+
+export const isoOf = (instant) => new Date(instant).toISOString();
+
 /** A quarter hour with some slack, so that it is still bookable after a few minutes on Confirm. */
 export const suggestedPickup = ({ earliest }) => roundUp(earliest + QUARTER_MS, QUARTER_MS);
 

@@ -1,23 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useOpenBookings } from '../../store/resources/bookings';
+import { useUnpaidBookings } from '../../store/resources/trips';
+import { screenForBooking } from '../../utils/screenForBooking';
 import { RefusalNotice } from '../common/RefusalNotice';
 
-const CHANGE_TIME = { title: 'confirm.changeTime', go: (navigation) => navigation.goBack() };
-const REMEDIES = {
-  SCHEDULE_OUT_OF_RANGE: CHANGE_TIME,
-  RETURN_TOO_EARLY: CHANGE_TIME,
-  BUSINESS_PROFILE_MISSING: { title: 'confirm.addProfile', go: (navigation) => navigation.navigate('BusinessProfile') },
-};
-
-/** Why the booking `action` failed, with the way to put it right. */
-export function BookingRefusal({ action: { error, reset }, onRetry }) {
-  const { t } = useTranslation();
+function useRemedy(code) {
   const navigation = useNavigation();
-  const remedy = REMEDIES[error?.code];
+  const { live } = useOpenBookings();
+  const [unpaid] = useUnpaidBookings();
+  const open = (booking, title) => booking && { title, go: () => navigation.navigate(...screenForBooking(booking)) };
+
+  return {
+    ACTIVE_BOOKING_EXISTS: open(live, 'plan.openRide'),
+    UNPAID_TRIPS: open(unpaid, 'plan.payNow'),
+    TOO_MANY_UPCOMING: { title: 'confirm.seeTrips', go: () => navigation.navigate('Trips') },
+    BUSINESS_PROFILE_MISSING: { title: 'confirm.addProfile', go: () => navigation.navigate('BusinessProfile') },
+  }[code];
+}
+
+/** Why a search or a booking `action` failed, with the way to put it right. `onChangeTime` leads to its times. */
+export function BookingRefusal({ action: { error, reset }, onRetry, onChangeTime }) {
+  const { t } = useTranslation();
+  const isAboutTime = ['SCHEDULE_OUT_OF_RANGE', 'RETURN_TOO_EARLY'].includes(error?.code);
+  const usual = useRemedy(error?.code);
+  const remedy = isAboutTime && onChangeTime ? { title: 'confirm.changeTime', go: onChangeTime } : usual;
 
   function putRight() {
     reset();
-    remedy.go(navigation);
+    remedy.go();
   }
 
   return (

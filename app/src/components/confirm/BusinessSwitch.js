@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import { useTranslation } from 'react-i18next';
-import { useBusinessProfile } from '../../store/resources/account';
 import { Notice } from '../common/Notice';
 import { SwitchRow } from '../common/SwitchRow';
 
-export function BusinessSwitch({ value, onChange, disabled }) {
+export function BusinessSwitch({ value, profile, onChange, disabled }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: profile } = useBusinessProfile();
 
   return (
     <>

@@ -1,43 +1,98 @@
 import { LIMITS } from '@citycab/core/limits.js';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../../constants/colors';
-import { space } from '../../constants/layout';
+import { radius, size, space } from '../../constants/layout';
 import { formatMoney } from '../../utils/format';
-import { RefusalNotice } from '../common/RefusalNotice';
-import { TextField } from '../common/TextField';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { fieldStyles } from '../common/fieldStyles';
+import { IconButton } from '../common/IconButton';
+import { Row } from '../common/Row';
 
-export function PromoField({ value, onChange, check: { promo, checking, invalid, unanswered, recheck }, disabled }) {
+function verdictOn({ promo, invalid, reason, unanswered }, t) {
+  if (promo) {
+    const text = t('confirm.promoApplied', { ...promo, cap: formatMoney(promo.maxDiscount) });
+    return { text, color: colors.successText, role: 'status' };
+  }
+  if (!invalid && !unanswered) return null;
+  const text = invalid ? t([`confirm.promoRefused.${reason}`, 'refusal.PROMO_INVALID']) : t('confirm.promoUnchecked');
+  return { text, color: colors.dangerText, role: 'alert' };
+}
+
+/** A row as tall as its neighbours, so that all the choices fit the first screen. */
+export function PromoField({ value, onChange, check, disabled }) {
   const { t } = useTranslation();
-  const applied = promo && t('confirm.promoApplied', { ...promo, cap: formatMoney(promo.maxDiscount) });
+  const [focused, setFocused] = useState(false);
+  const verdict = verdictOn(check, t);
 
   return (
-    <>
-      <TextField
-        label={t('confirm.promoCode')}
-        placeholder={t('confirm.optional')}
-        value={value}
-        onChangeText={onChange}
-        readOnly={disabled}
-        maxLength={LIMITS.promoCode}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        error={invalid ? t('refusal.PROMO_INVALID') : undefined}
-        hint={checking ? t('confirm.checkingCode') : applied}
-        right={
-          promo && (
-            <View style={styles.tick}>
-              <CircleCheck size={20} color={colors.successText} />
-            </View>
-          )
-        }
-      />
-      <RefusalNotice error={unanswered} onRetry={recheck} />
-    </>
+    <View>
+      <Row gap={space.md} style={styles.row}>
+        <View style={styles.icon}>
+          <TicketPercent size={20} color={colors.primary} />
+        </View>
+        <View style={[fieldStyles.box, styles.box, focused && fieldStyles.focused, check.invalid && fieldStyles.wrong]}>
+          <TextInput
+            aria-label={t('confirm.promoCode')}
+            aria-invalid={check.invalid}
+            placeholder={t('confirm.promoCode')}
+            placeholderTextColor={colors.textMuted}
+            value={value}
+            onChangeText={onChange}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            readOnly={disabled}
+            maxLength={LIMITS.promoCode}
+            maxFontSizeMultiplier={2}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+            style={[fieldStyles.input, styles.input]}
+          />
+          {value !== '' && (
+            <IconButton
+              icon={X}
+              color={colors.textMuted}
+              label={t('confirm.removeCode')}
+              disabled={disabled}
+              onPress={() => onChange('')}
+            />
+          )}
+        </View>
+      </Row>
+      {verdict && (
+        <AppText variant="caption" color={verdict.color} role={verdict.role} style={styles.verdict}>
+          {verdict.text}
+        </AppText>
+      )}
+      {check.unanswered && (
+        <Row wrap style={styles.verdict}>
+          <Button compact variant="secondary" title={t('common.retry')} onPress={() => check.recheck()} />
+          <Button compact variant="ghost" title={t('confirm.withoutCode')} onPress={() => onChange('')} />
+        </Row>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ tick: { paddingRight: space.lg } });
+const ICON = 40;
+
+const styles = StyleSheet.create({
+  row: { minHeight: size.button },
+  icon: {
+    width: ICON,
+    height: ICON,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  box: { flex: 1, minHeight: size.target },
+  input: { flex: 1, minHeight: size.target, paddingHorizontal: space.md },
+  verdict: { marginLeft: ICON + space.md, marginBottom: space.xs },
+});

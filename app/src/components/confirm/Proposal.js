@@ -44,7 +44,12 @@ export function Proposal({ offer, lostOffer, promo, onTake }) {
           </AppText>
         </View>
       </Row>
-      <Button compact title={t('confirm.take')} onPress={() => onTake(offer)} />
+      <Button
+        compact
+        title={t('confirm.take')}
+        meaning={`${offer.driverId} ${payable} ${offer.etaMin}`}
+        onPress={() => onTake(offer)}
+      />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
-import { formatMoney } from '../../utils/format';
+import { packageRows } from '../../utils/packageRows';
 import { DetailTable } from '../common/DetailTable';
 import { FareTerms } from '../plan/FareTerms';
 import { PickupNote } from '../plan/PickupNote';
@@ -12,18 +12,13 @@ export function TripDetails({ trip, route, tariff }) {
   const { t } = useTranslation();
   const city = useCity(route.cityId);
   const { tripType, outstationKind, returnAt } = trip;
-  const isRental = tripType === 'rental';
   const isOutstation = tripType === 'outstation';
 
   const rows = [
     isOutstation && { label: t('tripType.outstation'), value: t(`outstationKind.${outstationKind}`) },
     isOutstation &&
       outstationKind === 'return' && { label: t('confirm.returnAt'), value: formatCityDateTime(returnAt, city) },
-    isRental && { label: t(`packageKind.${tariff.kind}`), value: t('confirm.includes', tariff) },
-    isRental && {
-      label: t('confirm.beyond'),
-      value: t('confirm.extraRates', { km: formatMoney(tariff.extraKm), hour: formatMoney(tariff.extraHour) }),
-    },
+    ...(tripType === 'rental' ? packageRows(tariff) : []),
   ];
 
   return (

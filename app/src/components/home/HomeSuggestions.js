@@ -1,11 +1,11 @@
 import { CAR_CLASSES } from '@citycab/core/carClasses.js';
-import { cityAt } from '@citycab/core/geo.js';
 import { LIMITS } from '@citycab/core/limits.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { isSameSpot, useRecentPlacesStore } from '../../store/recentPlacesStore';
+import { tripTypeTo } from '../../utils/setupScreenFor';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { RecentPlaces } from '../places/RecentPlaces';
@@ -16,8 +16,7 @@ const SHOWN = 3;
 /** The recent places that suit this trip type from here; with none, what the trip type is. */
 export function HomeSuggestions({ tripType, city, pickup, disabled, onChoose }) {
   const { t } = useTranslation();
-  const suits = (place) =>
-    tripType === (cityAt([city], place) ? 'local' : 'outstation') && !(pickup && isSameSpot(pickup, place));
+  const suits = (place) => tripType === tripTypeTo(city, place) && !(pickup && isSameSpot(pickup, place));
   const places = useRecentPlacesStore((recent) => recent.places).filter(suits);
 
   if (places.length > 0) {

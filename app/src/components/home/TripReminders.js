@@ -2,16 +2,21 @@ import { hasDriver } from '@citycab/core/bookingStates.js';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CarFront from 'lucide-react-native/icons/car-front';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
+import { useChange } from '../../store/changes';
 import { useOpenBookings } from '../../store/resources/bookings';
+import { acceptOffer } from '../../store/resources/requests';
 import { useCity } from '../../store/resources/service';
 import { useUnpaidBookings } from '../../store/resources/trips';
-import { formatCityDateTime } from '../../utils/cityTime';
+import { useRideNews } from '../../store/rideNewsStore';
+import { formatCityDateTime, formatCityTime } from '../../utils/cityTime';
 import { formatMoney } from '../../utils/format';
+import { rideNotification } from '../../utils/rideNotification';
 import { screenForBooking } from '../../utils/screenForBooking';
 import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Row';
@@ -34,23 +39,59 @@ function Reminder({ booking, fill = colors.primaryTint, children, ...row }) {
   );
 }
 
-/** The trips that want the rider's attention: the live one with its SOS, the next booked ahead, and one unpaid. */
+function LiveReminder({ booking }) {
+  const { t } = useTranslation();
+  const city = useCity(booking.cityId);
+  const { status, scheduledAt } = booking;
+  const inDoubt = useChange(acceptOffer, { subject: booking.id }).busy && status === 'searching';
+  const title = t(inDoubt ? 'doubt.heading' : `bookingStatus.${status}`);
+  const isAhead = scheduledAt && status !== 'on_trip';
+
+  return (
+    <Reminder
+      booking={booking}
+      icon={CarFront}
+      title={isAhead ? `${title} · ${t('home.pickupAt', { time: formatCityTime(scheduledAt, city) })}` : title}
+    >
+      {hasDriver(status) && <SosButton compact booking={booking} />}
+    </Reminder>
+  );
+}
+
+function NewsReminder({ booking, previous }) {
+  const navigation = useNavigation();
+  const [title] = rideNotification(booking, previous);
+  return (
+    <Reminder
+      booking={booking}
+      icon={CircleAlert}
+      tint={colors.dangerText}
+      fill={colors.dangerTint}
+      title={title}
+      onPress={() => navigation.navigate('Tracking', { bookingId: booking.id })}
+    />
+  );
+}
+
+/** The trips that want the rider's attention: any gone wrong, the live ones, one unpaid, and the next booked ahead. */
 export function TripReminders() {
   const { t } = useTranslation();
   const {
-    live,
+    liveRides,
     upcoming: [next],
   } = useOpenBookings();
+  const news = useRideNews();
   const [unpaid] = useUnpaidBookings();
   const nextCity = useCity(next?.cityId);
 
   return (
     <>
-      {live && (
-        <Reminder booking={live} icon={CarFront} title={t(`bookingStatus.${live.status}`)}>
-          {hasDriver(live.status) && <SosButton compact booking={live} />}
-        </Reminder>
-      )}
+      {Object.entries(news).map(([id, item]) => (
+        <NewsReminder key={id} {...item} />
+      ))}
+      {liveRides.map((booking) => (
+        <LiveReminder key={booking.id} booking={booking} />
+      ))}
       {unpaid && (
         <Reminder
           booking={unpaid}

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { useStartSearch } from '../../hooks/useStartSearch';
+import { useSearchAgain } from '../../hooks/useStartSearch';
 import { useOnline } from '../../store/connectionStore';
-import { tripOf, useDraftStore } from '../../store/draftStore';
+import { useDraftStore } from '../../store/draftStore';
 import { setupScreenFor } from '../../utils/setupScreenFor';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
-import { RefusalNotice } from '../common/RefusalNotice';
 import { Screen } from '../common/Screen';
+import { BookingRefusal } from '../confirm/BookingRefusal';
 import { RouteSummary } from '../ride/RouteSummary';
 
 /** A booking that ended with no ride, and the two ways on. Unless given other words, it speaks of a search. */
@@ -17,12 +17,12 @@ export function SearchOver({ booking, heading, title, text }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const searchAgain = useStartSearch({ replace: true });
+  const searchAgain = useSearchAgain();
   const ending = booking.status === 'cancelled' ? 'cancelled' : 'timedOut';
 
   function bookLater() {
     const draft = useDraftStore.getState();
-    draft.loadFromBooking(booking);
+    draft.takeUp(booking);
     draft.setMode('later');
     navigation.popTo(setupScreenFor(booking.tripType));
   }
@@ -32,14 +32,19 @@ export function SearchOver({ booking, heading, title, text }) {
       title={heading ?? t('offers.title')}
       footer={
         <>
-          <RefusalNotice error={searchAgain.error} />
+          <BookingRefusal action={searchAgain} />
           <Button
             title={t('common.searchAgain')}
             busy={searchAgain.busy}
-            disabled={!online}
-            onPress={() => searchAgain.run({ ...tripOf(booking), carClasses: booking.carClasses })}
+            disabledReason={!online && t('common.needsNetwork')}
+            onPress={() => searchAgain.run(booking)}
           />
-          <Button variant="secondary" title={t('common.bookLater')} disabled={!online} onPress={bookLater} />
+          <Button
+            variant="secondary"
+            title={t('common.bookLater')}
+            disabled={!online || searchAgain.busy}
+            onPress={bookLater}
+          />
         </>
       }
     >

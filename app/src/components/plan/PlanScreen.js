@@ -1,10 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useOpenBookings } from '../../store/resources/bookings';
 import { formatDistance, formatDuration } from '../../utils/format';
-import { screenForBooking } from '../../utils/screenForBooking';
 import { Button } from '../common/Button';
-import { RefusalNotice } from '../common/RefusalNotice';
+import { BookingRefusal } from '../confirm/BookingRefusal';
 import { RouteMap } from '../map/RouteMap';
 import { MapScreen } from './MapScreen';
 
@@ -19,15 +16,7 @@ function titleOf({ draft, quote }, t) {
 /** The frame of the three set-up screens: the trip on the map, its details, and the step to offers or to a time. */
 export function PlanScreen({ plan, children }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { live } = useOpenBookings();
-  const { draft, city, quote, search } = plan;
-
-  const openRide = live &&
-    search.error?.code === 'ACTIVE_BOOKING_EXISTS' && {
-      title: t('plan.openRide'),
-      onPress: () => navigation.navigate(...screenForBooking(live)),
-    };
+  const { draft, city, quote, search, whyNot } = plan;
   const nextStep = draft.mode === 'now' ? 'plan.seeOffers' : 'plan.chooseTime';
 
   return (
@@ -45,13 +34,8 @@ export function PlanScreen({ plan, children }) {
       )}
       footer={
         <>
-          <RefusalNotice error={search.error} onRetry={search.retry} action={openRide || undefined} />
-          <Button
-            title={t(quote.data && plan.carClasses.length === 0 ? 'plan.chooseClass' : nextStep)}
-            busy={search.busy}
-            disabled={!plan.canProceed}
-            onPress={plan.proceed}
-          />
+          <BookingRefusal action={search} onRetry={whyNot ? undefined : plan.proceed} />
+          <Button title={t(nextStep)} busy={search.busy} disabledReason={whyNot && t(whyNot)} onPress={plan.proceed} />
         </>
       }
     >

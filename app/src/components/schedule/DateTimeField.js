@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { DateTimeControl } from './DateTimeControl';
 
 /** A date and time on the city's clocks. Whatever a picker lets through, `onChange` gets only instants in `range`. */
-export function DateTimeField({ label, value, range, city, hint, error, onChange }) {
+export function DateTimeField({ label, value, range, city, hint, error, refusal, onChange }) {
   const { t } = useTranslation();
   const [moved, setMoved] = useState(null);
 
@@ -25,8 +25,16 @@ export function DateTimeField({ label, value, range, city, hint, error, onChange
   return (
     <View role="group" aria-label={label} style={styles.field}>
       <AppText variant="label">{label}</AppText>
-      <DateTimeControl label={label} value={value} range={range} city={city} wrong={Boolean(error)} onPick={pick} />
-      {problem ? (
+      <DateTimeControl
+        label={label}
+        value={value}
+        range={range}
+        city={city}
+        wrong={Boolean(error || refusal)}
+        onPick={pick}
+      />
+      {refusal}
+      {problem && !refusal ? (
         <AppText variant="caption" color={error ? colors.dangerText : colors.warningText} role="alert">
           {problem}
         </AppText>

@@ -9,7 +9,7 @@ import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 import { Tick } from '../plan/Tick';
 
-export function FareModePicker({ fare, isRental, value, onChange }) {
+export function FareModePicker({ fare, value, onChange }) {
   const { t } = useTranslation();
   const amounts = { exact: formatMoney(fare.estimate), estimate: formatFareRange(fare.low, fare.high) };
 
@@ -31,7 +31,7 @@ export function FareModePicker({ fare, isRental, value, onChange }) {
             <AppText variant="heading">{amounts[mode]}</AppText>
           </Row>
           <AppText variant="caption" color={colors.textMuted}>
-            {t(`schedule.${isRental ? 'explainedForRental' : 'explained'}.${mode}`)}
+            {t(`schedule.explained.${mode}`)}
           </AppText>
         </Touchable>
       ))}

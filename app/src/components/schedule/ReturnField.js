@@ -1,22 +1,23 @@
-import { canReturn } from '@citycab/core/schedule.js';
 import { useTranslation } from 'react-i18next';
 import { useDraftStore } from '../../store/draftStore';
-import { returnWindow } from '../../utils/pickerWindow';
+import { isoOf, returnWindow } from '../../utils/pickerWindow';
+import { QuoteRefusal } from '../plan/QuoteRefusal';
 import { DateTimeField } from './DateTimeField';
 
-/** When the draft's return trip heads home, given when it `startsAt`. */
-export function ReturnField({ startsAt, city }) {
+/** When a return trip heads home, given when it `startsAt`. The `quote` says if that is too early. */
+export function ReturnField({ returnAt, startsAt, city, quote }) {
   const { t } = useTranslation();
-  const { returnAt, change } = useDraftStore();
-  const value = Date.parse(returnAt);
+  const change = useDraftStore((draft) => draft.change);
   return (
     <DateTimeField
       label={t('outstation.returnAt')}
-      value={value}
+      value={Date.parse(returnAt)}
       range={returnWindow(startsAt)}
       city={city}
-      error={!canReturn(value, startsAt) && t('refusal.RETURN_TOO_EARLY')}
-      onChange={(instant) => change({ returnAt: new Date(instant).toISOString() })}
+      refusal={isReturnRefused(quote) && <QuoteRefusal error={quote.error} />}
+      onChange={(instant) => change({ returnAt: isoOf(instant) })}
     />
   );
 }
+
+export const isReturnRefused = ({ error, isFetching }) => error?.field === 'returnAt' && !isFetching;

@@ -16,6 +16,9 @@ export default {
       outstation: 'To another town, one way or return.',
     },
     to: 'To {{place}}',
+    pickupAt: 'pickup at {{time}}',
+    unnamedPickup: 'Pin on the map',
+    saved: { home: 'Home', work: 'Work' },
     upcoming: 'Upcoming: {{time}}',
     unpaid: '{{amount}} to pay',
     paymentPending: 'Confirming your payment of {{amount}}',
@@ -46,6 +49,8 @@ export default {
     mode: { now: 'Now', later: 'Later' },
     classes: { now: 'Tick one or more', later: 'Choose one' },
     openRide: 'Open that ride',
+    payNow: 'Pay now',
+    whyNot: { pricing: 'Getting the fares…', noFares: 'This trip has no fares yet' },
     seeOffers: 'See offers',
     chooseTime: 'Choose a time',
     chooseClass: 'Choose a class',
@@ -85,7 +90,11 @@ export default {
     addStop: 'Add a stop',
     removeStop: 'Remove stop {{number}}, {{place}}',
   },
-  outstation: { kind: 'One way or return', returnAt: 'Return time' },
+  outstation: {
+    datesNext: 'These fares are for a return on the same day. Next you choose when you leave, then when you come back.',
+    kind: 'One way or return',
+    returnAt: 'Return time',
+  },
   schedule: {
     title: 'Schedule',
     pickupTime: 'Pickup time',
@@ -95,6 +104,7 @@ export default {
     hour: 'Hour',
     minute: 'Minute',
     part: '{{label}}: {{part}}',
+    changeTime: 'Change the time to go on',
     tooEarly: 'The earliest is {{time}}, so we set that.',
     tooLate: 'The latest is {{time}}, so we set that.',
     fare: 'How to price it',
@@ -102,10 +112,6 @@ export default {
     explained: {
       exact: 'Locked now, whatever the traffic, unless you change the route.',
       estimate: 'You pay for the metered distance and time, so it can be less or more.',
-    },
-    explainedForRental: {
-      exact: 'The package price is locked now. Only extra km and hours are added.',
-      estimate: 'Billed by the meter at the end: the package, plus any extra km and hours.',
     },
   },
   fareTerms: {

@@ -16,6 +16,9 @@ export default {
       outstation: 'दूसरे शहर तक, एक तरफ़ या आना-जाना।',
     },
     to: '{{place}} तक',
+    pickupAt: 'पिकअप {{time}}',
+    unnamedPickup: 'नक्शे पर पिन',
+    saved: { home: 'घर', work: 'दफ़्तर' },
     upcoming: 'आगामी: {{time}}',
     unpaid: '{{amount}} देना बाकी है',
     paymentPending: '{{amount}} के भुगतान की पुष्टि हो रही है',
@@ -46,6 +49,8 @@ export default {
     mode: { now: 'अभी', later: 'बाद में' },
     classes: { now: 'एक या ज़्यादा चुनें', later: 'एक चुनें' },
     openRide: 'वह राइड खोलें',
+    payNow: 'अभी भुगतान करें',
+    whyNot: { pricing: 'किराये निकाल रहे हैं…', noFares: 'इस यात्रा का किराया अभी नहीं मिला' },
     seeOffers: 'ऑफ़र देखें',
     chooseTime: 'समय चुनें',
     chooseClass: 'श्रेणी चुनें',
@@ -84,7 +89,11 @@ export default {
     addStop: 'स्टॉप जोड़ें',
     removeStop: 'स्टॉप {{number}} हटाएँ, {{place}}',
   },
-  outstation: { kind: 'एक तरफ़ या आना-जाना', returnAt: 'वापसी का समय' },
+  outstation: {
+    datesNext: 'ये किराये उसी दिन लौटने के हैं। आगे आप जाने का, फिर लौटने का समय चुनेंगे।',
+    kind: 'एक तरफ़ या आना-जाना',
+    returnAt: 'वापसी का समय',
+  },
   schedule: {
     title: 'समय तय करें',
     pickupTime: 'पिकअप का समय',
@@ -94,6 +103,7 @@ export default {
     hour: 'घंटा',
     minute: 'मिनट',
     part: '{{label}}: {{part}}',
+    changeTime: 'आगे बढ़ने के लिए समय बदलें',
     tooEarly: 'सबसे पहला समय {{time}} है, इसलिए वही रखा है।',
     tooLate: 'सबसे आखिरी समय {{time}} है, इसलिए वही रखा है।',
     fare: 'किराया कैसे तय हो',
@@ -101,10 +111,6 @@ export default {
     explained: {
       exact: 'अभी तय, ट्रैफ़िक जैसा भी हो, जब तक आप रास्ता न बदलें।',
       estimate: 'मीटर की दूरी और समय के हिसाब से, इसलिए कम या ज़्यादा हो सकता है।',
-    },
-    explainedForRental: {
-      exact: 'पैकेज का दाम अभी तय। सिर्फ़ अतिरिक्त किमी और घंटे जुड़ेंगे।',
-      estimate: 'अंत में मीटर से: पैकेज, और अतिरिक्त किमी व घंटे।',
     },
   },
   fareTerms: {

@@ -5,12 +5,13 @@ import { Screen } from '../../components/common/Screen';
 import { OfferBoard } from '../../components/offers/OfferBoard';
 import { OfferSkeletons } from '../../components/offers/OfferSkeletons';
 import { SearchCountdown } from '../../components/offers/SearchCountdown';
+import { SearchInDoubt } from '../../components/offers/SearchInDoubt';
 import { SearchOver } from '../../components/offers/SearchOver';
 import { StopSearchDialog } from '../../components/offers/StopSearchDialog';
 import { useSearch } from '../../hooks/useSearch';
 import { useSearchGuard } from '../../hooks/useSearchGuard';
-import { useWidenSearch } from '../../hooks/useWidenSearch';
-import { finishBooking } from './finishBooking';
+import { useWidenSearch } from '../../hooks/useStartSearch';
+import { finishBooking } from '../../utils/finishBooking';
 
 function Offers({ bookingId, navigation }) {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ function Offers({ bookingId, navigation }) {
   }, [phase, navigation, bookingId]);
 
   function content() {
+    if (phase === 'unknown' || (phase === 'over' && widen.unknown)) return <SearchInDoubt booking={booking} />;
     if (phase === 'over' && !widen.busy && !guard.isEnding) return <SearchOver booking={booking} />;
     if (phase !== 'open') {
       return (

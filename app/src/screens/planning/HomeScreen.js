@@ -11,13 +11,16 @@ import { Row } from '../../components/common/Row';
 import { Segmented } from '../../components/common/Segmented';
 import { Skeleton } from '../../components/common/Skeleton';
 import { HomeSuggestions } from '../../components/home/HomeSuggestions';
+import { SavedPlaceChips } from '../../components/home/SavedPlaceChips';
 import { ServedCities } from '../../components/home/ServedCities';
 import { TripPrompt } from '../../components/home/TripPrompt';
 import { TripReminders } from '../../components/home/TripReminders';
+import { UnsettledChanges } from '../../components/home/UnsettledChanges';
 import { RouteMap } from '../../components/map/RouteMap';
 import { SideMenu } from '../../components/menu/SideMenu';
 import { MapScreen } from '../../components/plan/MapScreen';
 import { space } from '../../constants/layout';
+import { useNarrowScreen } from '../../hooks/screenRoom';
 import { useHome } from '../../hooks/useHome';
 import { useOnline } from '../../store/connectionStore';
 
@@ -25,11 +28,19 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const [menuOpen, setMenuOpen] = useState(false);
   const offline = !useOnline();
+  const isNarrow = useNarrowScreen();
   const home = useHome();
   const { city, pickup, tripType, startTrip } = home;
 
   const bookButton = (mode, title, variant) => (
-    <Button title={t(title)} variant={variant} disabled={offline} onPress={() => startTrip(mode)} style={styles.book} />
+    <Button
+      title={t(title)}
+      variant={variant}
+      compact={isNarrow}
+      disabled={offline}
+      onPress={() => startTrip(mode)}
+      style={styles.book}
+    />
   );
 
   return (
@@ -44,6 +55,7 @@ export function HomeScreen() {
         </Row>
       }
     >
+      <UnsettledChanges />
       <TripReminders />
       <Segmented
         label={t('home.tripType')}
@@ -58,6 +70,7 @@ export function HomeScreen() {
         onEditPickup={home.editPickup}
         onStart={() => startTrip('now')}
       />
+      {city && <SavedPlaceChips pickup={pickup} disabled={offline} onChoose={(drop) => startTrip('now', drop)} />}
       {city ? (
         <HomeSuggestions
           {...{ tripType, city, pickup }}
@@ -76,5 +89,5 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  book: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingHorizontal: space.md },
+  book: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingHorizontal: space.sm },
 });

@@ -1,39 +1,40 @@
 import { OUTSTATION_KINDS } from '@citycab/core/kinds.js';
-import { canReturn } from '@citycab/core/schedule.js';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
 import { Segmented } from '../../components/common/Segmented';
 import { DraftRoute } from '../../components/places/DraftRoute';
 import { ClassPicker } from '../../components/plan/ClassPicker';
+import { ModeRow } from '../../components/plan/ModeRow';
 import { PlanScreen } from '../../components/plan/PlanScreen';
-import { ReturnField } from '../../components/schedule/ReturnField';
+import { StopList } from '../../components/plan/StopList';
+import { isReturnRefused, ReturnField } from '../../components/schedule/ReturnField';
+import { colors } from '../../constants/colors';
 import { usePickupWindow } from '../../hooks/clock';
 import { useTripPlan } from '../../hooks/useTripPlan';
-import { serverNow } from '../../services/serverClock';
-import { suggestedReturn } from '../../utils/pickerWindow';
 
 export function OutstationSetupScreen() {
   const { t } = useTranslation();
   const plan = useTripPlan();
-  const { draft, city } = plan;
-  // A ride for later gets its start on the next screen, which checks the return again.
-  const { earliest: startsAt } = usePickupWindow();
-  const isReturn = draft.outstationKind === 'return';
-  const returnsInTime = !isReturn || canReturn(Date.parse(draft.returnAt), startsAt);
-
-  const setKind = (outstationKind) =>
-    draft.change({ outstationKind, returnAt: draft.returnAt ?? new Date(suggestedReturn(serverNow())).toISOString() });
+  const { draft, trip, city, quote } = plan;
+  const { earliest } = usePickupWindow();
 
   return (
-    <PlanScreen plan={{ ...plan, canProceed: plan.canProceed && returnsInTime }}>
+    <PlanScreen plan={plan}>
       <DraftRoute />
+      {draft.stops.length > 0 && <StopList stops={draft.stops} onChange={(stops) => draft.change({ stops })} />}
       <Segmented
         label={t('outstation.kind')}
         options={OUTSTATION_KINDS.map((value) => ({ value, label: t(`outstationKind.${value}`) }))}
         value={draft.outstationKind}
-        onChange={setKind}
+        onChange={(outstationKind) => draft.change({ outstationKind })}
       />
-      {isReturn && <ReturnField startsAt={startsAt} city={city} />}
-      <ClassPicker plan={plan} />
+      {trip.returnAt && <ReturnField returnAt={trip.returnAt} startsAt={earliest} city={city} quote={quote} />}
+      {draft.outstationKind === 'return' && draft.mode === 'later' && (
+        <AppText variant="caption" color={colors.textMuted}>
+          {t('outstation.datesNext')}
+        </AppText>
+      )}
+      {isReturnRefused(quote) ? <ModeRow draft={draft} /> : <ClassPicker plan={plan} />}
     </PlanScreen>
   );
 }

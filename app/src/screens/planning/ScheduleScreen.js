@@ -10,20 +10,21 @@ import { CarArt } from '../../components/ride/CarArt';
 import { RouteSummary } from '../../components/ride/RouteSummary';
 import { DateTimeField } from '../../components/schedule/DateTimeField';
 import { FareModePicker } from '../../components/schedule/FareModePicker';
-import { ReturnField } from '../../components/schedule/ReturnField';
+import { PackagePrice } from '../../components/schedule/PackagePrice';
+import { isReturnRefused, ReturnField } from '../../components/schedule/ReturnField';
 import { useSchedule } from '../../hooks/useSchedule';
 import { formatCityDateTime } from '../../utils/cityTime';
 
 export function ScheduleScreen() {
   const { t } = useTranslation();
   const schedule = useSchedule();
-  const { draft, city, fare, startsAt } = schedule;
+  const { draft, city, quote, fare, startsAt, returnAt, isBookable, whyNot } = schedule;
   const [carClass] = draft.carClasses;
 
   return (
     <Screen
       title={t('schedule.title')}
-      footer={<Button title={t('common.continue')} disabled={!schedule.canProceed} onPress={schedule.proceed} />}
+      footer={<Button title={t('common.continue')} disabledReason={whyNot && t(whyNot)} onPress={schedule.proceed} />}
     >
       <Card>
         <AppText variant="title" aria-live="polite">
@@ -35,23 +36,23 @@ export function ScheduleScreen() {
           range={schedule.range}
           city={city}
           hint={t('schedule.window', { city: city?.name })}
-          error={!schedule.isBookable && t('refusal.SCHEDULE_OUT_OF_RANGE')}
+          error={!isBookable && t('refusal.SCHEDULE_OUT_OF_RANGE')}
           onChange={schedule.setStart}
         />
-        {schedule.hasReturn && <ReturnField startsAt={startsAt} city={city} />}
+        {returnAt && <ReturnField {...{ returnAt, startsAt, city, quote }} />}
       </Card>
-      <QueryState query={schedule.quote} skeleton={<Skeleton height={190} />}>
-        {() =>
-          fare && (
-            <FareModePicker
-              fare={fare}
-              isRental={draft.tripType === 'rental'}
-              value={draft.fareMode}
-              onChange={(fareMode) => draft.change({ fareMode })}
-            />
-          )
-        }
-      </QueryState>
+      {isBookable && !isReturnRefused(quote) && (
+        <QueryState query={quote} skeleton={<Skeleton height={190} />}>
+          {() =>
+            fare &&
+            (draft.tripType === 'rental' ? (
+              <PackagePrice fare={fare} />
+            ) : (
+              <FareModePicker fare={fare} value={draft.fareMode} onChange={(fareMode) => draft.change({ fareMode })} />
+            ))
+          }
+        </QueryState>
+      )}
       <Card>
         {carClass && (
           <Row wrap>

@@ -9,6 +9,7 @@ import { watchBooking, watchForSilence } from '../../services/realtime';
 import { serverNow } from '../../services/serverClock';
 import { defineChange } from '../changes';
 import { useConnectionStore } from '../connectionStore';
+import { useDraftStore } from '../draftStore';
 import { knownOffers, reconcileOffers } from '../offersStore';
 import { followDriver, rememberPing } from '../pingStore';
 
@@ -185,6 +186,9 @@ export function useKeepOpenBookings() {
 export const cancelBooking = defineChange({
   name: 'cancelBooking',
   call: (bookingId) => ({ url: `/bookings/${bookingId}/cancel` }),
-  onAnswer: rememberBooking,
+  onAnswer(booking) {
+    rememberBooking(booking);
+    if (useDraftStore.getState().bookingId === booking.id) useDraftStore.getState().giveUp();
+  },
   onRefusal: (_, bookingId) => refreshBooking(bookingId),
 });

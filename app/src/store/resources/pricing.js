@@ -1,6 +1,5 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { api } from '../../services/api';
-import { tripOf } from '../draftStore';
 
 const KEPT_UNSEEN_MS = 60_000;
 
@@ -15,9 +14,8 @@ const quoteQuery = (trip) => ({
   gcTime: KEPT_UNSEEN_MS,
 });
 
-/** The server's distance, route and fares for a draft. It waits until the draft has what a quote needs. */
-export function useQuote(draft) {
-  const trip = tripOf(draft);
+/** The server's distance, route and fares for a trip. It waits until the trip has what a quote needs. */
+export function useQuote(trip) {
   return useQuery({
     ...quoteQuery(trip),
     enabled: isComplete(trip),
