@@ -5,7 +5,7 @@ import { accept, rideAt, walkUpTrip } from '../../test-support/rides.js';
 import { LOCAL_TRIP } from '../../test-support/samples.js';
 import { has, refuses, times } from './support/checks.js';
 import { operationsOf } from './support/openApi.js';
-import { cancel, chargesTo, reload } from './support/riders.js';
+import { cancel, chargesTo, pay, reload } from './support/riders.js';
 import { serverSuite } from './support/serverSuite.js';
 
 const SEARCH = { ...LOCAL_TRIP, mode: 'now', carClasses: ['sedan'] };
@@ -18,6 +18,11 @@ serverSuite('an Idempotency-Key', (server) => {
     const { booking, offer } = await rideAt(server, status, { rider });
     const effects = async () => (await reload(rider, booking)).version - booking.version;
     return { id: booking.id, body: body ?? { offerId: offer.id }, effects };
+  }
+
+  function askingRider(call) {
+    server.gateways.payment.asksRider = true;
+    return call().finally(() => (server.gateways.payment.asksRider = false));
   }
 
   // Each prepares a call, and tells how to count its effects. A second effect would show as a count or a refusal.
@@ -71,6 +76,28 @@ serverSuite('an Idempotency-Key', (server) => {
       },
     ],
     ['/wallets', '', (rider) => ({ body: { provider: 'Play Wallet' }, effects: () => lengthOf(rider, '/wallets') })],
+    [
+      '/wallets/{id}/confirm',
+      '',
+      async (rider) => {
+        const { id } = await askingRider(() => rider.post('/wallets', { provider: 'Play Wallet' }));
+        const code = server.gateways.payment.codeFor(rider.phone);
+        return { id, body: { code }, effects: () => lengthOf(rider, '/wallets') };
+      },
+    ],
+    [
+      '/payments/{id}/cancel',
+      '',
+      async (rider) => {
+        const { booking } = await rideAt(server, 'completed', { rider });
+        const { id } = await askingRider(() =>
+          pay(rider, booking, 'bharat_qr', { qr: 'upi://pay?pa=testcab@example' }),
+        );
+        const failures = async () =>
+          (await reload(rider, booking)).payments.filter(({ status }) => status === 'failed');
+        return { id, body: {}, effects: async () => (await failures()).length };
+      },
+    ],
     [
       '/sos',
       '',
