@@ -254,6 +254,30 @@ confirmTest(
   },
 );
 
+browserTest(
+  'Confirm names who pays for a business trip, and the booking agrees',
+  async ({ server, open }) => {
+    for (const [companies, words, payer] of [
+      [[], `You pay; invoiced to ${BUSINESS.company}`, 'rider'],
+      [[BUSINESS.gstin], /Company account/i, 'company'],
+    ]) {
+      server.gateways.payment.companiesOf = () => companies;
+      const { rider, offer, now } = await startAuction(server);
+      await rider.put('/me/business', BUSINESS);
+      await offer(swift);
+      const page = await open({ rider });
+      await cardOf(page, swift).click();
+      await page.getByRole('switch', { name: /Book for business/ }).click();
+      await shownText(page, words).waitFor();
+      await saveScreenshot(page, `confirm ${payer} pays`);
+      await confirmButton(page).click();
+      await tracking(page).waitFor();
+      assert.equal((await now()).payer, payer);
+    }
+  },
+  UNHURRIED,
+);
+
 confirmTest('offline, Confirm is disabled until the network is back', async ({ page }) => {
   await page.context().setOffline(true);
   await confirmButton(page).and(page.locator(':disabled')).waitFor();

@@ -175,7 +175,7 @@ browserTest('a rider who has moved is picked up there, even if the spot cannot b
   const { rider, page } = await openHome(tools);
   await page.route('**/places/reverse*', busy);
   await moveTo(page, PLACES.dadarStation);
-  await pickupRow(page, 'Pin on the map').waitFor();
+  await pickupRow(page, 'Pinned location').waitFor();
   await button(page, 'Where to?').click();
   await choosePlace(page, 'Drop', 'Colaba');
   await button(page, 'See offers').click();

@@ -26,7 +26,13 @@ browserTest(
     await cannotTell(page).waitFor();
     await saveScreenshot(page, 'confirm unknown');
 
-    await page.evaluate((later) => (Date.now = () => later + performance.now()), Date.parse(booking.searchExpiresAt));
+    await page.evaluate(
+      (ms) => {
+        const { now } = Date;
+        Date.now = () => now() + ms;
+      },
+      Date.parse(booking.searchExpiresAt) - Date.parse(booking.createdAt),
+    );
     await button(page, 'Back').click();
     await heading(page, 'Checking your booking').waitFor();
     await saveScreenshot(page, 'offers unknown');

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../store/connectionStore';
 import { useDraftStore } from '../store/draftStore';
 import { useBusinessProfile } from '../store/resources/account';
+import { refreshBalances } from '../store/resources/payments';
 import { useSessionStore } from '../store/sessionStore';
 import { choiceOf } from '../utils/paymentChoices';
+import { usePayer } from './usePaymentOptions';
 import { usePromoCheck } from './usePromoCheck';
 
 const usualPayment = ({ defaultPayment, defaultWalletId }) =>
@@ -27,6 +29,7 @@ export function useChoices(route) {
   const user = useSessionStore((state) => state.user);
   const online = useOnline();
   const business = useBusinessProfile().data;
+  const { payer } = usePayer(isBusiness);
   const payment = chosen ?? usualPayment(user ?? { defaultPayment: 'cash' });
   const promoCheck = usePromoCheck(promoText, route.cityId);
 
@@ -41,10 +44,11 @@ export function useChoices(route) {
     !online && 'common.needsNetwork',
     promoProblem(promoCheck),
     isBusiness && business === null && 'confirm.whyNot.noBusiness',
+    !payer && 'confirm.whyNot.checkingPayer',
   ].find(Boolean);
 
   return {
-    ...{ payment, promoText, isBusiness, passenger, business, promoCheck, choose: change },
+    ...{ payment, promoText, isBusiness, passenger, business, payer, promoCheck, choose: change },
     promo: promoCheck.promo,
     whyNot: problem && t(problem),
     body: {
@@ -52,10 +56,13 @@ export function useChoices(route) {
       walletId: payment.walletId ?? undefined,
       promoCode: promoCheck.promo?.code,
       isBusiness,
+      payer,
       passenger: passenger ?? undefined,
     },
-    /** Give it any refusal of `body`: a code that was valid a moment ago is then checked again. */
-    onRefusal: ({ code }) =>
-      promoCheck.promo && ['PROMO_INVALID', 'FARE_CHANGED'].includes(code) && promoCheck.recheck(),
+    /** Give it any refusal of `body`, so that what was true a moment ago is looked up again. */
+    onRefusal({ code }) {
+      if (promoCheck.promo && ['PROMO_INVALID', 'FARE_CHANGED'].includes(code)) promoCheck.recheck();
+      if (['COMPANY_NOT_LISTED', 'WALLET_NOT_LINKED'].includes(code)) refreshBalances();
+    },
   };
 }

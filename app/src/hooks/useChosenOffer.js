@@ -26,7 +26,7 @@ function useProposal(bookingId, lostOffer) {
     if (offer && !offer.gone && !replaced) return offer;
     return nearestEqual(
       lostOffer,
-      Object.values(offers).filter(({ gone }) => !gone),
+      Object.values(offers).filter(({ id, gone }) => !gone && id !== lostOffer.id),
     );
   });
   if (proposal && (proposal.id !== pinned?.id || lostOffer.id !== pinned.insteadOf)) {

@@ -1,18 +1,18 @@
 import { metresBetween } from '@citycab/core/geo.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDraftStore } from '../store/draftStore';
 import { currentPosition, useRiderPosition } from '../store/locationStore';
 import { usePlaceAt } from '../store/resources/places';
 import { useCityAt } from '../store/resources/service';
 
+// The server's name for a spot near nothing, which placeName translates.
+const UNNAMED = 'Pinned location';
 // A place's name still fits this close to it.
 const NAME_REACH_M = 150;
 
 /** Keeps the draft's pickup where the rider is, but only while this screen is on top: a quoted trip must not drift. */
 export function useRiderPickup() {
-  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isFollowing = useDraftStore((draft) => draft.pickupFollowsRider) && isFocused;
   const position = useRiderPosition((location) => (isFollowing ? currentPosition(location) : null));
@@ -24,7 +24,7 @@ export function useRiderPickup() {
     const { pickup, change } = useDraftStore.getState();
     const { lat, lng } = position;
     if (here) change({ pickup: here });
-    else if (city && isError) change({ pickup: { lat, lng, label: t('home.unnamedPickup'), address: city.name } });
+    else if (city && isError) change({ pickup: { lat, lng, label: UNNAMED, address: city.name } });
     else if (!city || (pickup && metresBetween(pickup, position) > NAME_REACH_M)) change({ pickup: null });
-  }, [position, city, here, isError, t]);
+  }, [position, city, here, isError]);
 }

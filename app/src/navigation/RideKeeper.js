@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useKeepRideNews } from '../hooks/useKeepRideNews';
+import { takeAwaitedPayment } from '../store/awaitedPayment';
 import { useProfile } from '../store/resources/account';
 import { useBooking, useKeepOpenBookings, useOpenBookings } from '../store/resources/bookings';
 import { useKeepPastTrips } from '../store/resources/trips';
@@ -28,7 +29,8 @@ export function RideKeeper() {
   useEffect(() => {
     if (!heardFromServer || resumed.current) return;
     resumed.current = true;
-    if (live && navigation.getCurrentRoute()?.name === 'Home') navigation.navigate(...screenForBooking(live));
+    const screen = live ? screenForBooking(live) : takeAwaitedPayment();
+    if (screen && navigation.getCurrentRoute()?.name === 'Home') navigation.navigate(...screen);
   }, [heardFromServer, live, navigation]);
 
   const { data: profile } = useProfile();

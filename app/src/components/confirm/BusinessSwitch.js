@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../common/Notice';
 import { SwitchRow } from '../common/SwitchRow';
 
-export function BusinessSwitch({ value, profile, onChange, disabled }) {
+export function BusinessSwitch({ value, profile, payer, onChange, disabled }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -13,7 +13,7 @@ export function BusinessSwitch({ value, profile, onChange, disabled }) {
       <SwitchRow
         icon={Briefcase}
         title={t('confirm.forBusiness')}
-        subtitle={profile?.company}
+        subtitle={profile && value && payer === 'rider' ? t('confirm.youPayForBusiness', profile) : profile?.company}
         {...{ value, onChange, disabled }}
       />
       {value && profile === null && (

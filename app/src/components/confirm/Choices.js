@@ -1,15 +1,25 @@
 import { View } from 'react-native';
+import { CompanyPays } from '../payment/CompanyPays';
 import { PaymentMethodPicker } from '../payment/PaymentMethodPicker';
 import { BusinessSwitch } from './BusinessSwitch';
 import { PassengerRow } from './PassengerRow';
 import { PromoField } from './PromoField';
 
-/** Payment, promo code, business and passenger, from `useChoices`. */
-export function Choices({ choices, locked }) {
-  const { payment, promoText, promoCheck, isBusiness, business, passenger, choose } = choices;
+/** Payment, promo code, business and passenger, from `useChoices`. An `offer` narrows the ways to pay to its cab's. */
+export function Choices({ choices, offer, locked }) {
+  const { payment, promoText, promoCheck, isBusiness, business, payer, passenger, choose } = choices;
   return (
     <View>
-      <PaymentMethodPicker value={payment} onChange={(next) => choose({ payment: next })} disabled={locked} />
+      {payer === 'company' ? (
+        <CompanyPays company={business.company} />
+      ) : (
+        <PaymentMethodPicker
+          value={payment}
+          trip={offer}
+          onChange={(next) => choose({ payment: next })}
+          disabled={locked}
+        />
+      )}
       <PromoField
         value={promoText}
         onChange={(next) => choose({ promoText: next })}
@@ -19,6 +29,7 @@ export function Choices({ choices, locked }) {
       <BusinessSwitch
         value={isBusiness}
         profile={business}
+        payer={payer}
         onChange={(next) => choose({ isBusiness: next })}
         disabled={locked}
       />

@@ -5,6 +5,7 @@ import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
+import { DriverRecord } from '../offers/DriverRecord';
 import { DriverPhoto } from '../ride/DriverPhoto';
 import { RatingBadge } from '../ride/RatingBadge';
 import { CarAndFare } from './CarAndFare';
@@ -24,6 +25,7 @@ export function ChosenOffer({ offer, ...fare }) {
           <AppText variant="caption" color={colors.textMuted}>
             {t('offers.away', { count: offer.etaMin })} · {formatPlate(offer.plate).replaceAll(' ', '\u00a0')}
           </AppText>
+          <DriverRecord record={offer.driverRecord} />
         </View>
       </Row>
     </>

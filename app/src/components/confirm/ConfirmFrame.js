@@ -18,7 +18,19 @@ const MESSAGE_SHARE = 0.5;
  * What must be decided comes first, since an offer lasts half a minute: the car and its amount (`children`), then the
  * choices. The trip and its map follow, and the `messages` and the `button` stay at the bottom.
  */
-export function ConfirmFrame({ trip, route, tariff, price, promise, choices, locked, messages, button, children }) {
+export function ConfirmFrame({
+  trip,
+  route,
+  tariff,
+  price,
+  promise,
+  choices,
+  offer,
+  locked,
+  messages,
+  button,
+  children,
+}) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { pickup, drop, stops } = trip;
@@ -42,13 +54,13 @@ export function ConfirmFrame({ trip, route, tariff, price, promise, choices, loc
       <View style={styles.card}>
         <ConfirmPart first>{children}</ConfirmPart>
         <ConfirmPart tight>
-          <Choices choices={choices} locked={locked} />
+          <Choices choices={choices} offer={offer} locked={locked} />
         </ConfirmPart>
         <ConfirmPart>
           <TripDetails trip={trip} route={route} tariff={tariff} />
         </ConfirmPart>
         <ConfirmPart>
-          <PriceLines price={price} promo={choices.promo} promise={promise} />
+          <PriceLines price={price} promo={choices.promo} payer={choices.payer} promise={promise} />
         </ConfirmPart>
       </View>
       <View style={styles.map}>

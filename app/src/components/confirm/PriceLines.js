@@ -4,7 +4,7 @@ import { AppText } from '../common/AppText';
 import { DetailTable } from '../common/DetailTable';
 
 /** How the amount on the button is made up, and what could still change it. */
-export function PriceLines({ price, promo, promise }) {
+export function PriceLines({ price, promo, payer, promise }) {
   const { t } = useTranslation();
   return (
     <>
@@ -13,7 +13,11 @@ export function PriceLines({ price, promo, promise }) {
           rows={[
             { label: t('confirm.fare'), value: price.fare },
             { label: t('confirm.discount', promo), value: price.discount, color: colors.successText },
-            { label: t('confirm.payable'), value: price.payable, strong: true },
+            {
+              label: t(payer === 'company' ? 'confirm.companyPays' : 'confirm.payable'),
+              value: price.payable,
+              strong: true,
+            },
           ]}
         />
       )}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, size, space } from '../../constants/layout';
 import { useLargeText } from '../../hooks/screenRoom';
+import { placeName } from '../../utils/placeName';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { RouteDot } from '../places/RouteBox';
@@ -19,7 +20,7 @@ export function TripPrompt({ pickup, tripType, disabled, onEditPickup, onStart }
   return (
     <View style={styles.prompt}>
       <Touchable
-        label={pickup ? t('places.change', { field: t('places.field.pickup'), place: pickup.label }) : undefined}
+        label={pickup ? t('places.change', { field: t('places.field.pickup'), place: placeName(pickup) }) : undefined}
         onPress={onEditPickup}
         style={styles.pickup}
       >
@@ -27,7 +28,7 @@ export function TripPrompt({ pickup, tripType, disabled, onEditPickup, onStart }
           <RouteDot field="pickup" />
         </View>
         <AppText color={pickup ? colors.text : colors.textMuted} style={styles.wide}>
-          {pickup?.label ?? t('home.typePickup')}
+          {placeName(pickup) ?? t('home.typePickup')}
         </AppText>
         <Pencil size={16} color={colors.primary} />
       </Touchable>

@@ -16,6 +16,7 @@ import { useUnpaidBookings } from '../../store/resources/trips';
 import { useRideNews } from '../../store/rideNewsStore';
 import { formatCityDateTime, formatCityTime } from '../../utils/cityTime';
 import { formatMoney } from '../../utils/format';
+import { placeName } from '../../utils/placeName';
 import { rideNotification } from '../../utils/rideNotification';
 import { screenForBooking } from '../../utils/screenForBooking';
 import { ListRow } from '../common/ListRow';
@@ -25,7 +26,7 @@ import { SosButton } from '../safety/SosButton';
 function Reminder({ booking, fill = colors.primaryTint, children, ...row }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const place = booking.drop ? t('home.to', { place: booking.drop.label }) : t(`tripType.${booking.tripType}`);
+  const place = booking.drop ? t('home.to', { place: placeName(booking.drop) }) : t(`tripType.${booking.tripType}`);
   return (
     <Row wrap style={[styles.reminder, { backgroundColor: fill }]}>
       <ListRow

@@ -4,6 +4,7 @@ import { refusalText } from '../../i18n/refusalText';
 import { useDraftStore } from '../../store/draftStore';
 import { useCityAt } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
+import { placeName } from '../../utils/placeName';
 import { setupScreenFor } from '../../utils/setupScreenFor';
 import { Notice } from '../common/Notice';
 import { RefusalNotice } from '../common/RefusalNotice';
@@ -32,7 +33,7 @@ export function QuoteRefusal({ error, onRetry }) {
   });
 
   if (stop) {
-    const text = t(`plan.stopRefused.${error.code}`, { number: error.stop + 1, place: stop.label });
+    const text = t(`plan.stopRefused.${error.code}`, { number: error.stop + 1, place: placeName(stop) });
     // A rental has stops in place of a drop, so its last one becomes the drop, and their order is kept.
     const action =
       error.code === 'USE_OUTSTATION'

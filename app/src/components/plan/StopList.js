@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
+import { placeName } from '../../utils/placeName';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
@@ -25,12 +26,12 @@ export function StopList({ stops, onChange }) {
             {index + 1}
           </AppText>
           <AppText variant="strong" style={styles.wide}>
-            {stop.label}
+            {placeName(stop)}
           </AppText>
           <IconButton
             icon={X}
             color={colors.textMuted}
-            label={t('rental.removeStop', { number: index + 1, place: stop.label })}
+            label={t('rental.removeStop', { number: index + 1, place: placeName(stop) })}
             onPress={() => onChange(stops.filter((_, other) => other !== index))}
           />
         </Row>

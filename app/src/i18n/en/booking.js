@@ -37,6 +37,7 @@ export default {
     whyNot: {
       codeInvalid: 'Correct or remove the promo code',
       codeUnchecked: 'The promo code is not checked yet',
+      checkingPayer: 'Checking who pays…',
       noBusiness: 'Add your company’s details first',
     },
     renewedAtTap: 'The driver renewed this offer just as you tapped. Please confirm again.',
@@ -53,6 +54,8 @@ export default {
     promoApplied: '{{code}} applied: {{discountPct}}% off, up to {{cap}}',
     withPromo: 'With {{code}}',
     forBusiness: 'Book for business',
+    youPayForBusiness: 'You pay; invoiced to {{company}}',
+    companyPays: 'Your company pays',
     noBusinessProfile: 'A business trip needs your company’s details.',
     addProfile: 'Add details',
     fare: 'Fare',

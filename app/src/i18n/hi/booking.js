@@ -37,6 +37,7 @@ export default {
     whyNot: {
       codeInvalid: 'प्रोमो कोड सुधारें या हटाएँ',
       codeUnchecked: 'प्रोमो कोड अभी जाँचा नहीं गया',
+      checkingPayer: 'देख रहे हैं कि भुगतान कौन करेगा…',
       noBusiness: 'पहले कंपनी की जानकारी जोड़ें',
     },
     renewedAtTap: 'आपके दबाते ही ड्राइवर ने यह ऑफ़र दोहराया। कृपया फिर से पक्का करें।',
@@ -53,6 +54,8 @@ export default {
     promoApplied: '{{code}} लागू: {{discountPct}}% छूट, {{cap}} तक',
     withPromo: '{{code}} के साथ',
     forBusiness: 'बिज़नेस के लिए बुक करें',
+    youPayForBusiness: 'भुगतान आप करेंगे; बिल {{company}} के नाम',
+    companyPays: 'आपकी कंपनी देगी',
     noBusinessProfile: 'बिज़नेस यात्रा के लिए आपकी कंपनी की जानकारी चाहिए।',
     addProfile: 'जानकारी जोड़ें',
     fare: 'किराया',

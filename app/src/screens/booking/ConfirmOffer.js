@@ -70,12 +70,13 @@ function Terms({ booking, phase, offer, lost, proposal }) {
       price={price}
       promise={booking.tripType === 'rental' ? 'rental' : 'exact'}
       choices={choices}
+      offer={offer}
       locked={busy}
       messages={messages()}
       button={
         <Button
           title={loss ? t('confirm.expired') : t('confirm.button', { amount: price.payable })}
-          meaning={`${offer.driverId} ${price.payable}`}
+          meaning={`${offer.driverId} ${price.payable} ${choices.payer}`}
           busy={busy}
           disabled={Boolean(loss)}
           disabledReason={!loss && choices.whyNot}

@@ -80,7 +80,7 @@ function Terms({ draft, trip, quote, fare }) {
       button={
         <Button
           title={t('confirm.button', { amount: price.payable })}
-          meaning={`${price.payable} ${!busy && twin?.id}`}
+          meaning={`${price.payable} ${choices.payer} ${!busy && twin?.id}`}
           busy={busy}
           disabledReason={whyNot}
           onPress={confirm}
