@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { waitFor } from '../../../test-support/waitFor.js';
+import { bookingFields } from '../../bookings/schemas.js';
 
 const newest = (copies) => copies.reduce((best, copy) => (copy.version > best.version ? copy : best));
 const sortedIds = (offers) => [...new Set(offers.map(({ id }) => id))].sort();
-const recordOf = ({ offers, payments, lastPing, serverTime, ...booking }) => booking;
+
+const fieldsOf = (booking, names) => Object.fromEntries(names.map((name) => [name, booking[name]]));
+const SEEN_WHILE_HIDDEN = ['id', 'version', 'status', 'driverId', 'paymentStatus', 'pickup', 'drop'];
+const recordOf = (booking) => fieldsOf(booking, booking.placesHidden ? SEEN_WHILE_HIDDEN : Object.keys(bookingFields));
+const asRiderSeesIt = (truth) => recordOf(truth.placesHidden ? { ...truth, pickup: null, drop: null } : truth);
 
 /** A rider's app: it joins each booking, fetches it once, and from then on knows only what its socket tells it. */
 export function createPhone(world, session) {
@@ -13,10 +18,11 @@ export function createPhone(world, session) {
   let turn = Promise.resolve();
   const inTurn = (step) => (turn = turn.then(step));
 
-  async function followNewBookings() {
+  // A tagged trip can leave its rider at any moment of a round, so it is followed only between rounds.
+  async function followNewBookings({ betweenRounds }) {
     if (!link) return;
-    for (const { id, userId } of Object.values(world.state.bookings)) {
-      if (userId !== session.user.id || fetched.has(id)) continue;
+    for (const { id, userId, isWalkUp } of Object.values(world.state.bookings)) {
+      if (userId !== session.user.id || fetched.has(id) || (isWalkUp && !betweenRounds)) continue;
       assert.deepEqual(await link.socket.join(id), { ok: true });
       fetched.set(id, { round: world.round, booking: await link.rider.get(`/bookings/${id}`) });
     }
@@ -48,14 +54,14 @@ export function createPhone(world, session) {
         hangUp();
         const rider = server.riderFor(session);
         link = { rider, socket: await rider.connect() };
-        await followNewBookings();
+        await followNewBookings({ betweenRounds: false });
       }),
 
     /** Waits until the phone, if it is online, shows its rider's `bookings` as the server has them. */
     async assertShows(bookings) {
-      await inTurn(followNewBookings);
+      await inTurn(() => followNewBookings({ betweenRounds: true }));
       for (const truth of link ? bookings.filter(({ userId }) => userId === session.user.id) : []) {
-        const wanted = { ...recordOf(truth), offers: sortedIds(truth.offers) };
+        const wanted = { ...asRiderSeesIt(truth), offers: sortedIds(truth.offers) };
         await waitFor(() => isDeepStrictEqual(viewOf(truth), wanted), 'a phone to catch up').catch(() =>
           assert.deepEqual(viewOf(truth), wanted),
         );

@@ -1,22 +1,38 @@
 import assert from 'node:assert/strict';
 import { inspect, isDeepStrictEqual } from 'node:util';
-import { afterCall, bookingsOf, liveOffers, ownMoves } from './referenceModel.js';
+import { bookingsOf, liveOffers } from './modelState.js';
+import { afterCall, offersToAutoAccept, ownMoves } from './referenceModel.js';
 
 const byId = (list, outline) => Object.fromEntries(list.map((item) => [item.id, outline(item)]));
 
-const outline = ({ userId, status, driverId, carClass, quotedFare, amountDue, closesAt, offers, payments }) => ({
-  ...{ userId, status, driverId, carClass, quotedFare, amountDue, closesAt },
+const COMPARED = [
+  ...['userId', 'status', 'driverId', 'reservedId', 'carClass', 'quotedFare', 'amountDue', 'distanceM'],
+  ...['closesAt', 'heardAt', 'taggedBy', 'tagConfirmed', 'hasLeft'],
+];
+
+const outline = ({ offers, payments, ...booking }) => ({
+  ...Object.fromEntries(COMPARED.map((field) => [field, booking[field]])),
   offers: byId(offers, ({ driverId, carClass, fare, expiresAt }) => ({ driverId, carClass, fare, expiresAt })),
   payments: payments.map(({ method, amount, status }) => ({ method, amount, status })),
 });
 
 const outlineOfModel = (state, now) =>
-  byId(bookingsOf(state), (booking) => outline({ ...booking, offers: liveOffers(booking, now) }));
+  byId(bookingsOf(state), (booking) =>
+    outline({
+      ...booking,
+      distanceM: booking.route.distanceM,
+      heardAt: booking.driverId && booking.heardAt,
+      offers: liveOffers(booking, now),
+    }),
+  );
 
 const outlineOfServer = (bookings) =>
   byId(bookings, (booking) =>
     outline({
       ...booking,
+      reservedId: booking.reservedDriver?.id ?? null,
+      heardAt: booking.driverId && Date.parse(booking.startedAt ?? booking.assignedAt),
+      hasLeft: booking.leftAt !== null,
       closesAt: Date.parse(booking.searchExpiresAt ?? booking.scheduledAt) || null,
       offers: booking.offers.map((offer) => ({ ...offer, expiresAt: Date.parse(offer.expiresAt) })),
     }),
@@ -31,8 +47,11 @@ export function explainRound(start, { exchanges, instants, bookings }) {
   const wanted = outlineOfServer(bookings);
   const deadEnds = new Set();
 
+  const isAtRest = (state) => bookingsOf(state).every((booking) => offersToAutoAccept(booking, end).length === 0);
+
   function search(state, remaining) {
-    if (remaining.length === 0 && isDeepStrictEqual(outlineOfModel(state, end), wanted)) return state;
+    if (remaining.length === 0 && isAtRest(state) && isDeepStrictEqual(outlineOfModel(state, end), wanted))
+      return state;
     const place = JSON.stringify([remaining, state]);
     if (deadEnds.has(place)) return null;
     deadEnds.add(place);
@@ -47,7 +66,9 @@ export function explainRound(start, { exchanges, instants, bookings }) {
     const allowed = steps.filter(({ next }) => next);
     // A refusal changes nothing, so there is no gain in trying it any later.
     const refusal = allowed.find(({ isRefusal }) => isRefusal);
-    const choices = refusal ? [refusal] : [...allowed, ...[...ownMoves(state, end)].map((next) => ({ next }))];
+    const choices = refusal
+      ? [refusal]
+      : [...allowed, ...[...ownMoves(state, { start, instants })].map((next) => ({ next }))];
     for (const { next, rest = remaining } of choices) {
       const found = search(next, rest);
       if (found) return found;
@@ -59,8 +80,8 @@ export function explainRound(start, { exchanges, instants, bookings }) {
   if (explained) return explained;
 
   const before = outlineOfModel(start, instants[0]);
-  const calls = exchanges.map(({ call: { path, body, key }, answer }) => ({
-    ...{ path, body, key },
+  const calls = exchanges.map(({ call: { method, path, body, key }, answer }) => ({
+    ...{ method, path, body, key },
     answer: answer ? (answer.body.code ?? answer.body.id) : 'lost',
   }));
   const changed = Object.entries(wanted).filter(([id, booking]) => !isDeepStrictEqual(booking, before[id]));

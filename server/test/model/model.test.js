@@ -19,6 +19,8 @@ const MUST_HAPPEN = [
   ...CAR_CLASSES.flatMap((carClass) => [`paid now ${carClass}`, `paid later ${carClass}`]),
   ...['no_driver', 'cancelled', 'declined', 'claim DRIVER_UNAVAILABLE', 'accept OFFER_EXPIRED'],
   ...['bid FARE_OUT_OF_BAND', 'search ACTIVE_BOOKING_EXISTS', 'pay ALREADY_PAID', 'pay PAYMENT_PENDING'],
+  ...['auto-accepted', 'stopAutoAccept done', 'promise DRIVER_UNAVAILABLE', 'withdrawPromise done', 'reroute done'],
+  ...['close done', 'left', 'paid tag', 'tag ALREADY_TAGGED', 'answerTag done', 'giveUp done'],
 ];
 const MAX_EXTRA_SCENARIOS = 100;
 
@@ -79,7 +81,10 @@ onBothDatabases(`riders, drivers and the clock at once, from seed ${SEED}`, (dat
       const { parse } = pg.Connection.prototype;
       t.after(() => Object.assign(pg.Connection.prototype, { parse }));
       pg.Connection.prototype.parse = function parseWithoutLock(query) {
-        return parse.call(this, { ...query, text: query.text.replace(/ for update( skip locked)?/g, '') });
+        return parse.call(this, {
+          ...query,
+          text: query.text.replace(/ for update( of "bookings")?( skip locked)?/g, ''),
+        });
       };
       await assertCaught(await startServers(t, database));
     });

@@ -3,13 +3,13 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { CAR_CLASSES } from '../../../core/carClasses.js';
 import { MINUTE } from '../../../test-support/movableClock.js';
-import { LOCAL_TRIP } from '../../../test-support/samples.js';
+import { LOCAL_TRIP, PLACES } from '../../../test-support/samples.js';
 import { waitFor } from '../../../test-support/waitFor.js';
 import { createPhone } from './createPhone.js';
 import { explainRound } from './explainRound.js';
 import { checkHistory, checkInvariants } from './invariants.js';
+import { bookingsOf, DECLINING_WALLET, EMPTY } from './modelState.js';
 import { planCall } from './planCall.js';
-import { bookingsOf, DECLINING_WALLET, EMPTY } from './referenceModel.js';
 
 // So few that they are always in one another's way.
 const RIDERS = 4;
@@ -34,12 +34,22 @@ async function newRider(server) {
 async function newWorld(servers) {
   const [{ clock, gateways, dispatch }] = servers;
   const riders = await Promise.all(Array.from({ length: RIDERS }, () => newRider(servers[0])));
-  const { fares } = await riders[0].post('/quotes', LOCAL_TRIP);
+  const drops = [LOCAL_TRIP.drop, PLACES.andheri, PLACES.colaba];
+  const quotes = await Promise.all(drops.map((drop) => riders[0].post('/quotes', { ...LOCAL_TRIP, drop })));
   return {
     ...{ servers, clock, riders, gateway: gateways.payment },
     drivers: await Promise.all(FLEET.map((carClass) => dispatch.addDriver({ carClass }))),
-    fares: Object.fromEntries(fares.map((fare) => [fare.carClass, fare])),
-    ...{ state: EMPTY, round: 0, offers: [], roundOfOffer: new Map(), riderCalls: [] },
+    fares: Object.fromEntries(quotes[0].fares.map((fare) => [fare.carClass, fare])),
+    routes: quotes.map(({ distanceM, durationS }, index) => ({ drop: drops[index], distanceM, durationS })),
+    ...{
+      state: EMPTY,
+      round: 0,
+      offers: [],
+      roundOfOffer: new Map(),
+      roundOfReroute: new Map(),
+      riderCalls: [],
+      tappedIds: new Set(),
+    },
   };
 }
 
@@ -50,13 +60,14 @@ async function deliver(world, call, { delivery, server }, exchanges) {
   const rider = world.riders.find(({ user }) => user.id === call.userId);
   function send(index, headers) {
     const caller = rider ? serverAt(world, index).riderFor(rider) : serverAt(world, index).dispatch;
-    return caller.request('POST', call.path, { body: call.body, key: call.key, headers });
+    return caller.request(call.method, call.path, { body: call.body, key: call.key, headers });
   }
   const ask = async (index) => exchanges.push({ call, answer: await send(index) });
 
   if (delivery === 'once') return ask(server);
-  // The model could not name a hailed trip whose answer was lost, so that one is only ever doubled.
-  if (delivery === 'twice' || call.kind === 'hail') return Promise.all([ask(server), ask(server + 1)]);
+  // The model could not name a trip hailed or tagged by a call whose answer was lost, so those are only ever doubled.
+  if (delivery === 'twice' || call.kind === 'hail' || call.kind === 'tag')
+    return Promise.all([ask(server), ask(server + 1)]);
   await assert.rejects(send(server, { [LOSE_ANSWER]: 'yes' }), TypeError);
   // Under a key the two copies are one call, and the second one's answer speaks for both.
   if (!call.key) exchanges.push({ call, answer: null });
@@ -84,10 +95,11 @@ function readBookings(world, atMost) {
 function remember(world, exchanges, count) {
   for (const { call, answer } of exchanges) {
     count('calls');
-    if (call.key) world.riderCalls.push(call);
+    if (call.key && (call.kind !== 'reroute' || answer.status < 300)) world.riderCalls.push(call);
     if (!answer) continue;
     assert.ok(answer.status < 500, `${call.path} answered ${answer.status}`);
     count(`${call.kind} ${answer.body.code ?? 'done'}`);
+    if (call.kind === 'accept' && answer.status < 300) world.tappedIds.add(call.bookingId);
     if (call.kind === 'bid' && answer.status < 300) {
       world.offers.push(answer.body);
       world.roundOfOffer.set(answer.body.id, world.round);
@@ -150,6 +162,9 @@ export async function runScenario(servers, rounds, { count, checksPhones }) {
     for (const booking of bookings) {
       await checkHistory(desk, booking);
       count(booking.status);
+      if (booking.leftAt) count('left');
+      if (booking.offerId && !world.tappedIds.has(booking.id)) count('auto-accepted');
+      if (booking.source !== 'app' && booking.paymentStatus === 'paid') count('paid tag');
       if (booking.paymentStatus === 'paid') count(`paid ${booking.mode} ${booking.carClass}`);
       if (booking.payments.some(({ status }) => status === 'failed')) count('declined');
     }
