@@ -3,6 +3,7 @@ import { loadOperator } from '../server/operator/loadOperator.js';
 import { startFleet } from './fleet/startFleet.js';
 import { startMailServer, startPaymentGateway, startSmsGateway } from './gateways/index.js';
 import { markAsDemo } from './markAsDemo.js';
+import { overhearPins } from './overhearPins.js';
 import { SAMPLE_EMPLOYER_GSTIN, withSampleSupplier } from './sampleCompanies.js';
 import { withSamplePromos } from './samplePromos.js';
 import { addApprovalPage } from './web/approvalPage.js';
@@ -32,13 +33,14 @@ export async function buildDemo({ settings, webRoot, tickMs }) {
   });
   markAsDemo(app, { sms, payments });
   addApprovalPage(app, payments);
+  const askForPin = overhearPins(app);
   addDemoRoutes(app, { getFleet: () => fleet, mails: mail.mails });
 
   return {
     app,
     async startFleet(url) {
       const onError = (error) => app.log.warn({ err: error }, 'a call of the demo fleet failed');
-      fleet = await startFleet({ url, key: settings.dispatchKey, cities: operator.cities, onError, tickMs });
+      fleet = await startFleet({ url, key: settings.dispatchKey, cities: operator.cities, askForPin, onError, tickMs });
     },
     async close() {
       await fleet?.close();

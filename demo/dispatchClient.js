@@ -44,10 +44,12 @@ export function createDispatchClient({ url, key }) {
     sendPings: (pings) => send('POST', '/locations', { pings }),
     openRequests: () => send('GET', '/requests'),
     activeBookings: () => send('GET', '/bookings?active=1'),
+    upcomingRides: () => send('GET', '/upcoming'),
+    reserve: (id, driverId) => send('POST', `/bookings/${id}/reserve`, { driverId }),
     offer: (bid) => send('POST', '/offers', bid),
     claim: (id, driverId) => send('POST', `/bookings/${id}/claim`, { driverId }),
     setStatus: (id, change) => send('POST', `/bookings/${id}/status`, change),
     startTrip: (trip) => send('POST', '/trips', trip),
-    confirmTag: (id, confirmed) => send('POST', `/bookings/${id}/tag`, { confirmed }),
+    confirmTag: (id, userId) => send('POST', `/bookings/${id}/tag`, { confirmed: true, userId }),
   };
 }

@@ -3,10 +3,10 @@ import { somewhereNear } from './paths.js';
 
 const TICKS_TO_DECIDE = 3;
 
-/** The job of taking one scheduled ride. */
-export function createClaiming({ rideRequestId, cityId, pickup, fares, scheduledAt }, { dispatch, roster }) {
-  const driver = roster.takeFree(cityId, fares[0].carClass);
-  driver.position = somewhereNear(pickup, 2000);
+/** The job of taking one scheduled ride, by the driver who promised it if one has. */
+export function createClaiming({ rideRequestId, cityId, pickup, fares, scheduledAt, heldFor }, { dispatch, roster }) {
+  const driver = heldFor ? roster.take(heldFor) : roster.takeFree(cityId, fares[0].carClass);
+  driver.position ??= somewhereNear(pickup, 2000);
   let ticks = 0;
 
   async function tick() {
@@ -14,5 +14,5 @@ export function createClaiming({ rideRequestId, cityId, pickup, fares, scheduled
     await dispatch.claim(rideRequestId, driver.id);
   }
 
-  return { drivers: [driver], tick };
+  return { drivers: [driver], heldFor, tick };
 }

@@ -17,6 +17,12 @@ const LETTERS = 'ABCDEFGHJKMNPRSTV';
 // Women and men take turns in one list, so that the drivers who bid together have different names.
 const FIRST_NAMES = MEN.flatMap((name, index) => (index % 2 ? [name, WOMEN[(index - 1) / 2]] : [name]));
 
+function recordOf(pick) {
+  const trips = pick([4, 60, 140, 310, 520, 880, 1450, 2300]);
+  const share = (percentages) => Math.round((trips * pick(percentages)) / 100);
+  return { trips, cancelled: share([0, 1, 1, 2, 3, 5, 11, 22]), late: share([1, 3, 5, 8, 12, 27]) };
+}
+
 export const driverIdOf = (cityId, carClass, index) =>
   `demo-${cityId}-${index * CAR_CLASSES.length + CAR_CLASSES.indexOf(carClass)}`;
 
@@ -42,6 +48,8 @@ export function madeUpDriver(id) {
       carClass,
       plate: `${STATES[cityId] ?? 'XX'}0${pick('12345')}${pick(LETTERS)}${pick(LETTERS)}${serial}`,
       merchantId: `${id}@example`,
+      checksPin: true,
+      priorRecord: recordOf(pick),
     },
   };
 }

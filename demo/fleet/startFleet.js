@@ -4,6 +4,7 @@ import { createBidding } from './bidding.js';
 import { createClaiming } from './claiming.js';
 import { createDriving } from './driving.js';
 import { madeUpDriver } from './madeUpDriver.js';
+import { createPromising } from './promising.js';
 import { createRoster } from './roster.js';
 import { walkUpTrips } from './walkUpTrips.js';
 
@@ -13,14 +14,15 @@ const TICKS_BETWEEN_CATCH_UPS = 30;
 const LOST_RACES = ['INVALID_STATE', 'DRIVER_UNAVAILABLE'];
 
 /**
- * A simulated fleet that uses the public dispatch API only. Each open request and each trip is a job with
+ * A simulated fleet that uses the public dispatch API only. Each open request, ride booked ahead and trip is a job with
  * `drivers` and a `tick()`, and every `tickMs` each job takes a step and its drivers report where they are.
  */
-export async function startFleet({ url, key, cities, onError, tickMs = 1000 }) {
+export async function startFleet({ url, key, cities, askForPin, onError, tickMs = 1000 }) {
   const dispatch = createDispatchClient({ url, key });
   const roster = createRoster(dispatch);
-  const tools = { dispatch, roster, tickMs };
+  const tools = { dispatch, roster, askForPin, tickMs };
   const requests = new Map();
+  const promises = new Map();
   const trips = new Map();
   const running = new Map();
   const homeCity = cities.find((city) => city.active);
@@ -55,13 +57,19 @@ export async function startFleet({ url, key, cities, onError, tickMs = 1000 }) {
   const step = (job) => runAlone(job, () => (job.isOnline ? job.tick() : comeOnline(job)));
 
   function onRequest(request) {
-    if (requests.has(request.rideRequestId)) return;
+    const known = requests.get(request.rideRequestId);
+    if (known && (known.heldFor ?? null) === request.heldFor) return;
+    end(requests, request.rideRequestId);
+    if (request.heldFor && !madeUpDriver(request.heldFor)) return;
     const job = (request.mode === 'now' ? createBidding : createClaiming)(request, tools);
     requests.set(request.rideRequestId, job);
     step(job);
   }
 
   function onBooking(booking) {
+    if (booking.status !== 'confirmed' || booking.reservedDriver) end(promises, booking.id);
+    else if (!promises.has(booking.id)) promises.set(booking.id, createPromising(booking, tools));
+
     const known = trips.get(booking.id);
     if (known && known.booking.version >= booking.version) return;
     if (!hasDriver(booking.status) || !madeUpDriver(booking.driverId)) end(trips, booking.id);
@@ -86,16 +94,24 @@ export async function startFleet({ url, key, cities, onError, tickMs = 1000 }) {
 
   // Events are lost while the socket is down, and all of them across a restart.
   async function catchUp() {
-    const [hadTrips, hadRequests] = [[...trips.keys()], [...requests.keys()]];
-    const [active, open] = await Promise.all([dispatch.activeBookings(), dispatch.openRequests()]);
-    for (const id of hadTrips) if (!active.some((booking) => booking.id === id)) end(trips, id);
-    for (const id of hadRequests) if (!open.some((request) => request.rideRequestId === id)) end(requests, id);
-    active.forEach(onBooking);
+    const had = [requests, promises, trips].flatMap((jobs) => [...jobs.keys()].map((id) => ({ jobs, id })));
+    const [active, upcoming, open] = await Promise.all([
+      dispatch.activeBookings(),
+      dispatch.upcomingRides(),
+      dispatch.openRequests(),
+    ]);
+    const current = new Map([
+      [requests, open.map(({ rideRequestId }) => rideRequestId)],
+      [promises, upcoming.map(({ id }) => id)],
+      [trips, active.map(({ id }) => id)],
+    ]);
+    for (const { jobs, id } of had) if (!current.get(jobs).includes(id)) end(jobs, id);
+    [...upcoming, ...active].forEach(onBooking);
     open.forEach(onRequest);
   }
 
   function tick() {
-    for (const job of [...requests.values(), ...trips.values()]) step(job);
+    for (const job of [...requests.values(), ...promises.values(), ...trips.values()]) step(job);
     runAlone(sendPings, () => sendPings(roster.online()));
     runAlone(keepCabsToTag, keepCabsToTag);
     if (++ticks % TICKS_BETWEEN_CATCH_UPS === 0) runAlone(catchUp, catchUp);

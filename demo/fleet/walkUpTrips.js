@@ -9,8 +9,9 @@ export function walkUpTrips(city) {
   const farEnd = pickupPoint
     ? place(pickupPoint.name, pickupPoint, city)
     : place(`Outer ${city.name}`, positionAlong([city.center, city.serviceArea[0]], 0.3), city);
+  const sold = (usual) => (city.carClasses.local.includes(usual) ? usual : city.carClasses.local[0]);
   return [
-    { source: 'tagged_street', carClass: 'hatchback', trip: { origin: 'street', pickup: centre, drop: farEnd } },
-    { source: 'tagged_airport', carClass: 'sedan', trip: { origin: 'airport', pickup: farEnd, drop: centre } },
+    { source: 'tagged_street', carClass: sold('hatchback'), trip: { origin: 'street', pickup: centre, drop: farEnd } },
+    { source: 'tagged_airport', carClass: sold('sedan'), trip: { origin: 'airport', pickup: farEnd, drop: centre } },
   ];
 }

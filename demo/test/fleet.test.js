@@ -4,9 +4,10 @@ import { fareOfClass } from '../../core/fares.js';
 import { metresBetween } from '../../core/geo.js';
 import { parsePhone } from '../../core/phone.js';
 import { scheduleWindow } from '../../core/schedule.js';
+import { DAY } from '../../test-support/movableClock.js';
 import { recordingSocket } from '../../test-support/recordingSocket.js';
 import { accept, rentalTrip, schedule, search } from '../../test-support/rides.js';
-import { LOCAL_TRIP } from '../../test-support/samples.js';
+import { LOCAL_TRIP, PLACES } from '../../test-support/samples.js';
 import { waitFor } from '../../test-support/waitFor.js';
 import { startTestDemo } from './startTestDemo.js';
 
@@ -33,6 +34,7 @@ describe('the demo fleet', () => {
       assert.equal(distinct(offers, 'driverName'), 12);
       for (const field of ['fare', 'etaMin', 'carModel']) assert.ok(distinct(offers, field) >= 6, field);
       assert.ok(distinct(offers, 'driverRating') >= 3);
+      assert.ok(new Set(offers.map(({ driverRecord }) => driverRecord?.cancelPct)).size >= 3);
       assert.ok(offers.every(({ fare }) => fare % 100 === 0));
     }
     assert.equal(distinct(everyDriver, 'plate'), 72);
@@ -59,7 +61,8 @@ describe('the demo fleet', () => {
     const socket = await recordingSocket(demo.url, { token: rider.token });
     t.after(() => socket.close());
     await socket.join(id);
-    const { driver } = await accept(rider, offers[0]);
+    const { driver, startPin } = await accept(rider, offers[0]);
+    assert.match(startPin, /^\d{4}$/);
     const done = await rider.until({ id }, isCompleted);
 
     assert.equal(done.finalFare, offers[0].fare);
@@ -81,12 +84,34 @@ describe('the demo fleet', () => {
     assert.ok(finalFare > fareOfClass(booking, carClass).estimate);
   });
 
+  test('follows a change of drop during the ride', async (t) => {
+    const rider = await demo.signIn();
+    const { id } = await book(rider);
+    const socket = await recordingSocket(demo.url, { token: rider.token });
+    t.after(() => socket.close());
+    await socket.join(id);
+    await socket.event('booking:status', { status: 'on_trip' });
+    const { quotedFare } = await rider.post(`/bookings/${id}/route`, { drop: PLACES.colaba });
+
+    assert.equal((await rider.until({ id }, isCompleted)).finalFare, quotedFare);
+    assert.ok(metresBetween(socket.received('ping').at(-1), PLACES.colaba) < 4000);
+  });
+
+  test('promises two rides booked for one time, with a driver each', async () => {
+    const rider = await demo.signIn();
+    const scheduledAt = new Date(Date.now() + DAY).toISOString();
+    const promised = async () =>
+      (await rider.until(await schedule(demo, rider, { scheduledAt }), (ride) => ride.reservedDriver)).reservedDriver;
+    assert.equal(distinct(await Promise.all([promised(), promised()]), 'id'), 2);
+  });
+
   test('claims a scheduled ride once claims open, and waits for its time', async () => {
     const rider = await demo.signIn();
     const scheduledAt = new Date(scheduleWindow(Date.now()).earliest + 10_000).toISOString();
     const booking = await schedule(demo, rider, { scheduledAt, carClass: 'suv' });
+    const { reservedDriver } = await rider.until(booking, (ride) => ride.reservedDriver);
     const { driver } = await rider.until(booking, ({ status }) => status === 'driver_assigned');
-    assert.equal(driver.carClass, 'suv');
+    assert.deepEqual([driver.id, driver.carClass], [reservedDriver.id, 'suv']);
 
     const other = await demo.signIn();
     await other.until(await book(other), isCompleted);
