@@ -37,9 +37,12 @@ function startSearch({ settings, presence, clock }, draft, { rider, body, write 
   const searchExpiresAt = isoTime(Date.parse(draft.createdAt) + settings.searchTtlS * 1000);
   const booking = Object.assign(draft, { searchExpiresAt }, withNearbyDrivers(presence, draft));
   return write(async (tx) => {
-    const { searchId } = await requireStanding(tx, rider);
+    const { searchId, unpaid } = await requireStanding(tx, rider);
     if (searchId) await makeWay(tx, searchId, body, clock.now());
-    return addBooking(tx, booking);
+    addBooking(tx, booking);
+    // The ride that was in the way may have ended since the count, as the last unpaid one allowed.
+    if (unpaid === LIMITS.unpaidTrips - 1) await requireStanding(tx, rider);
+    return booking;
   });
 }
 

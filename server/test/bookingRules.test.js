@@ -56,7 +56,7 @@ serverSuite(
     });
 
     test('dispatch sees the pickup’s note, and the rider’s name as it now is', async () => {
-      const { pickup } = LOCAL_TRIP;
+      const pickup = { ...LOCAL_TRIP.pickup, note: 'Pillar 4' };
       const { rider, booking } = await rideAt(server, 'arriving', { trip: { ...LOCAL_TRIP, pickup } });
       await rider.put('/me', { name: 'Meera' });
       const seen = await server.dispatch.get(`/dispatch/bookings/${booking.id}`);

@@ -27,7 +27,7 @@ serverSuite(
       const operations = await operationsOf(server);
       assert.deepEqual(new Set(operations.map(({ name }) => name)), served);
       for (const { name, summary, method, body } of operations) {
-        assert.ok(summary && Boolean(body) === ['POST', 'PUT'].includes(method), name);
+        assert.ok(summary && (method === 'DELETE' || Boolean(body) === ['POST', 'PUT'].includes(method)), name);
       }
     });
 

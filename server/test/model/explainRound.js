@@ -80,8 +80,8 @@ export function explainRound(start, { exchanges, instants, bookings }) {
   if (explained) return explained;
 
   const before = outlineOfModel(start, instants[0]);
-  const calls = exchanges.map(({ call: { method, path, body, key }, answer }) => ({
-    ...{ method, path, body, key },
+  const calls = exchanges.map(({ call: { verb, path, body, key }, answer }) => ({
+    ...{ verb, path, body, key },
     answer: answer ? (answer.body.code ?? answer.body.id) : 'lost',
   }));
   const changed = Object.entries(wanted).filter(([id, booking]) => !isDeepStrictEqual(booking, before[id]));

@@ -25,7 +25,10 @@ function checkCharges({ gateway, riders }, bookings) {
     ...payments.filter(({ method }) => method === 'cash'),
     ...charges
       .filter(({ status }) => status === 'success')
-      .map(({ reference, amount }) => ({ amount, booking: payments.find(({ id }) => id === reference)?.booking })),
+      .map(({ reference, amount }) => ({
+        amount,
+        booking: payments.find((payment) => payment.reference === reference)?.booking,
+      })),
   ];
   for (const { amount, booking } of collected) {
     assert.equal(amount, booking?.amountDue, 'a trip is charged its amount due');

@@ -28,7 +28,7 @@ const aboutBooking = ({ id, userId }, action, body) => ({
   bookingId: id,
 });
 const byDispatch = ({ id }, action, body) => ({ path: `/dispatch/bookings/${id}/${action}`, body, bookingId: id });
-const deleting = (call) => ({ ...call, method: 'DELETE', key: undefined });
+const deleting = (call) => ({ ...call, verb: 'DELETE', key: undefined });
 const riderOf = ({ riders }, userId) => riders.find(({ user }) => user.id === userId);
 const freeDriver = ({ drivers, state }, { likely }, carClasses = CAR_CLASSES) =>
   likely(drivers, ({ id, carClass }) => !model.isBusy(state, id) && carClasses.includes(carClass));
@@ -206,5 +206,5 @@ const PLANS = {
 /** The call that an intent comes to in this world, or null. */
 export function planCall(world, { kind, dice }) {
   const call = PLANS[kind](world, chooserOf(dice));
-  return call ? { kind, method: 'POST', ...call } : null;
+  return call ? { kind, verb: 'POST', ...call } : null;
 }

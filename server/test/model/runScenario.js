@@ -60,7 +60,7 @@ async function deliver(world, call, { delivery, server }, exchanges) {
   const rider = world.riders.find(({ user }) => user.id === call.userId);
   function send(index, headers) {
     const caller = rider ? serverAt(world, index).riderFor(rider) : serverAt(world, index).dispatch;
-    return caller.request(call.method, call.path, { body: call.body, key: call.key, headers });
+    return caller.request(call.verb, call.path, { body: call.body, key: call.key, headers });
   }
   const ask = async (index) => exchanges.push({ call, answer: await send(index) });
 
