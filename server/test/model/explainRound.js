@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { inspect, isDeepStrictEqual } from 'node:util';
-import { bookingsOf, liveOffers } from './modelState.js';
+import { bookingsOf, isUnderWay, liveOffers } from './modelState.js';
 import { afterCall, offersToAutoAccept, ownMoves } from './referenceModel.js';
 
 const byId = (list, outline) => Object.fromEntries(list.map((item) => [item.id, outline(item)]));
@@ -10,7 +10,11 @@ const COMPARED = [
   ...['closesAt', 'heardAt', 'taggedBy', 'tagConfirmed', 'hasLeft'],
 ];
 
-const outline = ({ offers, payments, ...booking }) => ({
+const choicesOf = ({ promo, wallet }) => ({ promoCode: promo?.code ?? null, wallet });
+
+const outline = ({ offers, payments, autoAccept, ...booking }) => ({
+  ...(isUnderWay(booking) && choicesOf(booking)),
+  autoAccept: autoAccept && { ...choicesOf(autoAccept), limits: [autoAccept.maxFare, autoAccept.maxEtaMin] },
   ...Object.fromEntries(COMPARED.map((field) => [field, booking[field]])),
   offers: byId(offers, ({ driverId, carClass, fare, expiresAt }) => ({ driverId, carClass, fare, expiresAt })),
   payments: payments.map(({ method, amount, status }) => ({ method, amount, status })),

@@ -31,6 +31,7 @@ const BLANK = {
 
 export function change(state, id, changes) {
   const booking = { ...(state.bookings[id] ?? BLANK), id, ...changes };
+  if (booking.status !== 'searching') booking.autoAccept = null;
   if (booking.status !== 'confirmed') booking.reservedId = null;
   return { ...state, bookings: { ...state.bookings, [id]: booking } };
 }

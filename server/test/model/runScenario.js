@@ -16,6 +16,8 @@ const RIDERS = 4;
 const FLEET = [...CAR_CLASSES, 'sedan'];
 
 const LOSE_ANSWER = 'x-lose-answer';
+// Without their answers the model could not tell which trip these took or left, so they are only ever doubled.
+const NEVER_LOST = ['hail', 'tag', 'giveUp'];
 const QUIET_ROUND = { intents: [], clockMoveMs: MINUTE, clockDelayMs: 0, gatewayDropsAnswers: false };
 
 /** For `prepare`: the server does all that a marked request asks, and then the connection dies. */
@@ -65,9 +67,7 @@ async function deliver(world, call, { delivery, server }, exchanges) {
   const ask = async (index) => exchanges.push({ call, answer: await send(index) });
 
   if (delivery === 'once') return ask(server);
-  // The model could not name a trip hailed or tagged by a call whose answer was lost, so those are only ever doubled.
-  if (delivery === 'twice' || call.kind === 'hail' || call.kind === 'tag')
-    return Promise.all([ask(server), ask(server + 1)]);
+  if (delivery === 'twice' || NEVER_LOST.includes(call.kind)) return Promise.all([ask(server), ask(server + 1)]);
   await assert.rejects(send(server, { [LOSE_ANSWER]: 'yes' }), TypeError);
   // Under a key the two copies are one call, and the second one's answer speaks for both.
   if (!call.key) exchanges.push({ call, answer: null });
@@ -80,10 +80,23 @@ function readBookings(world, atMost) {
   const ids = [...world.riders.map(({ user }) => user.id), ...world.drivers.map(({ id }) => id)];
   const isOurs = ({ userId, driverId }) => ids.includes(userId) || ids.includes(driverId);
   const list = async () => (await dispatch.get('/dispatch/bookings', { limit: atMost + 1 })).filter(isOurs);
+  const wallets = world.riders.flatMap((rider) => rider.wallets);
+  const walletOf = ({ walletId }) => wallets.find(({ id }) => id === walletId)?.provider ?? null;
+  // Only its rider is shown a search's auto-accept.
+  const readerOf = ({ status, userId }) =>
+    status === 'searching' ? [world.riders.find(({ user }) => user.id === userId), ''] : [dispatch, '/dispatch'];
   async function withDetails(booking) {
-    if (!['searching', 'completed'].includes(booking.status)) return { ...booking, offers: [], payments: [] };
-    const { offers, payments } = await dispatch.get(`/dispatch/bookings/${booking.id}`);
-    return { ...booking, offers, payments };
+    const [reader, prefix] = readerOf(booking);
+    const hasDetails = ['searching', 'completed'].includes(booking.status);
+    const {
+      offers = [],
+      payments = [],
+      autoAccept: auto,
+    } = hasDetails ? await reader.get(`${prefix}/bookings/${booking.id}`) : {};
+    const autoAccept = auto
+      ? { ...auto, promo: { code: auto.choices.promoCode }, wallet: walletOf(auto.choices) }
+      : null;
+    return { ...booking, offers, payments, autoAccept, wallet: walletOf(booking) };
   }
   return waitFor(async () => {
     const before = await list();
