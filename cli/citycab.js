@@ -23,6 +23,12 @@ const COMMANDS = [
     () => import('./restore.js'),
   ],
   ['init-operator <file>', 'write out the built-in cities and tariffs, to edit', () => import('./initOperator.js')],
+  [
+    'export-trips',
+    'write the trips completed on some days, in India’s time, as CSV',
+    () => import('./exportTrips.js'),
+    { '--from <day>': 'the first day, such as 2030-03-01', '--to <day>': 'the last day' },
+  ],
 ];
 
 program
@@ -32,11 +38,10 @@ program
   .showHelpAfterError()
   .addHelpText('after', '\nSettings are environment variables, listed in docs/operating.md.');
 
-for (const [usage, summary, load] of COMMANDS) {
-  program
-    .command(usage)
-    .description(summary)
-    .action(async (given) => (await load()).run(given));
+for (const [usage, summary, load, options = {}] of COMMANDS) {
+  const command = program.command(usage).description(summary);
+  for (const option of Object.entries(options)) command.requiredOption(...option);
+  command.action(async (given) => (await load()).run(given));
 }
 
 try {

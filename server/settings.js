@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import path from 'node:path';
 import { parsePhone } from '../core/phone.js';
+import { endOfIndianDay } from './indiaTime.js';
 import { SetupError } from './SetupError.js';
 
 const MIN_KEY_LENGTH = 16;
@@ -48,7 +49,7 @@ const reviewer = {
   mustBe: 'a mobile number of yours, a random 6-digit code and its last day, such as 9812345678,480213,2027-03-31',
   parse(text) {
     const [, typed = '', code, day] = /^([^,]+), *(\d{6}) *, *(\d{4}-\d\d-\d\d)$/.exec(text) ?? [];
-    const [phone, endsAt] = [parsePhone(typed), Date.parse(`${day}T24:00:00+05:30`)];
+    const [phone, endsAt] = [parsePhone(typed), endOfIndianDay(day)];
     const isGuessable = new Set(code).size < 4 || '0123456789876543210'.includes(code);
     return phone && endsAt && !isGuessable ? { phone, code, endsAt } : undefined;
   },

@@ -1,5 +1,5 @@
 import { CAR_CLASSES } from '../../core/carClasses.js';
-import { INDIA_TIME } from './values.js';
+import { INDIA_TIME } from '../indiaTime.js';
 
 // Bengaluru's minutes for 10 km in each hour, over its `minutesPer10Km` of 34. The 06:00 figure is interpolated.
 const USUAL_PACE_BY_HOUR = [

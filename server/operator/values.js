@@ -4,8 +4,7 @@ import { parseGstin } from '../../core/gstin.js';
 import { parseRupees } from '../../core/money.js';
 import { parsePhone } from '../../core/phone.js';
 import { withLatinDigits, withoutMarks } from '../../core/typedText.js';
-
-export const INDIA_TIME = { timezone: 'Asia/Kolkata', utcOffset: '+05:30' };
+import { INDIA_TIME } from '../indiaTime.js';
 
 const MAX_PRICE = 1_000_000_00;
 const DECIMAL = /^\d+(\.\d+)?$/;

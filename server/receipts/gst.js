@@ -1,3 +1,5 @@
+import { clockInIndia } from '../indiaTime.js';
+
 const STATES = {
   ...{ '01': 'Jammu and Kashmir', '02': 'Himachal Pradesh', '03': 'Punjab', '04': 'Chandigarh', '05': 'Uttarakhand' },
   ...{ '06': 'Haryana', '07': 'Delhi', '08': 'Rajasthan', '09': 'Uttar Pradesh', 10: 'Bihar', 11: 'Sikkim' },
@@ -8,7 +10,6 @@ const STATES = {
   ...{ 35: 'Andaman and Nicobar Islands', 36: 'Telangana', 37: 'Andhra Pradesh', 38: 'Ladakh' },
 };
 
-const INDIA_OFFSET_MS = 5.5 * 60 * 60_000;
 const APRIL = 3;
 
 export const stateOfGstin = (gstin) => gstin.slice(0, 2);
@@ -19,7 +20,7 @@ export const serviceCodeOf = ({ tripType }) => (tripType === 'outstation' ? '996
 
 /** As "2627" for the year from 1 April 2026, in India's time. */
 export function financialYearAt(milliseconds) {
-  const day = new Date(milliseconds + INDIA_OFFSET_MS);
+  const day = clockInIndia(milliseconds);
   const first = day.getUTCFullYear() - (day.getUTCMonth() < APRIL ? 1 : 0);
   return [first, first + 1].map((year) => String(year).slice(2)).join('');
 }

@@ -127,6 +127,7 @@ const INDEXES = [
   `create index promo_uses on bookings (user_id, promo_code) where promo_code is not null`,
   `create index bookings_by_deadline on bookings (due_at) where due_at is not null`,
   `create index rides_ahead on bookings (scheduled_at, id) where status = 'confirmed'`,
+  `create index completed_trips on bookings (ended_at, id) where status = 'completed'`,
   `create index bookings_of_driver on bookings (driver_id) where driver_id is not null`,
   `create index promises_of_driver on bookings (reserved_driver_id) where reserved_driver_id is not null`,
   `create unique index one_trip_per_driver on bookings (driver_id) where phase = 'driving'`,
