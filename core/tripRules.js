@@ -5,6 +5,8 @@ import { hasDriver, hasEnded } from './bookingStates.js';
 /** Over for its rider: it has ended, or they have said so while its cab was silent. */
 export const isOver = ({ status, leftAt }) => hasEnded(status) || Boolean(leftAt);
 
+export const canBeFollowed = (trip) => !isOver(trip) && !trip.placesHidden;
+
 /** It began without the app, and the driver has not yet said that this rider is the passenger. */
 export const awaitsDriver = ({ source, tagConfirmed }) => source !== 'app' && !tagConfirmed;
 

@@ -43,7 +43,7 @@ for (const [phone, pageOptions] of Object.entries(PHONES)) {
       await fromMenu('menu.trips');
       await check('bookingStatus.confirmed');
       await tripCards(page).click();
-      await check('tripDetail.estimatedFare');
+      await check('trips.fare.estimate');
       await press('tripDetail.cancel');
       await check('tripDetail.cancelTitle');
       await closeSheet();

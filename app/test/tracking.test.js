@@ -3,6 +3,7 @@ import { formatMoney } from '@citycab/core/money.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { usePingStore } from '../src/store/pingStore';
+import { formatCityTime } from '../src/utils/cityTime';
 import { openFromMenu } from './support/account';
 import { rides, samples, server } from './support/backend';
 import { device } from './support/device';
@@ -56,6 +57,7 @@ test('Call driver dials the masked number, and Share gives the driver, the plate
 
   await pingUntilHeard(ride, PLACES.andheri);
   await tap('Share');
+  await waitFor(() => expect(share).toHaveBeenCalled());
   const [{ message }] = share.mock.lastCall;
   expect(message).toContain(ride.driver.name);
   expect(message.replaceAll(' ', '')).toContain(ride.driver.plate);
@@ -103,11 +105,15 @@ test('a scheduled ride whose driver drops out stays booked, and is tracked again
   const claimed = await claimWhenOpen(await scheduleSoon(rider));
   await openApp({ rider });
   await heading('Your driver is on the way');
+  expect(screen.getByText(`Pickup at ${formatCityTime(claimed.scheduledAt)}`)).toBeOnTheScreen();
+  await pingUntilHeard({ driver: claimed.driver, booking: claimed }, PLACES.andheri);
+  expect(screen.queryByText(/At your pickup/)).toBeNull();
 
   await rides.report(server, claimed, 'cancelled');
   await screen.findByText(/Your booking stands/);
   const { driver } = await claimWhenOpen(claimed);
   await screen.findByText(driver.name);
+  expect(usePingStore.getState()[claimed.id]).toBeUndefined();
 });
 
 test('the socket drops, the trip starts, the socket returns: Reconnecting, then on trip, and pings resume', async () => {

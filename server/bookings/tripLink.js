@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { isOver } from '../../core/tripRules.js';
+import { canBeFollowed } from '../../core/tripRules.js';
 import { defineQuery, firstRow } from '../db/defineQuery.js';
 
 // 128 bits, in few enough characters for a text message.
@@ -20,8 +20,6 @@ export const findLink = defineQuery(
   (db, p) => db.selectFrom('trip_links').select(['booking_id', 'user_id']).where('token', '=', p.token),
   firstRow,
 );
-
-export const canBeFollowed = (trip) => !isOver(trip) && !trip.placesHidden;
 
 /** The address of the page that follows a trip: always the same for its rider, and null if there can be none. */
 export async function tripLink({ settings }, tx, booking) {

@@ -1,9 +1,10 @@
 import { LIMITS } from '../../core/limits.js';
+import { canBeFollowed } from '../../core/tripRules.js';
 import { reloadBooking } from '../bookings/findOwnBooking.js';
 import { lockBooking } from '../bookings/queries.js';
 import { requireOwnBooking } from '../bookings/records.js';
 import { Booking, bookingFields, choices } from '../bookings/schemas.js';
-import { canBeFollowed, tripLink } from '../bookings/tripLink.js';
+import { tripLink } from '../bookings/tripLink.js';
 import * as t from '../http/schemaTypes.js';
 import { TRIP_FIELDS } from '../pricing/schemas.js';
 import { refuse } from '../Refusal.js';

@@ -2,17 +2,21 @@ import { useState } from 'react';
 import { shareText } from '../services/shareText';
 import { usePingStore } from '../store/pingStore';
 import { useCity } from '../store/resources/service';
+import { useTripLink } from '../store/resources/trips';
 import { shareMessage } from '../utils/tripMessages';
 
-/** `outcome` is null until `share()` has ended, then "offered", "copied" or "failed". */
+/** `state` is null, then "busy" while the link is fetched, then "offered", "copied" or "failed". */
 export function useShareRide(booking) {
   const city = useCity(booking.cityId);
-  const [outcome, setOutcome] = useState(null);
+  const { fetchUrl } = useTripLink(booking, { wantedNow: false });
+  const [state, setState] = useState(null);
 
   async function share() {
+    setState('busy');
+    const link = await fetchUrl();
     const ping = usePingStore.getState()[booking.id];
-    setOutcome(await shareText(shareMessage({ booking, ping, city })).catch(() => 'failed'));
+    setState(await shareText(shareMessage({ booking, link, ping, city })).catch(() => 'failed'));
   }
 
-  return { share, outcome };
+  return { share, state };
 }

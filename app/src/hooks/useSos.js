@@ -3,7 +3,7 @@ import { composeSms } from '../services/composeSms';
 import { serverNow } from '../services/serverClock';
 import { useRiderPosition } from '../store/locationStore';
 import { usePingStore } from '../store/pingStore';
-import { useTripLink } from '../store/resources/safety';
+import { useTripLink } from '../store/resources/trips';
 import { useCity } from '../store/resources/service';
 import { useSessionStore } from '../store/sessionStore';
 import { queueSosEvent } from '../store/sosOutbox';
@@ -41,7 +41,7 @@ function tellOperator({ id: bookingId }, sentTo, { best }) {
  */
 export function useSos(booking) {
   const city = useCity(booking.cityId);
-  const link = useTripLink(booking);
+  const link = useTripLink(booking, { wantedNow: true }).url;
   const [outcome, setOutcome] = useState(null);
 
   async function alert(contacts) {

@@ -19,8 +19,10 @@ import { ScheduleScreen } from '../screens/planning/ScheduleScreen';
 import { CodeScreen } from '../screens/signIn/CodeScreen';
 import { ProfileSetupScreen } from '../screens/signIn/ProfileSetupScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { ChangeRouteScreen } from '../screens/tracking/ChangeRouteScreen';
 import { TrackingScreen } from '../screens/tracking/TrackingScreen';
 import { RateTripScreen } from '../screens/trips/RateTripScreen';
+import { ReportProblemScreen } from '../screens/trips/ReportProblemScreen';
 import { TagRideScreen } from '../screens/trips/TagRideScreen';
 import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
@@ -40,10 +42,12 @@ export const STAGES = {
     Offers: OffersScreen,
     Confirm: ConfirmScreen,
     Tracking: TrackingScreen,
+    ChangeRoute: ChangeRouteScreen,
     Payment: PaymentScreen,
     RateTrip: RateTripScreen,
     Trips: TripsScreen,
     TripDetail: TripDetailScreen,
+    ReportProblem: ReportProblemScreen,
     TagRide: TagRideScreen,
     Payments: PaymentsScreen,
     Promos: PromosScreen,

@@ -1,8 +1,8 @@
 import { hasDriver } from '@citycab/core/bookingStates.js';
 
-function screenName({ status, paymentStatus }) {
+function screenName({ status, leftAt, paymentStatus }) {
   if (status === 'searching') return 'Offers';
-  if (hasDriver(status)) return 'Tracking';
+  if (hasDriver(status) && !leftAt) return 'Tracking';
   return status === 'completed' && paymentStatus !== 'paid' ? 'Payment' : 'TripDetail';
 }
 

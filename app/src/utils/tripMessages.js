@@ -26,11 +26,11 @@ export function sosMessage({ riderName, booking, where: { fix, isFixCurrent, pin
 }
 
 /** The text that a rider shares to say which cab they are taking, and where it is. */
-export function shareMessage({ booking: { driver, pickup, drop }, ping, city }) {
+export function shareMessage({ booking: { driver, pickup, drop }, link, ping, city }) {
   return lines(
     drop ? i18n.t('message.shareTo', { place: drop.label }) : i18n.t('message.share'),
     i18n.t('message.cab', cabOf(driver)),
-    ping && i18n.t('message.cabLocation', sighting(ping, city)),
-    !ping && pickup && i18n.t('message.pickup', { place: pickup.label, link: mapLink(pickup) }),
+    link && i18n.t('message.followSos', { link }),
+    !link && (ping ? i18n.t('message.cabLocation', sighting(ping, city)) : placeLine('message.pickup', pickup)),
   );
 }

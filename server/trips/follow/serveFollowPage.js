@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { hasDriver } from '../../../core/bookingStates.js';
+import { canBeFollowed } from '../../../core/tripRules.js';
 import { findBooking } from '../../bookings/queries.js';
-import { canBeFollowed, findLink } from '../../bookings/tripLink.js';
+import { findLink } from '../../bookings/tripLink.js';
 import { id, object, oneOf } from '../../http/schemaTypes.js';
 import { headersOfRoute } from '../../http/secureHeaders.js';
 import { WORDS } from './words.js';

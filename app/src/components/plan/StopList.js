@@ -12,7 +12,8 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 
-export function StopList({ stops, onChange }) {
+/** `search` holds further params for Place search, which otherwise adds the stop to the draft. */
+export function StopList({ stops, onChange, search }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFull = stops.length >= LIMITS.stops;
@@ -38,7 +39,7 @@ export function StopList({ stops, onChange }) {
       ))}
       <Touchable
         disabled={isFull}
-        onPress={() => navigation.navigate('PlaceSearch', { field: 'stop', alone: true })}
+        onPress={() => navigation.navigate('PlaceSearch', { field: 'stop', alone: true, ...search })}
         style={styles.add}
       >
         <Plus size={20} color={ink} />

@@ -6,9 +6,12 @@ import { placeAddress, placeName } from '../../utils/placeName';
 import { AppText } from '../common/AppText';
 
 /** A booking's or a draft's places, in order, joined by a line. */
-export function RouteSummary({ trip: { pickup, stops, drop, placesHidden } }) {
+export function RouteSummary({ trip: { pickup, stops, drop, placesHidden, status } }) {
   const { t } = useTranslation();
-  if (placesHidden) return <AppText color={colors.textMuted}>{t('route.hidden')}</AppText>;
+  if (placesHidden)
+    return (
+      <AppText color={colors.textMuted}>{t(status === 'completed' ? 'trips.neverConfirmed' : 'route.hidden')}</AppText>
+    );
 
   const points = [
     { place: pickup, name: t('route.pickup'), color: colors.primary },

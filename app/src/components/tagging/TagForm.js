@@ -13,14 +13,18 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { FormField } from '../common/FormField';
+import { Notice } from '../common/Notice';
 import { RefusalNotice } from '../common/RefusalNotice';
 import { Section } from '../common/Section';
 import { ScanSheet } from '../scanner/ScanSheet';
 
 const RULES = object({ plate: readBy(parsePlate, 'refusal.INVALID_PLATE') });
+const STICKER = /^\s*citycab:/;
+// A UPI link, or the start of a Bharat QR. Both hang in the same cabs as the sticker.
+const PAYMENT_CODE = /^\s*(upi:|000201)/i;
 
 /** The two ways to name a cab. `tag` is the action that takes `{qr}` or `{plate}`. */
-export function TagForm({ tag }) {
+export function TagForm({ tag, walletId }) {
   const { t } = useTranslation();
   const disabled = !useOnline() || tag.busy;
   const takesWallets = usePaymentMethods().includes('wallet');
@@ -30,7 +34,12 @@ export function TagForm({ tag }) {
 
   function submit(by, value) {
     setWay(by);
-    return tag.run({ [by]: value });
+    return tag.run({ [by]: value, walletId });
+  }
+
+  function scanned(code) {
+    if (STICKER.test(code)) return submit('qr', code);
+    setWay(PAYMENT_CODE.test(code) ? 'paymentCode' : 'otherCode');
   }
 
   const form = useFormik({
@@ -45,6 +54,7 @@ export function TagForm({ tag }) {
       <Section title={t('tagRide.heading')}>
         <AppText color={colors.textMuted}>{t(takesWallets ? 'tagRide.intro' : 'tagRide.introCashOnly')}</AppText>
         {refusalOf('qr')}
+        {way?.endsWith('Code') && <Notice tone="danger" text={t(`tagRide.wrong.${way}`)} />}
         <Button
           icon={ScanLine}
           title={t('tagRide.scan')}
@@ -82,7 +92,7 @@ export function TagForm({ tag }) {
         text={t('tagRide.scanHow')}
         demo={{ code: 'tagQr' }}
         onClose={() => setScanning(false)}
-        onCode={(qr) => submit('qr', qr)}
+        onCode={scanned}
       />
     </>
   );

@@ -9,8 +9,10 @@ import { colors } from '../../constants/colors';
 import { radius, shadow, size, space } from '../../constants/layout';
 import { useLargeText } from '../../hooks/screenRoom';
 import { useDialer } from '../../hooks/useDialer';
+import { termRows } from '../../utils/tripText';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
+import { DetailTable } from '../common/DetailTable';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
@@ -19,20 +21,25 @@ import { PickupNote } from '../plan/PickupNote';
 import { DriverCard } from '../ride/DriverCard';
 import { RouteSummary } from '../ride/RouteSummary';
 import { SosButton } from '../safety/SosButton';
+import { CancelOutcome } from '../trips/CancelSheet';
+import { ChangeRouteButton } from '../trips/ChangeRouteButton';
 import { ReconnectingPill } from './ReconnectingPill';
 import { RideActions } from './RideActions';
 import { RideStatus } from './RideStatus';
 import { RideTerms } from './RideTerms';
+import { SilentCab } from './SilentCab';
+import { StartPin } from './StartPin';
 
 /** A ride that has a driver: the map, the details under it, and Call and SOS in a bar that never scrolls away. */
-export function LiveRide({ booking, isReconnecting, onCancel }) {
+export function LiveRide({ booking, isReconnecting, cancelling }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const largeText = useLargeText();
   const dialer = useDialer();
-  const { id, status, cityId, pickup, drop, stops, routeLine, placesHidden, driver } = booking;
+  const { id, status, cityId, pickup, drop, stops, routeLine, placesHidden, startPin, driver } = booking;
   const isBeforePickup = status !== 'on_trip';
+  const terms = termRows(booking);
 
   return (
     <View style={styles.screen}>
@@ -50,13 +57,18 @@ export function LiveRide({ booking, isReconnecting, onCancel }) {
       </View>
       <View style={styles.panel}>
         <ScrollView contentContainerStyle={styles.details} tabIndex={0}>
+          <CancelOutcome booking={booking} cancelling={cancelling} />
           <RideStatus booking={booking} />
+          <SilentCab booking={booking} />
           {placesHidden && <Notice icon={EyeOff} text={t('tracking.hidden')} />}
-          <DriverCard driver={driver} />
-          {isBeforePickup && <PickupNote route={booking} />}
-          <RideActions booking={booking} onCancel={onCancel} />
+          {isBeforePickup && startPin && <StartPin booking={booking} />}
           <RideTerms booking={booking} />
+          <DriverCard driver={driver} />
+          <RideActions booking={booking} cancelling={cancelling} />
+          {isBeforePickup && <PickupNote route={booking} />}
+          {terms.length > 0 && <DetailTable rows={terms} />}
           {!placesHidden && <RouteSummary trip={booking} />}
+          <ChangeRouteButton booking={booking} />
         </ScrollView>
       </View>
       <BottomBar>
@@ -67,7 +79,7 @@ export function LiveRide({ booking, isReconnecting, onCancel }) {
             compact={largeText}
             icon={largeText ? undefined : Phone}
             title={t('tracking.callDriver')}
-            disabled={!driver.phoneMasked}
+            disabledReason={driver.phoneMasked ? undefined : t('tracking.noNumber')}
             onPress={() => dialer.call(driver.phoneMasked)}
             style={styles.call}
           />
@@ -80,7 +92,7 @@ export function LiveRide({ booking, isReconnecting, onCancel }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
-  map: { flex: 4 },
+  map: { flex: 3.5 },
   smallMap: { flex: 2.5 },
   overMap: {
     position: 'absolute',

@@ -7,20 +7,30 @@ import { useShareRide } from '../../hooks/useShareRide';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
+import { NotMyRide } from '../tagging/NotMyRide';
 
-export function RideActions({ booking, onCancel }) {
+export function RideActions({ booking, cancelling }) {
   const { t } = useTranslation();
-  const { share, outcome } = useShareRide(booking);
+  const { share, state } = useShareRide(booking);
   const look = { compact: true, variant: 'secondary', style: styles.action };
 
   return (
     <>
       <Row wrap>
-        <Button {...look} icon={Share2} title={t('tracking.share')} onPress={share} />
-        {canCancel(booking.status) && <Button {...look} icon={X} title={t('tracking.cancel')} onPress={onCancel} />}
+        <Button {...look} icon={Share2} title={t('tracking.share')} busy={state === 'busy'} onPress={share} />
+        {canCancel(booking.status) && (
+          <Button
+            {...look}
+            icon={X}
+            title={t('tracking.cancel')}
+            busy={cancelling.cancel.unknown}
+            onPress={cancelling.ask}
+          />
+        )}
       </Row>
-      {outcome === 'copied' && <Notice tone="success" text={t('tracking.copied')} />}
-      {outcome === 'failed' && <Notice tone="danger" text={t('tracking.notShared')} />}
+      <NotMyRide booking={booking} />
+      {state === 'copied' && <Notice tone="success" text={t('tracking.copied')} />}
+      {state === 'failed' && <Notice tone="danger" text={t('tracking.notShared')} />}
     </>
   );
 }

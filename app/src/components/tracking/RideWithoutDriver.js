@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -10,6 +9,7 @@ import { SearchOver } from '../offers/SearchOver';
 function endingOf({ status, cancelledBy }) {
   if (status === 'no_driver') return ['bookingStatus.no_driver', 'tracking.unclaimed'];
   if (cancelledBy === 'rider') return ['tracking.cancelled', 'tracking.cancelledText'];
+  if (cancelledBy === 'operator') return ['tracking.cancelled', 'tripDetail.closed.cancelled'];
   return ['tracking.driverCancelled', 'tracking.driverCancelledText'];
 }
 
@@ -27,13 +27,8 @@ export function RideWithoutDriver({ booking }) {
       </Screen>
     );
   }
-  if (booking.source !== 'app') {
-    return (
-      <Screen title={heading} footer={<Button title={t('tracking.home')} onPress={() => navigation.popToTop()} />}>
-        <EmptyState icon={CircleX} title={t('tracking.untagged')} text={t('tracking.untaggedText')} />
-      </Screen>
-    );
-  }
   const [title, text] = endingOf(booking);
-  return <SearchOver booking={booking} heading={heading} title={t(title)} text={t(text)} />;
+  return (
+    <SearchOver booking={booking} heading={heading} title={t(title)} text={t(text, { reason: booking.closeReason })} />
+  );
 }

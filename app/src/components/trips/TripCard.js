@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
+import { useWayToPay } from '../../hooks/usePaymentOptions';
 import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
-import { tripFareText, tripKindText, tripTime } from '../../utils/tripText';
+import { describePackage, tripFareText, tripKindText, tripTime } from '../../utils/tripText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
@@ -17,14 +18,12 @@ const nameOnly = (place) => place && { label: place.label };
 export function TripCard({ booking, onPress }) {
   const { t } = useTranslation();
   const city = useCity(booking.cityId);
-  const { pickup, drop, placesHidden, carClass, paymentMethod, stillDue } = booking;
+  const { status, pickup, drop, placesHidden, carClass, stillDue, reservedDriver } = booking;
   const fare = tripFareText(booking);
-  const isSpokenFor = fare !== null || booking.status === 'on_trip';
-  const facts = [
-    tripKindText(booking),
-    carClass && t(`carClass.${carClass}`),
-    isSpokenFor && !stillDue && paymentMethod && t(`paymentMethod.${paymentMethod}`),
-  ];
+  const isSpokenFor = fare !== null || status === 'on_trip';
+  const rental = describePackage(booking);
+  const wayToPay = useWayToPay(booking);
+  const facts = [tripKindText(booking), carClass && t(`carClass.${carClass}`), isSpokenFor && !stillDue && wayToPay];
 
   return (
     <Touchable testID="trip" onPress={onPress}>
@@ -33,7 +32,13 @@ export function TripCard({ booking, onPress }) {
           <AppText variant="label">{formatCityDateTime(tripTime(booking), city)}</AppText>
           <TripStatus booking={booking} />
         </Row>
-        <RouteSummary trip={{ pickup: nameOnly(pickup), drop: nameOnly(drop), placesHidden }} />
+        <RouteSummary trip={{ pickup: nameOnly(pickup), drop: nameOnly(drop), placesHidden, status }} />
+        {rental && <AppText variant="label">{[rental.name, rental.extras].filter(Boolean).join(' · ')}</AppText>}
+        {status === 'confirmed' && reservedDriver && (
+          <AppText variant="label" color={colors.successText}>
+            {t('trips.promised', { name: reservedDriver.name })}
+          </AppText>
+        )}
         <Row wrap style={[styles.apart, styles.foot]}>
           <AppText variant="caption" color={colors.textMuted}>
             {facts.filter(Boolean).join(' · ')}

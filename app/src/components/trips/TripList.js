@@ -18,8 +18,8 @@ import { TripCard } from './TripCard';
 
 const ICONS = { upcoming: CalendarClock, past: Route };
 
-/** The `trips` of one tab, under any that are `live`. `query` is where they came from, and `older` gets more. */
-export function TripList({ tab, query, trips, older, live }) {
+/** The `trips` of one tab. `query` is where they came from, and `older` gets more. */
+export function TripList({ tab, query, trips, older }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
@@ -37,12 +37,11 @@ export function TripList({ tab, query, trips, older, live }) {
       ...(isLive(booking.status) ? screenForBooking(booking) : ['TripDetail', { bookingId: booking.id }]),
     );
 
-  const empty = () =>
-    live.length > 0 && tab === 'upcoming' ? null : (
-      <EmptyState icon={ICONS[tab]} title={t(`trips.none.${tab}`)} text={t(`trips.noneText.${tab}`)}>
-        <Button title={t('trips.book')} onPress={() => navigation.popToTop()} />
-      </EmptyState>
-    );
+  const empty = () => (
+    <EmptyState icon={ICONS[tab]} title={t(`trips.none.${tab}`)} text={t(`trips.noneText.${tab}`)}>
+      <Button title={t('trips.book')} onPress={() => navigation.popToTop()} />
+    </EmptyState>
+  );
 
   const footer = (
     <View style={styles.footer}>
@@ -68,7 +67,7 @@ export function TripList({ tab, query, trips, older, live }) {
 
   return (
     <FlatList
-      data={[...live, ...trips]}
+      data={trips}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <TripCard booking={item} onPress={() => open(item)} />}
       ListHeaderComponent={isStale ? <Notice text={t('trips.saved')} action={online && retry} /> : null}

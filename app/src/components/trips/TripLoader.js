@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useTrip } from '../../store/resources/trips';
 import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
+import { DetachedTrip } from '../tagging/DetachedTrip';
 
 /**
  * Gives `children(booking)` the trip that the screen was opened for; until then, it is the screen.
@@ -9,6 +10,7 @@ import { Screen } from '../common/Screen';
  */
 export function TripLoader({ title, completed, children }) {
   const query = useTrip(useRoute().params.bookingId);
+  if (query.data?.detached) return <DetachedTrip title={title} booking={query.data} />;
   if (query.data && (!completed || query.data.status === 'completed')) return children(query.data);
   return (
     <Screen title={title}>

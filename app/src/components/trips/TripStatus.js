@@ -11,10 +11,11 @@ const LOOKS = {
   calledOff: { ink: colors.textMuted, fill: colors.fill },
 };
 
-export function TripStatus({ booking: { status, paymentStatus } }) {
+export function TripStatus({ booking: { status, leftAt, paymentStatus } }) {
   const { t } = useTranslation();
   if (status === 'completed' && paymentStatus !== 'paid')
     return <Tag text={t(`trips.${paymentStatus}`)} {...LOOKS.owed} />;
+  if (status === 'on_trip' && leftAt) return <Tag text={t('trips.awaitingFare')} {...LOOKS.owed} />;
   const look = isLive(status) ? LOOKS.live : (LOOKS[status] ?? LOOKS.calledOff);
   return <Tag text={t(`bookingStatus.${status}`)} {...look} />;
 }

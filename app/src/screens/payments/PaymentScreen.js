@@ -11,6 +11,7 @@ import { PaymentMethodPicker } from '../../components/payment/PaymentMethodPicke
 import { Receipt } from '../../components/payment/Receipt';
 import { TripBill } from '../../components/payment/TripBill';
 import { RouteSummary } from '../../components/ride/RouteSummary';
+import { NotMyRide } from '../../components/tagging/NotMyRide';
 import { TripLoader } from '../../components/trips/TripLoader';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
@@ -56,6 +57,7 @@ function TripPayment({ booking, navigation }) {
       <Card>
         <RouteSummary trip={booking} />
       </Card>
+      <NotMyRide booking={booking} />
       <TripBill booking={booking} status={payment.status} />
       {payment.status === 'unpaid' && (
         <Card style={{ paddingVertical: space.xs }}>

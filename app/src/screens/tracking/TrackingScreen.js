@@ -1,17 +1,18 @@
-import { canCancel, hasDriver } from '@citycab/core/bookingStates.js';
+import { hasDriver } from '@citycab/core/bookingStates.js';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { QueryState } from '../../components/common/QueryState';
 import { Screen } from '../../components/common/Screen';
+import { DetachedTrip } from '../../components/tagging/DetachedTrip';
 import { LiveRide } from '../../components/tracking/LiveRide';
 import { RideWithoutDriver } from '../../components/tracking/RideWithoutDriver';
-import { useAfterClose } from '../../hooks/useAfterClose';
+import { CancelSheet } from '../../components/trips/CancelSheet';
+import { useCancelling } from '../../hooks/useCancelling';
 import { useIsReconnecting } from '../../hooks/useIsReconnecting';
-import { useChange } from '../../store/changes';
-import { cancelBooking } from '../../store/resources/bookings';
 import { useTrip } from '../../store/resources/trips';
+
+const screenAfter = ({ status, leftAt } = {}) => (status === 'completed' ? 'Payment' : leftAt && 'TripDetail');
 
 export function TrackingScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -19,28 +20,16 @@ export function TrackingScreen({ navigation, route }) {
   const query = useTrip(bookingId);
   const booking = query.data;
   const isReconnecting = useIsReconnecting(query.dataUpdatedAt);
-
-  const [isAsking, setAsking] = useState(false);
-  const { closeThen, onClosed } = useAfterClose(() => setAsking(false));
-  const cancel = useChange(cancelBooking, {
-    subject: bookingId,
-    onSuccess: () => closeThen(() => navigation.popToTop()),
-  });
+  const cancelling = useCancelling(bookingId);
 
   const isFocused = useIsFocused();
-  // All that is left to learn of a tag undone while the phone was not listening.
-  const isTakenAway = query.error?.code === 'NOT_FOUND';
-  const isOver = booking?.status === 'completed';
+  const next = screenAfter(booking);
   useEffect(() => {
-    if (isOver && isFocused) navigation.replace('Payment', { bookingId });
-  }, [isOver, isFocused, navigation, bookingId]);
+    if (next && isFocused) navigation.replace(next, { bookingId });
+  }, [next, isFocused, navigation, bookingId]);
 
-  function askToCancel() {
-    cancel.reset();
-    setAsking(true);
-  }
-
-  if (!booking || isOver) {
+  if (booking?.detached) return <DetachedTrip title={t('tracking.title')} booking={booking} />;
+  if (!booking || next) {
     return (
       <Screen title={t('tracking.title')}>
         <QueryState query={query}>{() => null}</QueryState>
@@ -49,23 +38,19 @@ export function TrackingScreen({ navigation, route }) {
   }
   return (
     <>
-      {hasDriver(booking.status) && !isTakenAway ? (
-        <LiveRide booking={booking} isReconnecting={isReconnecting} onCancel={askToCancel} />
+      {hasDriver(booking.status) ? (
+        <LiveRide booking={booking} isReconnecting={isReconnecting} cancelling={cancelling} />
       ) : (
         <RideWithoutDriver booking={booking} />
       )}
-      <ConfirmDialog
-        visible={isAsking && (canCancel(booking.status) || cancel.busy || Boolean(cancel.error))}
+      <CancelSheet
+        booking={booking}
+        cancelling={cancelling}
         title={t('tracking.cancelTitle')}
-        text={t('tracking.cancelText')}
+        text={t(hasDriver(booking.status) ? 'tracking.cancelText' : 'tracking.noCharge')}
         confirmTitle={t('tracking.cancelConfirm')}
         cancelTitle={t('tracking.keep')}
-        danger
-        busy={cancel.busy}
-        error={cancel.error}
-        onConfirm={() => cancel.run(bookingId)}
-        onCancel={() => setAsking(false)}
-        onClosed={onClosed}
+        onClosed={() => booking.cancelledBy === 'rider' && navigation.popToTop()}
       />
     </>
   );

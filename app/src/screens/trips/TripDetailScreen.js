@@ -1,4 +1,5 @@
 import { isLive } from '@citycab/core/bookingStates.js';
+import { isOver } from '@citycab/core/tripRules.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
@@ -7,13 +8,19 @@ import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
+import { AmountDiffers } from '../../components/payment/AmountDiffers';
+import { PaymentHistory } from '../../components/payment/PaymentHistory';
 import { Receipt } from '../../components/payment/Receipt';
 import { TripBill } from '../../components/payment/TripBill';
 import { RouteSummary } from '../../components/ride/RouteSummary';
+import { NotMyRide } from '../../components/tagging/NotMyRide';
 import { CancelTrip } from '../../components/trips/CancelTrip';
+import { ChangeRouteButton } from '../../components/trips/ChangeRouteButton';
+import { Reports } from '../../components/trips/Reports';
 import { TripDriver } from '../../components/trips/TripDriver';
 import { TripFacts } from '../../components/trips/TripFacts';
 import { TripLoader } from '../../components/trips/TripLoader';
+import { TripNotice } from '../../components/trips/TripNotice';
 import { TripStatus } from '../../components/trips/TripStatus';
 import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
@@ -24,7 +31,7 @@ import { tripTime } from '../../utils/tripText';
 /** The title and destination of the one thing left to do for a trip, if any. */
 function nextStep(booking, t) {
   const { id, status, paymentStatus, stillDue, rating } = booking;
-  if (isLive(status)) return [t('tripDetail.openLive'), screenForBooking(booking)];
+  if (isLive(status) && !isOver(booking)) return [t('tripDetail.openLive'), screenForBooking(booking)];
   if (paymentStatus === 'unpaid')
     return [t('tripDetail.pay', { amount: formatMoney(stillDue) }), screenForBooking(booking)];
   return status === 'completed' && !rating ? [t('rateTrip.title'), ['RateTrip', { bookingId: id }]] : [];
@@ -32,7 +39,9 @@ function nextStep(booking, t) {
 
 function TripDetail({ booking, navigation }) {
   const { t } = useTranslation();
-  const { status, paymentStatus, cancelledBy, driver } = booking;
+  const { id, status, paymentStatus, problems } = booking;
+  const driver = booking.driver ?? (status === 'confirmed' && booking.reservedDriver);
+  const report = () => navigation.navigate('ReportProblem', { bookingId: id });
   const when = formatCityDateTime(tripTime(booking), useCity(booking.cityId));
   const [step, destination] = nextStep(booking, t);
 
@@ -41,9 +50,7 @@ function TripDetail({ booking, navigation }) {
       title={t('tripDetail.title')}
       footer={step && <Button title={step} onPress={() => navigation.navigate(...destination)} />}
     >
-      {(status === 'cancelled' || status === 'no_driver') && (
-        <Notice text={t(`tripDetail.why.${cancelledBy ?? 'no_driver'}`)} />
-      )}
+      <TripNotice booking={booking} />
       {paymentStatus === 'pending' && <Notice tone="warning" text={t('payment.pending')} />}
       <Card>
         <Row wrap style={styles.apart}>
@@ -55,10 +62,20 @@ function TripDetail({ booking, navigation }) {
         <RouteSummary trip={booking} />
         {driver && <TripDriver driver={driver} />}
       </Card>
-      {status === 'completed' && <TripBill booking={booking} />}
-      {status === 'completed' && <Receipt booking={booking} canResend />}
+      {status === 'completed' && (
+        <>
+          <AmountDiffers booking={booking} status={paymentStatus} />
+          <TripBill booking={booking} />
+          <PaymentHistory booking={booking} />
+          <Receipt booking={booking} canResend />
+        </>
+      )}
       <TripFacts booking={booking} />
+      <Reports problems={problems} />
+      <ChangeRouteButton booking={booking} />
+      <NotMyRide booking={booking} />
       <CancelTrip booking={booking} when={when} />
+      {isOver(booking) && <Button compact variant="secondary" title={t('problem.title')} onPress={report} />}
     </Screen>
   );
 }

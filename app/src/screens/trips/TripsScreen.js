@@ -1,4 +1,3 @@
-import { isLive } from '@citycab/core/bookingStates.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,14 +7,15 @@ import { TripList } from '../../components/trips/TripList';
 import { space } from '../../constants/layout';
 import { useOpenBookings } from '../../store/resources/bookings';
 import { usePastTrips } from '../../store/resources/trips';
+import { tripTime } from '../../utils/tripText';
 
 const TABS = ['upcoming', 'past'];
 
 export function TripsScreen() {
   const { t } = useTranslation();
-  const { upcoming, query: open } = useOpenBookings();
+  const open = useOpenBookings().query;
   const past = usePastTrips();
-  const live = (open.data ?? []).filter(({ status }) => isLive(status));
+  const upcoming = [...(open.data ?? [])].sort((a, b) => Date.parse(tripTime(a)) - Date.parse(tripTime(b)));
   const [chosen, setChosen] = useState(null);
   const tab = chosen ?? (upcoming.length > 0 ? 'upcoming' : 'past');
 
@@ -28,7 +28,7 @@ export function TripsScreen() {
         onChange={setChosen}
         style={styles.tabs}
       />
-      <TripList key={tab} tab={tab} live={live} {...(tab === 'past' ? past : { query: open, trips: upcoming })} />
+      <TripList key={tab} tab={tab} {...(tab === 'past' ? past : { query: open, trips: upcoming })} />
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
-import { hasEnded } from '@citycab/core/bookingStates.js';
 import { useQuery } from '@tanstack/react-query';
 import { amend, KEPT_ON_PHONE } from '../../lib/queryClient';
 import { api } from '../../services/api';
 import { serverNow } from '../../services/serverClock';
 import { defineChange } from '../changes';
-import { useOnline } from '../connectionStore';
 
 const CONTACTS_KEY = ['contacts'];
 
@@ -48,16 +46,4 @@ export function useAcknowledgement(alert) {
     refetchIntervalInBackground: true,
   });
   return alert && data?.find(({ acknowledgedAt }) => acknowledgedAt >= alert.at)?.acknowledgedAt;
-}
-
-/** The address of the page that follows the trip, once it has arrived. Null if it would show nothing new. */
-export function useTripLink({ id, status, placesHidden }) {
-  const isUseful = useOnline() && !hasEnded(status) && !placesHidden;
-  const { data } = useQuery({
-    queryKey: ['tripLink', id],
-    queryFn: () => api.post(`/bookings/${id}/share`),
-    enabled: isUseful,
-    staleTime: Infinity,
-  });
-  return isUseful ? data?.url : null;
 }

@@ -1,10 +1,18 @@
-import { hasEnded } from '@citycab/core/bookingStates.js';
+import { canBeFollowed, isOver } from '@citycab/core/tripRules.js';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { KEPT_ON_PHONE, queryClient, refresh } from '../../lib/queryClient';
 import { api } from '../../services/api';
 import { defineChange } from '../changes';
-import { onBookingChange, refreshBooking, rememberBooking, useBooking, useOpenBookings } from './bookings';
+import { useOnline } from '../connectionStore';
+import {
+  onBookingChange,
+  refreshBooking,
+  rememberBooking,
+  rememberDetached,
+  useBooking,
+  useOpenBookings,
+} from './bookings';
 
 const PAGE_SIZE = 20;
 const PAGES_KEPT = 3;
@@ -67,7 +75,7 @@ export function useKeepPastTrips() {
   useEffect(() => {
     queryClient.prefetchInfiniteQuery(pastTripsQuery);
     return onBookingChange((booking, previous) => {
-      if (previous && hasEnded(booking.status)) refresh(pastTripsQuery.queryKey, 'all');
+      if (previous && isOver(booking)) refresh(pastTripsQuery.queryKey, 'all');
     });
   }, []);
 }
@@ -92,9 +100,58 @@ export const rateTrip = defineChange({
   onAnswer: (_, { bookingId }) => refreshBooking(bookingId),
 });
 
-/** Takes `{qr}` or `{plate}`. */
+/** Takes `{qr}` or `{plate}`, and perhaps a `walletId`. */
 export const tagRide = defineChange({
   name: 'tagRide',
   call: (data) => ({ url: '/tags', data }),
   onAnswer: rememberBooking,
 });
+
+export const giveUpTrip = defineChange({
+  name: 'giveUpTrip',
+  call: (bookingId) => ({ method: 'delete', url: `/tags/${bookingId}` }),
+  onAnswer: (_, bookingId) => rememberDetached(bookingId, 'given_up'),
+  onRefusal: (_, bookingId) => refreshBooking(bookingId),
+});
+
+export const reportProblem = defineChange({
+  name: 'reportProblem',
+  call: ({ bookingId, ...data }) => ({ url: `/bookings/${bookingId}/problems`, data }),
+  onAnswer: (_, { bookingId }) => refreshBooking(bookingId),
+});
+
+const ROUTE_QUOTES = 'routeQuote';
+
+/** What a booking would cost by another `{drop, stops}`; nothing is asked while that is null. */
+export const useRouteQuote = (bookingId, route) =>
+  useQuery({
+    queryKey: [ROUTE_QUOTES, bookingId, route],
+    queryFn: ({ signal }) => api.post(`/bookings/${bookingId}/route/quote`, route, { signal }),
+    enabled: route !== null,
+    gcTime: 0,
+  });
+
+export const changeRoute = defineChange({
+  name: 'changeRoute',
+  call: ({ bookingId, ...data }) => ({ url: `/bookings/${bookingId}/route`, data }),
+  onAnswer: rememberBooking,
+  onRefusal: (_, { bookingId }) => Promise.all([refresh([ROUTE_QUOTES]), refreshBooking(bookingId)]),
+});
+
+// A browser opens its share sheet only within a few seconds of the tap.
+const LINK_PATIENCE_MS = 2500;
+
+/** The `url` of the page that follows a trip, if there is one. Unless it is `wantedNow`, it comes by `fetchUrl()`. */
+export function useTripLink(booking, { wantedNow }) {
+  const isUseful = useOnline() && canBeFollowed(booking);
+  const { data, refetch } = useQuery({
+    queryKey: ['tripLink', booking.id],
+    queryFn: () => api.post(`/bookings/${booking.id}/share`, {}, wantedNow ? {} : { timeout: LINK_PATIENCE_MS }),
+    enabled: isUseful && wantedNow,
+    staleTime: Infinity,
+  });
+  return {
+    url: isUseful ? data?.url : null,
+    fetchUrl: async () => (isUseful ? (data ?? (await refetch()).data)?.url : null),
+  };
+}
