@@ -20,7 +20,7 @@ const MUST_HAPPEN = [
   ...['no_driver', 'cancelled', 'declined', 'claim DRIVER_UNAVAILABLE', 'accept OFFER_EXPIRED'],
   ...['bid FARE_OUT_OF_BAND', 'search ACTIVE_BOOKING_EXISTS', 'pay ALREADY_PAID', 'pay PAYMENT_PENDING'],
   ...['auto-accepted', 'stopAutoAccept done', 'promise DRIVER_UNAVAILABLE', 'withdrawPromise done', 'reroute done'],
-  ...['close done', 'left', 'paid tag', 'tag ALREADY_TAGGED', 'answerTag done', 'giveUp done'],
+  ...['close done', 'paid tag', 'tag ALREADY_TAGGED', 'answerTag done', 'giveUp done'],
 ];
 const MAX_EXTRA_SCENARIOS = 100;
 

@@ -52,6 +52,8 @@ function forRideAhead(world, { likely }, action, { booking: fits = model.isOpenR
 }
 
 const hasItsClass = (driver, booking) => driver.carClass === booking.carClass;
+const mayClaim = (driver, booking) =>
+  booking.reservedId ? driver.id === booking.reservedId : hasItsClass(driver, booking);
 const taggedTrips = (world) => ridersBookings(world).filter(({ isWalkUp }) => isWalkUp);
 
 // Each gives the HTTP request and what the model needs to know of it, or nothing if it has no one to act on.
@@ -126,7 +128,7 @@ const PLANS = {
     return call && deleting(call);
   },
 
-  claim: (world, choose) => forRideAhead(world, choose, 'claim', { driver: hasItsClass }),
+  claim: (world, choose) => forRideAhead(world, choose, 'claim', { driver: mayClaim }),
 
   report({ state, drivers }, { any, likely }) {
     const booking = likely(model.bookingsOf(state), model.holdsDriver);
@@ -183,8 +185,8 @@ const PLANS = {
     return { ...byDispatch(trip, 'tag', { confirmed, userId: riderId }), confirmed, riderId };
   },
 
-  giveUp(world, { any }) {
-    const trip = any(taggedTrips(world));
+  giveUp(world, { likely }) {
+    const trip = likely(taggedTrips(world), ({ tagConfirmed }) => !tagConfirmed);
     return trip && deleting({ ...byRider(trip.userId, `/tags/${trip.id}`), bookingId: trip.id });
   },
 

@@ -7,9 +7,9 @@ const weighted = (pairs) => fc.oneof(...pairs.map(([value, weight]) => ({ arbitr
 const intent = fc.record({
   kind: weighted(
     Object.entries({
-      ...{ search: 6, schedule: 3, bid: 16, accept: 7, cancel: 2, claim: 5, report: 18, hail: 2, pay: 7 },
+      ...{ search: 6, schedule: 3, bid: 16, accept: 7, cancel: 2, claim: 6, report: 18, hail: 2, pay: 7 },
       ...{ autoAccept: 5, stopAutoAccept: 2, promise: 4, withdrawPromise: 1, reroute: 3, close: 1 },
-      ...{ tag: 5, answerTag: 3, giveUp: 1, sayTripIsOver: 2 },
+      ...{ tag: 7, answerTag: 3, giveUp: 2, sayTripIsOver: 2 },
       ...{ repeat: 2, reconnect: 2, goOffline: 1 },
     }),
   ),
