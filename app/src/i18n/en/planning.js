@@ -51,7 +51,7 @@ export default {
     offerRange: 'Drivers can ask',
     laterRange: 'Estimated range',
     band: {
-      now: 'Each driver names a fare in this range. The offer that you pick is what you pay, unless the route changes.',
+      now: 'Each driver names a fare in this range. The offer that you pick is what you pay, with any tolls or parking, unless the route changes.',
       later: 'Next you can lock the estimate as an exact fare, or pay by the meter.',
     },
   },
