@@ -24,7 +24,9 @@ function Terms({ booking, phase, offer, lost, proposal }) {
   const choices = useChoices(booking);
   const accept = useChange(acceptOffer, { subject: booking.id, onError: choices.onRefusal });
   const { promo, choose } = choices;
-  useEffect(() => choose({ favouredClass: offer.carClass }), [choose, offer.carClass]);
+  useEffect(() => {
+    choose({ favouredClass: offer.carClass });
+  }, [choose, offer.carClass]);
 
   const classFare = fareOfClass(booking, offer.carClass);
   // Booked with another offer, on another phone: the list under this screen moves on to that ride.
