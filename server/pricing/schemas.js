@@ -90,15 +90,18 @@ export const FareRule = t.object(
 
 export const RentalPackage = t.object(packageFields);
 
-export const Promo = t.object({
-  code: t.string,
-  title: t.string,
-  terms: t.nullable(t.string),
-  discountPct: t.integer,
-  maxDiscount: t.paise,
-  validTo: t.instant,
-  cityIds: t.listOf(t.string),
-});
+export const Promo = t.object(
+  {
+    code: t.string,
+    title: t.string,
+    terms: t.nullable(t.string),
+    discountPct: t.integer,
+    maxDiscount: t.paise,
+    validTo: t.instant,
+    cityIds: t.listOf(t.string),
+  },
+  { usesPerRider: t.described(t.nullable(t.integer), 'Null for no limit') },
+);
 
 export const Fare = t.object({
   carClass,

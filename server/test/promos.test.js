@@ -32,7 +32,7 @@ serverSuite(
         await isRefused(book(rider, promoCode), reason);
         await isRefused(accept(rider, offer, { promoCode }), reason);
       }
-      has(await check(await server.signIn(), 'SORRY'), { code: 'SORRY' });
+      has(await check(await server.signIn(), 'SORRY'), { code: 'SORRY', usesPerRider: 2 });
     });
 
     test('of bookings made at once, exactly as many get the code as it allows', async () => {

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { DetailTable } from '../common/DetailTable';
 import { Section } from '../common/Section';
 
-export function PromoCard({ promo: { code, title, terms, discountPct, maxDiscount, validTo, cityIds } }) {
+export function PromoCard({ promo: { code, title, terms, discountPct, maxDiscount, validTo, cityIds, usesPerRider } }) {
   const { t } = useTranslation();
   const allCities = useCities().data ?? [];
   const cities = allCities.filter(({ id }) => cityIds.includes(id));
@@ -28,6 +28,7 @@ export function PromoCard({ promo: { code, title, terms, discountPct, maxDiscoun
             value: t('promos.upTo', { percent: discountPct, amount: formatMoney(maxDiscount) }),
           },
           { label: t('promos.validTo'), value: formatCityDateTime(validTo, cities[0]) },
+          usesPerRider && { label: t('payment.promoUses'), value: String(usesPerRider) },
           cities.length > 0 && {
             label: t('promos.cities'),
             value: isEverywhere ? t('promos.everyCity') : cities.map(({ name }) => name).join(', '),

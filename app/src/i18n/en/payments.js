@@ -63,6 +63,7 @@ export default {
       tag_unconfirmed: 'The driver has not confirmed that this was your ride.',
     },
     heldBack: 'Nothing has been charged yet.',
+    awaitingYou: 'Waiting for your approval',
     approve: {
       upi: 'Approve {{amount}} in your UPI app, then come back here.',
       provider: 'Approve {{amount}} with your provider, then come back here.',
@@ -71,6 +72,7 @@ export default {
     open: { upi: 'Open UPI app', provider: 'Open the provider’s page' },
     cannotOpen: 'No app on this phone can open it.',
     payOtherwise: 'Cancel and pay another way',
+    promoUses: 'Rides for each rider',
     history: 'Payments',
     status: { pending: 'Being confirmed', success: 'Paid', failed: 'Failed', refunded: 'Paid, then refunded' },
     refund: { pending: 'Refund on its way', success: 'Refunded', failed: 'Refund failed' },

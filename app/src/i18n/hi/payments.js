@@ -63,6 +63,7 @@ export default {
       tag_unconfirmed: 'ड्राइवर ने पुष्टि नहीं की है कि यह राइड आपकी थी।',
     },
     heldBack: 'अभी कोई पैसा नहीं कटा है।',
+    awaitingYou: 'आपकी मंज़ूरी का इंतज़ार है',
     approve: {
       upi: 'अपने UPI ऐप में {{amount}} मंज़ूर करें, फिर यहाँ लौटें।',
       provider: 'अपने प्रदाता के यहाँ {{amount}} मंज़ूर करें, फिर यहाँ लौटें।',
@@ -71,6 +72,7 @@ export default {
     open: { upi: 'UPI ऐप खोलें', provider: 'प्रदाता का पेज खोलें' },
     cannotOpen: 'इस फ़ोन का कोई ऐप इसे नहीं खोल सकता।',
     payOtherwise: 'रद्द करके दूसरे तरीके से दें',
+    promoUses: 'हर यात्री के लिए राइड',
     history: 'भुगतान',
     status: { pending: 'पुष्टि हो रही है', success: 'चुकाया', failed: 'नहीं हुआ', refunded: 'चुकाया, फिर रिफ़ंड हुआ' },
     refund: { pending: 'रिफ़ंड भेजा जा रहा है', success: 'रिफ़ंड हुआ', failed: 'रिफ़ंड नहीं हुआ' },

@@ -27,7 +27,7 @@ function TripPayment({ booking, navigation }) {
 
   const summaries = {
     unpaid: t('payment.due', { amount: formatMoney(booking.amountDue) }),
-    pending: t('trips.pending'),
+    pending: t(payment.payment?.openUrl ? 'payment.awaitingYou' : 'trips.pending'),
     paid: booking.meter && meterText(booking.meter),
   };
   const actions = {
