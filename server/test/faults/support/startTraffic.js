@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { CAR_CLASSES } from '../../../../core/carClasses.js';
 import { HOUR } from '../../../../test-support/movableClock.js';
-import { bid, report } from '../../../../test-support/rides.js';
-import { LOCAL_TRIP } from '../../../../test-support/samples.js';
+import { bid, promise, report } from '../../../../test-support/rides.js';
+import { LOCAL_TRIP, PLACES } from '../../../../test-support/samples.js';
 import { waitFor } from '../../../../test-support/waitFor.js';
 import { auditLedger } from './auditLedger.js';
 import { times } from './sized.js';
@@ -12,6 +12,7 @@ const RIDERS_AT_ONCE = 9;
 // Few enough that no rider's play money or pay-later limit runs out.
 const TRIPS_PER_RIDER = 6;
 const METHODS = ['wallet', 'pay_later', 'cash'];
+const REFUND = 1000;
 const OUTAGE_LIMIT_MS = 90_000;
 
 /**
@@ -46,25 +47,61 @@ export function startTraffic(t, servers) {
     return persist((server) => server.riderFor(rider).post(path, body, { key }));
   }
 
-  async function ride(rider, driver, method) {
+  function operate(path, body) {
+    const key = randomUUID();
+    return persist((server) => server.dispatch.post(`/dispatch${path}`, body, { key }));
+  }
+
+  async function start(rider, driver, method) {
     const searching = await post(rider, '/bookings', { ...LOCAL_TRIP, mode: 'now', carClasses: CAR_CLASSES });
     const { id } = searching;
     const offer = await persist((server) => bid(server, searching, driver));
     const paymentMethod = method === 'wallet' ? 'wallet' : 'cash';
     const booking = await post(rider, `/bookings/${id}/accept`, { offerId: offer.id, paymentMethod });
-    for (const status of ['arriving', 'on_trip', 'completed']) {
-      await persist((server) => report(server, booking, status));
-    }
+    for (const status of ['arriving', 'on_trip']) await persist((server) => report(server, booking, status));
+    return booking;
+  }
+
+  async function settle(rider, { id, driverId }, amountDue, method) {
     if (method !== 'wallet') await post(rider, '/payments', { bookingId: id, method });
     await post(rider, `/bookings/${id}/rating`, { stars: 4 });
     counts.trips++;
-    return { id, status: 'completed', driverId: driver.id, amountDue: offer.fare, method, stars: 4 };
+    return { id, status: 'completed', driverId, amountDue, method, stars: 4, refunds: [], replies: [], alerts: 0 };
   }
 
-  async function bookAheadAndCancel(rider, { carClass }) {
+  async function ride(rider, driver, method) {
+    const booking = await start(rider, driver, method);
+    await persist((server) => report(server, booking, 'completed'));
+    return settle(rider, booking, booking.amountDue, method);
+  }
+
+  /** The drop is changed, an SOS is sent, and the operator ends the trip, answers a report and refunds a part. */
+  async function troubledRide(rider, driver) {
+    const booking = await start(rider, driver, 'pay_later');
+    const { id } = booking;
+    const route = { drop: PLACES.colaba, stops: [] };
+    const { amountDue } = await post(rider, `/bookings/${id}/route/quote`, route);
+    await post(rider, `/bookings/${id}/route`, { ...route, expectedAmountDue: amountDue });
+    await operate(`/sos/${(await post(rider, '/sos', { bookingId: id, sentTo: [] })).id}/acknowledge`);
+    await operate(`/bookings/${id}/close`, { reason: 'The meter failed', fare: amountDue });
+    const recorded = await settle(rider, booking, amountDue, 'pay_later');
+
+    const problem = await post(rider, `/bookings/${id}/problems`, { kind: 'fare', text: 'A detour' });
+    await operate(`/problems/${problem.id}/resolve`, { reply: 'Refunded' });
+    const isPaid = ({ status }) => status === 'success';
+    const paid = await persist(async (server) =>
+      (await server.riderFor(rider).get(`/bookings/${id}`)).payments.find(isPaid),
+    );
+    await operate(`/payments/${paid.id}/refund`, { amount: REFUND, reason: 'A detour' });
+    return { ...recorded, refunds: [REFUND], replies: ['Refunded'], alerts: 1 };
+  }
+
+  async function bookAheadAndCancel(rider, driver) {
+    const { carClass } = driver;
     const scheduledAt = new Date(Date.now() + 2 * HOUR).toISOString();
     const request = { ...LOCAL_TRIP, mode: 'later', carClass, fareMode: 'exact', scheduledAt };
     const { id } = await post(rider, '/bookings', request);
+    await persist((server) => promise(server, { id }, driver));
     await post(rider, `/bookings/${id}/cancel`);
     return { id, status: 'cancelled', driverId: null, amountDue: null };
   }
@@ -77,7 +114,9 @@ export function startTraffic(t, servers) {
       const bookings = [await bookAheadAndCancel(rider, driver)];
       ledger.push({ rider, bookings });
       for (let trip = 0; trip < TRIPS_PER_RIDER && !stopping; trip++) {
-        bookings.push(await ride(rider, driver, METHODS[(lane + trip) % METHODS.length]));
+        const method = METHODS[(lane + trip) % METHODS.length];
+        const isTroubled = trip === lane % TRIPS_PER_RIDER;
+        bookings.push(await (isTroubled ? troubledRide(rider, driver) : ride(rider, driver, method)));
       }
     }
   }
