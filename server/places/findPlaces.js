@@ -1,3 +1,4 @@
+import { LIMITS } from '../../core/limits.js';
 import { withLatinDigits } from '../../core/typedText.js';
 import { refuse } from '../Refusal.js';
 import { readCoordinates } from './points/readCoordinates.js';
@@ -11,7 +12,7 @@ const MAY_HOLD_POINT = /[+°/]|\d[.,]\d/;
 export function findPlaces({ search, describe, reverse }, { q, near, preferTowns }) {
   const named = (words) =>
     search({ q: words, near, preferTowns }).map(({ place, match }) => ({ ...describe(place), match }));
-  const text = withLatinDigits(q);
+  const text = withLatinDigits(q).slice(0, LIMITS.placeQuery);
   if (!MAY_HOLD_POINT.test(text)) return named(text);
 
   const pinned = (point, match = 'exact') => [{ ...reverse(point), match }];

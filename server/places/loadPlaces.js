@@ -15,7 +15,11 @@ function fitted(fields, cities) {
 }
 
 // Of the localities that only a data set knows, about one in three is over a kilometre out.
-const builtInRecord = (fields) => placeRecord({ ...fields, isRough: fields.kind === 'locality' && fields.rank === 0 });
+function builtInRecord(fields) {
+  const place = placeRecord(fields);
+  place.isRough = place.kind === 'locality' && place.rank === 0;
+  return place;
+}
 
 /** The operator's own cities and pickup points, where nothing else names them. */
 function operatorPlaces(city, known) {

@@ -16,18 +16,8 @@ function radiusOf({ kind, label, region, rank }) {
  * A place `isRough` if its point is too uncertain to send a cab to.
  */
 export function placeRecord(fields) {
-  const {
-    label,
-    aliases = NO_ALIASES,
-    kind,
-    region = null,
-    lat,
-    lng,
-    rank = 0,
-    isRough = false,
-    address = null,
-  } = fields;
+  const { label, aliases = NO_ALIASES, kind, region = null, lat, lng, rank = 0, address = null } = fields;
   const radiusM = radiusOf(fields);
   // `city`, and `address` where the source has none, are worked out when they are first needed.
-  return { label, aliases, kind, region, lat, lng, rank, radiusM, isRough, address, city: undefined };
+  return { label, aliases, kind, region, lat, lng, rank, radiusM, isRough: false, address, city: undefined };
 }

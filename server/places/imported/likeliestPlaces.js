@@ -13,7 +13,7 @@ import {
   UNITS_PER_DEGREE,
 } from './nameKeys.js';
 
-const MOST_CANDIDATES = 10;
+const MOST_CANDIDATES = 8;
 const MOST_PROBES = 3;
 const MOST_AREAS = 2;
 /** One or two letters start too many names, and must be a whole one. */
@@ -61,9 +61,11 @@ function probesFor(keys, { terms }, areas) {
 /** A function that gives an entry's distance from a point. */
 function metresFrom({ lat, lng }) {
   const [north, east, squeeze] = [lat * UNITS_PER_DEGREE, lng * UNITS_PER_DEGREE, Math.cos(lat * RADIANS)];
-  return (fields, at) =>
-    Math.sqrt((fields[at + FIELD.lat] - north) ** 2 + ((fields[at + FIELD.lng] - east) * squeeze) ** 2) *
-    METRES_PER_UNIT;
+  return (fields, at) => {
+    const northward = fields[at + FIELD.lat] - north;
+    const eastward = (fields[at + FIELD.lng] - east) * squeeze;
+    return Math.sqrt(northward * northward + eastward * eastward) * METRES_PER_UNIT;
+  };
 }
 
 /** A function that estimates what rankMatches would give an entry of the probe, or 0 if that is not above `floor`. */
@@ -85,7 +87,8 @@ function scorerOf({ first, last }, query, { near, areas }) {
   return (fields, at, floor) => {
     let score = runPoints;
     let letters = runLetters;
-    for (const { low, high, around, points, letters: more } of others) {
+    for (let other = 0; other < others.length; other++) {
+      const { low, high, around, points, letters: more } = others[other];
       if ((fields[at + FIELD.lowMarks] & low) === low && (fields[at + FIELD.highMarks] & high) === high) {
         score += points;
         letters += more;
@@ -122,10 +125,17 @@ export function likeliestPlaces(keys, query, surroundings) {
     if (best.length === MOST_CANDIDATES) floor = best.at(-1).score;
   }
 
+  // Most entries are in other cities, and one glance at the latitude rules those out once enough are found nearby.
+  const isLocal = surroundings.near && surroundings.areas.every(({ isAway }) => !isAway);
+  const [north, reach] = isLocal
+    ? [surroundings.near.lat * UNITS_PER_DEGREE, REACH_M / METRES_PER_UNIT]
+    : [0, Infinity];
+
   for (const probe of probesFor(keys, query, surroundings.areas)) {
     const scoreOf = scorerOf(probe, query, surroundings);
     keys.read(probe.range, (fields, length) => {
       for (let at = 0; at < length; at += FIELDS) {
+        if (floor > 0 && Math.abs(fields[at + FIELD.lat] - north) > reach) continue;
         const score = scoreOf(fields, at, floor);
         if (score > floor) keep(fields[at + FIELD.id], score);
       }

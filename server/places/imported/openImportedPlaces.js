@@ -7,24 +7,21 @@ import { placeRecord } from '../placeRecord.js';
 import { likeliestPlaces } from './likeliestPlaces.js';
 import { keysFolderIn } from './nameKeys.js';
 import { openNameKeys } from './openNameKeys.js';
-import { FORMAT, PIN_GRID } from './placesSchema.js';
+import { FORMAT, PIN_GRID, READ_ONLY_PRAGMAS } from './placesSchema.js';
 import { writeNameKeys } from './writeNameKeys.js';
 
 const SPOT_REACH_M = 30;
 const STREET_REACH_M = 80;
 
-function recordOf(row) {
-  row.aliases = JSON.parse(row.aliases);
-  return placeRecord(row);
-}
+const recordOf = ([, label, aliases, kind, rank, lat, lng, address]) =>
+  placeRecord({ label, aliases: JSON.parse(aliases), kind, rank, lat, lng, address });
 
 function openFiles(folder, { command, log }) {
   let db;
   try {
     db = new Database(placesFileIn(folder), { readonly: true, fileMustExist: true });
     if (db.pragma('user_version', { simple: true }) !== FORMAT) throw new Error('another version wrote it');
-    // Nothing writes to it again, so its lock need not be taken for each query.
-    db.pragma('locking_mode = exclusive');
+    for (const pragma of READ_ONLY_PRAGMAS) db.pragma(pragma);
     if (!existsSync(keysFolderIn(folder))) {
       log.warn(`Indexing the places in ${folder} for this release. It is done once, and may take a minute.`);
       writeNameKeys(folder);
@@ -39,9 +36,9 @@ function openFiles(folder, { command, log }) {
 /** The places that `command` imported. They stay on disk, so their number affects neither start nor memory. */
 export function openImportedPlaces(folder, { command, log }) {
   const { db, keys } = openFiles(folder, { command, log });
-  const placesOf = db.prepare('select places.* from json_each(?) ids cross join places on places.id = ids.value');
+  const placesOf = db.prepare('select places.* from json_each(?) ids cross join places on places.id = ids.value').raw();
   const pointsIn = db.prepare(`
-    select label, aliases, kind, rank, points.lat, points.lng from points join places on places.id = points.place
+    select label, kind, rank, points.lat, points.lng from points join places on places.id = points.place
     where cell in (select value from json_each(?))
   `);
 
@@ -58,7 +55,7 @@ export function openImportedPlaces(folder, { command, log }) {
       const row =
         nearestOf(rows, point, ({ kind }) => (kind === 'street' ? -1 : SPOT_REACH_M)) ??
         nearestOf(rows, point, () => STREET_REACH_M);
-      return row && recordOf(row);
+      return row && placeRecord(row);
     },
 
     spread: keys.spread,

@@ -1,6 +1,7 @@
 import { closeSync, openSync, readSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { END_OF_KEYS, entriesFileIn, ENTRY_BYTES, FIELDS, keysFileIn, keysFolderIn, LONGEST_KEY } from './nameKeys.js';
+import { READ_ONLY_PRAGMAS } from './placesSchema.js';
 
 const ENTRIES_AT_ONCE = 4_096;
 
@@ -9,8 +10,7 @@ export function openNameKeys(folder) {
   const keysFolder = keysFolderIn(folder);
   const file = openSync(entriesFileIn(keysFolder));
   const db = new Database(keysFileIn(keysFolder), { readonly: true, fileMustExist: true });
-  // Nothing writes to it again, so its lock need not be taken for each query.
-  db.pragma('locking_mode = exclusive');
+  for (const pragma of READ_ONLY_PRAGMAS) db.pragma(pragma);
   const startOf = 'select start from keys where key >= ? order by key limit 1';
   const bounds = db.prepare(`select (${startOf}), (${startOf})`).raw();
   const chunk = new Int32Array(ENTRIES_AT_ONCE * FIELDS);

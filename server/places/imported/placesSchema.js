@@ -13,5 +13,8 @@ export const TABLES = `
   create table points (cell integer, place integer, lat real, lng real, primary key (cell, place, lat, lng)) without rowid;
 `;
 
+/** Nothing writes to an import again, so its lock is taken once, and its pages are read where the system keeps them. */
+export const READ_ONLY_PRAGMAS = ['locking_mode = exclusive', `mmap_size = ${2 ** 30}`];
+
 /** Cells of about 110 m, for naming a pin. */
 export const PIN_GRID = grid(0.001);

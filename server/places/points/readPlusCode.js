@@ -1,4 +1,4 @@
-import pluscodes from 'pluscodes';
+import { createRequire } from 'node:module';
 import { isInIndia } from '../nearness.js';
 
 const DIGIT = '[23456789CFGHJMPQRVWX]';
@@ -13,6 +13,8 @@ const FULL_LENGTH = 11;
 export function readPlusCode(text, referenceOf) {
   const found = CODE.exec(text);
   if (!found) return undefined;
+  // Loaded on first use, to keep it out of the server's start.
+  const pluscodes = createRequire(import.meta.url)('pluscodes');
   let code = found[1].toUpperCase();
   if (code.length < FULL_LENGTH) {
     const reference = referenceOf(text.slice(found.index + found[0].length));

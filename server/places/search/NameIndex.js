@@ -16,6 +16,7 @@ export const SURE = 85;
 const PART_OF_WORD = 55;
 
 const INITIALS = 3;
+const MANY_NAMES = 60;
 const MOST_JOINED_TERMS = 5;
 /** By the number of words run together. Each walk costs as much as ten exact searches. */
 const MOST_FUZZY_WALKS = { 1: 3, 2: 1 };
@@ -51,6 +52,7 @@ export class NameIndex {
   #wordQuality;
   /** A bit for each term of the run that matched the word best. */
   #wordTerms;
+  #narrowing = [];
   #bestOfTerm = new Uint8Array(MOST_TERMS);
 
   constructor(places, { keys, word, name, firstName } = nameTables(places)) {
@@ -85,20 +87,24 @@ export class NameIndex {
     // One or two letters are far more often the start of a name than all of a word.
     const whole = spelling.length < 3 ? BEING_TYPED : EXACT;
     const shortestCut = terms.length > 3 ? 4 : 3;
+    const hasTellingWord = terms.some((term) => term.weight === 1);
+    this.#narrowing = [];
     terms.forEach((term, first) => {
-      for (const reading of term.readings) this.#matchText(reading, first, first, OTHER_READING, 0);
+      let saysLittle = hasTellingWord && term.weight <= COMMON_WEIGHT;
+      for (const text of term.readings) this.#matchRun({ text, first, last: first, whole: OTHER_READING }, saysLittle);
       let text = '';
       for (let last = first; last < Math.min(terms.length, first + MOST_JOINED_TERMS); last++) {
         text += terms[last].sound;
-        const partial = last === terms.length - 1 ? BEING_TYPED : text.length >= shortestCut ? CUT_SHORT : 0;
-        // One letter after other words narrows their matches, but does not bring in every name that starts with it.
-        const narrowsOnly = first > 0 && text.length === 1 && this.matched.length > 0;
+        saysLittle &&= terms[last].weight <= COMMON_WEIGHT;
         const clipped = withoutLastVowel(text);
-        if (clipped !== text) this.#matchText(clipped, first, last, OTHER_READING, 0);
-        const endsInNumber = isNumber(terms[last].sound);
-        if (!this.#matchText(text, first, last, whole, endsInNumber ? partial / 2 : partial, narrowsOnly)) break;
+        if (clipped !== text) this.#matchRun({ text: clipped, first, last, whole: OTHER_READING }, saysLittle);
+        const unfinished = last === terms.length - 1 ? BEING_TYPED : text.length >= shortestCut ? CUT_SHORT : 0;
+        const partial = isNumber(terms[last].sound) ? unfinished / 2 : unfinished;
+        const isOneLetter = first > 0 && text.length === 1 && this.matched.length > 0;
+        if (!this.#matchRun({ text, first, last, whole, partial }, saysLittle || isOneLetter)) break;
       }
     });
+    this.#narrow();
   }
 
   /** Adds the names that are a typo or two away from `width` of the query's words, run together. */
@@ -124,6 +130,7 @@ export class NameIndex {
         this.#record(word, length, first, last, quality);
       });
     }
+    this.#narrow();
   }
 
   /** How well one term of the query matches any name of the place, in percent. */
@@ -198,16 +205,28 @@ export class NameIndex {
     return length === 0;
   }
 
-  /** Matches terms `first` to `last`, typed as `text`. False if no key starts with it. */
-  #matchText(text, first, last, whole, partial, narrowsOnly = false) {
+  /**
+   * Matches terms `first` to `last`, typed as `text`, at the quality of a `whole` word or a `partial` one. False if no
+   * key starts with it. A run that says little, such as "station", does not bring in all the many names that have it.
+   */
+  #matchRun({ text, first, last, whole, partial = 0 }, saysLittle) {
     const words = this.#keys.startingWith(text);
-    for (let at = 0; at < words.length; at++) {
-      const word = words[at];
-      if (narrowsOnly && !this.#isMatched[this.#namePlace[this.#wordName[word]]]) continue;
+    const match = (word) => {
       const quality = this.#endsWord(word, text.length) ? whole : partial;
       if (quality > 0) this.#record(word, text.length, first, last, quality);
-    }
+    };
+    if (saysLittle && words.length > MANY_NAMES) this.#narrowing.push({ words, match });
+    else for (let at = 0; at < words.length; at++) match(words[at]);
     return words.length > 0;
+  }
+
+  /** Adds the runs that say little to the places that others have matched. */
+  #narrow() {
+    for (const { words, match } of this.#narrowing) {
+      for (let at = 0; at < words.length; at++) {
+        if (this.#isMatched[this.#namePlace[this.#wordName[words[at]]]]) match(words[at]);
+      }
+    }
   }
 
   #record(word, length, first, last, quality) {

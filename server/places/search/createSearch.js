@@ -1,4 +1,4 @@
-import { metresBetween } from '../../../core/geo.js';
+import { metresFrom } from '../nearness.js';
 import { homeOf } from './homeOf.js';
 import { areasNamed } from './namedAreas.js';
 import { NameIndex } from './NameIndex.js';
@@ -7,29 +7,15 @@ import { rankMatches, SCORE_SPREAD } from './rankMatches.js';
 import { keyOf } from './words.js';
 
 const MOST_RESULTS = 8;
+/** How many words, run together, may be one misspelt name. */
+const WIDEST_TYPO = 2;
 const SAME_NAME_M = 1_500;
 const SAME_STATION_M = 250;
 const STATIONS = ['station', 'metro'];
 const PIN_CODE_REACH_M = 6_000;
 
-/** Typos cost the most to look for, so they are tried only when the words as typed find nothing sure. */
-function searchIndex(index, query, options) {
-  const rank = () => {
-    const areas = options.areas ?? areasNamed(index, query, options.home);
-    return { areas, hits: rankMatches(index, query, { ...options, areas, limit: MOST_RESULTS }) };
-  };
-  index.matchExactly(query);
-  let ranked = rank();
-  for (const width of [1, 2]) {
-    if (ranked.hits[0]?.isSure || width > query.terms.length) break;
-    index.matchLoosely(query, width);
-    ranked = rank();
-  }
-  return ranked;
-}
-
 function isSamePlace(a, b) {
-  const metres = metresBetween(a, b);
+  const metres = metresFrom(a)(b);
   if (a.kind === b.kind && STATIONS.includes(a.kind) && metres < SAME_STATION_M) return true;
   return metres < SAME_NAME_M && keyOf(a.label) === keyOf(b.label);
 }
@@ -49,7 +35,7 @@ function merged(hits, more) {
 
 /** A PIN code picks among the places that the words match, and stands in for them when none lies there. */
 function withinPinCode(hits, localities) {
-  const isThere = ({ place }) => localities.some((locality) => metresBetween(locality, place) < PIN_CODE_REACH_M);
+  const isThere = ({ place }) => localities.some((locality) => metresFrom(locality)(place) < PIN_CODE_REACH_M);
   const there = hits.filter(({ place }) => place.kind !== 'town').filter(isThere);
   if (there.length > 0) return there;
   return [...localities.map((place) => ({ place, match: 'area' })), ...hits.filter(({ match }) => match === 'exact')];
@@ -62,12 +48,27 @@ export function createSearch({ builtIn, tables, own, localitiesOfPinCode }, { ci
   const index = new NameIndex(builtIn, tables);
   const ownIndexes = own.length > 0 ? [new NameIndex(own)] : [];
 
-  function searchWords(query, options) {
-    const { hits: known, areas } = searchIndex(index, query, options);
-    let hits = known;
-    const candidates = imports.flatMap((imported) => imported.candidatesFor(query, { near: options.home.near, areas }));
-    for (const other of candidates.length > 0 ? [...ownIndexes, new NameIndex(candidates)] : ownIndexes) {
-      hits = merged(hits, searchIndex(other, query, { ...options, areas }).hits);
+  function importedIndexesFor(query, surroundings) {
+    const candidates = imports.flatMap((imported) => imported.candidatesFor(query, surroundings));
+    return candidates.length > 0 ? [new NameIndex(candidates)] : [];
+  }
+
+  /** Typos cost the most to look for, so they are tried only when the words as typed find nothing sure. */
+  function searchWords(query, { home, preferTowns }) {
+    let hits, areas, importedIndexes;
+    for (let width = 0; width <= Math.min(WIDEST_TYPO, query.terms.length) && !hits?.[0]?.isSure; width++) {
+      const match = (names, step) => (step === 0 ? names.matchExactly(query) : names.matchLoosely(query, step));
+      for (const names of [index, ...ownIndexes]) match(names, width);
+      const areasBefore = areas?.length;
+      areas = areasNamed(index, query, home);
+      // Which imported places are worth ranking depends on the areas.
+      const isAnew = areas.length !== areasBefore;
+      if (isAnew) importedIndexes = importedIndexesFor(query, { near: home.near, areas });
+      for (const names of importedIndexes)
+        for (let step = isAnew ? 0 : width; step <= width; step++) match(names, step);
+      hits = [index, ...ownIndexes, ...importedIndexes]
+        .map((names) => rankMatches(names, query, { areas, home, preferTowns, limit: MOST_RESULTS }))
+        .reduce(merged);
     }
     return hits.filter(({ score }) => score > hits[0].score - SCORE_SPREAD).sort((a, b) => b.isWanted - a.isWanted);
   }

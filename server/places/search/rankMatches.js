@@ -127,7 +127,7 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
     if (score <= floor) continue;
 
     const isWanted = preferTowns || addressed || home.isInCity(place);
-    const isSure = matched > 0.8 && place.rank > 0 && (isWanted || place.rank === 3);
+    const isSure = matched > 0.8 && (place.rank > 0 || terms.length > 1) && (isWanted || place.rank === 3);
     const at = best.findIndex((other) => other.score < score);
     best.splice(at < 0 ? best.length : at, 0, { place, match, score, isWanted, isSure });
     if (best.length > limit) best.pop();
