@@ -345,7 +345,7 @@ listTest('a search that cannot be cancelled offline stays in view on Home', [swi
   await page.context().setOffline(true);
   await button(page, 'Back').click();
   await button(page, 'Stop searching').click();
-  await button(page, 'Leave it to run out').click();
+  await button(page, /^Leave /).click();
   await page.context().setOffline(false);
   await page.getByRole('button', { name: /^Finding offers/ }).click();
   await cardOf(page, swift).waitFor();

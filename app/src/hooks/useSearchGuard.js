@@ -8,7 +8,8 @@ export function useSearchGuard(bookingId, isOpen) {
   const navigation = useNavigation();
   const [exit, setExit] = useState(null);
   const [step, setStep] = useState('staying');
-  const leave = () => setStep('closing');
+  // A rider who closed the question before the answer came is shown that answer.
+  const leave = () => setStep((now) => (now === 'asking' ? 'closing' : now));
   const cancel = useChange(cancelBooking, { subject: bookingId, onSuccess: leave });
 
   usePreventRemove(isOpen && step !== 'leaving', ({ data }) => {
@@ -26,7 +27,7 @@ export function useSearchGuard(bookingId, isOpen) {
 
   return {
     asking: step === 'asking',
-    isEnding: cancel.busy || step === 'closing' || step === 'leaving',
+    isEnding: (cancel.busy && !cancel.unknown) || step === 'closing' || step === 'leaving',
     cancel,
     stopSearch: () => cancel.run(bookingId),
     leave,

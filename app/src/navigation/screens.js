@@ -4,6 +4,7 @@ import { EmergencyContactsScreen } from '../screens/account/EmergencyContactsScr
 import { HelpScreen } from '../screens/account/HelpScreen';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { SavedPlacesScreen } from '../screens/account/SavedPlacesScreen';
+import { BookForMeScreen } from '../screens/booking/BookForMeScreen';
 import { ConfirmScreen } from '../screens/booking/ConfirmScreen';
 import { OffersScreen } from '../screens/booking/OffersScreen';
 import { PaymentScreen } from '../screens/payments/PaymentScreen';
@@ -40,6 +41,7 @@ export const STAGES = {
     OutstationSetup: OutstationSetupScreen,
     Schedule: ScheduleScreen,
     Offers: OffersScreen,
+    BookForMe: BookForMeScreen,
     Confirm: ConfirmScreen,
     Tracking: TrackingScreen,
     ChangeRoute: ChangeRouteScreen,

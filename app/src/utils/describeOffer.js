@@ -26,3 +26,8 @@ export function describeTrade(cheapest, offer) {
 
 export const describeRecord = (record) =>
   record ? i18n.t('offers.record.rates', record) : i18n.t('offers.record.new');
+
+export const describeSearch = ({ tripType, drop, fares }) =>
+  tripType === 'rental'
+    ? `${i18n.t('tripType.rental')} · ${i18n.t('confirm.includes', fares[0].tariff)}`
+    : i18n.t('offers.to', { place: drop.label });

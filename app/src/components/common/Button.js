@@ -38,7 +38,7 @@ export function Button({
 
   return (
     <Touchable
-      label={label ?? title}
+      label={label ?? (reason ? undefined : title)}
       revision={title}
       disabled={Boolean(disabled || reason || busy)}
       aria-busy={busy}
@@ -57,7 +57,7 @@ export function Button({
       {reason ? (
         <View style={styles.lines}>
           {words}
-          <AppText id={reasonId} variant="caption" color={ink} center>
+          <AppText id={reasonId} aria-hidden variant="caption" color={ink} center>
             {reason}
           </AppText>
         </View>

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { isShielded, pressBeganAt, shieldSpot } from './finger';
 import { MOMENT_MS } from './tapLimits';
 
@@ -16,6 +16,15 @@ function useIsFresh(meaning) {
   return current !== null && current !== read;
 }
 
+/** A test of whether a press began after `state` last changed. */
+export function usePressSince(state) {
+  const since = useRef(0);
+  useLayoutEffect(() => {
+    since.current = performance.now();
+  }, [state]);
+  return useCallback((event) => pressBeganAt(event) >= since.current, []);
+}
+
 /**
  * Lets through only the taps that were meant for a control as it is now. `admits(event)` is false for the second
  * half of a double tap, unless the first was on a control that `repeats`, and for a press that began before the
@@ -24,14 +33,10 @@ function useIsFresh(meaning) {
  */
 export function useTapGuard({ meaning, revision, disabled, repeats }) {
   const isFresh = useIsFresh(meaning);
-  const since = useRef(0);
-
-  useLayoutEffect(() => {
-    since.current = performance.now();
-  }, [meaning, revision, disabled]);
+  const isAimedAt = usePressSince(`${meaning} ${revision} ${disabled}`);
 
   function admits(event) {
-    if (isShielded(event) || pressBeganAt(event) < since.current) return false;
+    if (isShielded(event) || !isAimedAt(event)) return false;
     if (!repeats) shieldSpot(event);
     return true;
   }

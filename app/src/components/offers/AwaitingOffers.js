@@ -50,7 +50,7 @@ export function AwaitingOffers({ booking, carClass, tallies, onShowClass, widen 
           variant="secondary"
           title={t('offers.askAll')}
           busy={widen.busy}
-          disabledReason={!online && t('offers.offline')}
+          disabledReason={!online && t('common.needsNetwork')}
           onPress={() => widen.run(booking)}
         />
       )}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
@@ -7,7 +7,9 @@ import { useSteadyOffers } from '../../hooks/useSteadyOffers';
 import { setOfferSort, sortOfSearch, usePreferencesStore } from '../../store/preferencesStore';
 import { wasFetchedWhole } from '../../store/resources/bookings';
 import { arrangeOffers } from '../../utils/arrangeOffers';
+import { BottomBar } from '../common/BottomBar';
 import { RefusalNotice } from '../common/RefusalNotice';
+import { AutoAcceptBar } from './AutoAcceptBar';
 import { AwaitingOffers } from './AwaitingOffers';
 import { ClassFilter } from './ClassFilter';
 import { FareGuide } from './FareGuide';
@@ -18,11 +20,14 @@ import { OfferSkeletons } from './OfferSkeletons';
 import { CheapestOffer } from './OfferTrade';
 import { SortControl } from './SortControl';
 
+// The sort control answers the tap, and the list follows in a task of its own, ahead of any background rendering.
+const onSortChange = (notify) => usePreferencesStore.subscribe(() => setTimeout(notify));
+
 /** An open search: the class chips and the sorts, over the offers or the wait for them. */
 export function OfferBoard({ booking, query, widen, onPick }) {
   const { id, carClasses, fares } = booking;
   const { listed, grip } = useSteadyOffers(id);
-  const sort = usePreferencesStore((preferences) => sortOfSearch(preferences, id));
+  const sort = useSyncExternalStore(onSortChange, () => sortOfSearch(usePreferencesStore.getState(), id));
   const [carClass, setCarClass] = useState('all');
   const [unfolded, setUnfolded] = useState(false);
   const [guideOpen, setGuideOpen] = useState(false);
@@ -44,11 +49,12 @@ export function OfferBoard({ booking, query, widen, onPick }) {
     [id],
   );
 
+  const autoAcceptBar = <AutoAcceptBar booking={booking} />;
   const controls = (
     <View style={styles.controls}>
       <ClassFilter carClasses={carClasses} tallies={tallies} value={carClass} onChange={setCarClass} />
       <SortControl
-        value={sort}
+        bookingId={id}
         onChange={changeSort}
         shortlisted={shortlisted}
         count={tallies[carClass].count}
@@ -56,6 +62,7 @@ export function OfferBoard({ booking, query, widen, onPick }) {
         etaMin={best.fastest?.etaMin}
         rating={best.bestRated?.driverRating}
       />
+      {controlsScroll && autoAcceptBar}
     </View>
   );
 
@@ -99,6 +106,7 @@ export function OfferBoard({ booking, query, widen, onPick }) {
           onPick={onPick}
         />
       </CheapestOffer>
+      {!controlsScroll && <BottomBar style={styles.bar}>{autoAcceptBar}</BottomBar>}
       <FareGuide fares={fares} visible={guideOpen} onClose={closeGuide} />
       <OfferAnnouncer {...tallies.all} />
     </>
@@ -114,5 +122,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
+  bar: { paddingHorizontal: space.md, paddingTop: space.sm },
   loading: { paddingHorizontal: space.md },
 });

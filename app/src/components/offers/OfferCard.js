@@ -17,15 +17,15 @@ const MARK_COLORS = {
  * One driver's offer. It takes each mark that it holds as a prop: `cheapest`, `fastest`, `bestRated`.
  * `t` is handed down, because mounting useTranslation in every card is slow.
  */
-export const OfferCard = memo(function OfferCard({ offer, top, layout, t, onPick, onLayout, ...held }) {
+export const OfferCard = memo(function OfferCard({ offer, layout, t, onPick, onLayout, ...held }) {
   const marks = MARKS.filter((mark) => held[mark]);
 
   return (
     <Touchable
       testID="offer"
-      revision={`${offer.id} ${top}`}
+      revision={offer.id}
       disabled={Boolean(offer.gone)}
-      onPress={() => onPick(offer)}
+      onPress={(event) => onPick(offer, event)}
       onLayout={onLayout}
       style={[styles.card, marks.length > 0 && { borderColor: MARK_COLORS[marks[0]].fill }, offer.gone && styles.gone]}
     >

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../constants/layout';
 import { useTextScale } from '../../hooks/useTextScale';
 import { mergeOrders } from '../../utils/mergeOrders';
+import { usePressSince } from '../common/useTapGuard';
 import { OfferCard } from './OfferCard';
 import { Settle } from './Settle';
 
@@ -24,10 +25,13 @@ function layoutFor(roomForText) {
   return roomForText >= 300 ? 'plain' : 'stacked';
 }
 
-const Row = memo(function Row({ top, minHeight, ...card }) {
+const Row = memo(function Row({ top, minHeight, onPick, ...card }) {
+  // A card that slid under a finger was not aimed at. As the card's `revision`, `top` would redraw it at every move.
+  const isAimedAt = usePressSince(top);
+  const pick = useCallback((offer, event) => isAimedAt(event) && onPick(offer), [isAimedAt, onPick]);
   return (
     <Settle top={top} minHeight={minHeight}>
-      <OfferCard top={top} {...card} />
+      <OfferCard onPick={pick} {...card} />
     </Settle>
   );
 });
@@ -78,7 +82,7 @@ export function OfferList({ orders, sort, carClass, marks, fares, grip, header, 
         tabIndex={0}
         onScroll={onScroll}
         scrollEventThrottle={16}
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+        contentContainerStyle={[styles.content, { paddingBottom: (header ? bottom : 0) + space.lg }]}
       >
         <View onLayout={({ nativeEvent }) => (measures.header = nativeEvent.layout.height)}>{header}</View>
         <View style={[styles.rows, { height: rows.length * pitch }]}>

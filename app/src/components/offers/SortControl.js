@@ -3,13 +3,23 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLargeText } from '../../hooks/screenRoom';
+import { sortOfSearch, usePreferencesStore } from '../../store/preferencesStore';
 import { formatEta } from '../../utils/describeOffer';
 import { formatMoney, formatRating } from '../../utils/format';
 import { Segmented } from '../common/Segmented';
 
 /** The shortlist and the four sorts. Each shows what it would put first, so the rider sees the trade without a tap. */
-export const SortControl = memo(function SortControl({ value, onChange, shortlisted, count, fare, etaMin, rating }) {
+export const SortControl = memo(function SortControl({
+  bookingId,
+  onChange,
+  shortlisted,
+  count,
+  fare,
+  etaMin,
+  rating,
+}) {
   const { t } = useTranslation();
+  const value = usePreferencesStore((preferences) => sortOfSearch(preferences, bookingId));
   const largeText = useLargeText();
   const leading = count > 0 && {
     shortlist: t('offers.someOf', { some: shortlisted, all: count }),

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
-export function StopSearchDialog({ guard }) {
+export function StopSearchDialog({ guard, mayBook }) {
   const { t } = useTranslation();
-  const { busy, error } = guard.cancel;
+  const { busy, unknown, error } = guard.cancel;
+  const wayOut = mayBook ? 'leaveBooking' : unknown ? 'leaveUnknown' : 'leave';
 
   return (
     <ConfirmDialog
@@ -21,7 +22,7 @@ export function StopSearchDialog({ guard }) {
       onClosed={guard.onClosed}
     >
       {/* With no network the rider is not held here: Home shows the search until it runs out. */}
-      {error && <Button variant="ghost" title={t('offers.stop.leave')} onPress={guard.leave} />}
+      {error && <Button variant="ghost" title={t(`offers.stop.${wayOut}`)} onPress={guard.leave} />}
     </ConfirmDialog>
   );
 }

@@ -34,6 +34,8 @@ export default {
     someChange: 'Your last change',
   },
   changeName: {
+    startAutoAccept: 'Turning on “Book for me”',
+    stopAutoAccept: 'Turning off “Book for me”',
     startSearch: 'Your search',
     scheduleRide: 'Your booking for later',
     acceptOffer: 'Your booking',

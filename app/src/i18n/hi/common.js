@@ -34,6 +34,8 @@ export default {
     someChange: 'आपका पिछला बदलाव',
   },
   changeName: {
+    startAutoAccept: '“मेरे लिए बुक करें” चालू करना',
+    stopAutoAccept: '“मेरे लिए बुक करें” बंद करना',
     startSearch: 'आपकी खोज',
     scheduleRide: 'बाद के लिए आपकी बुकिंग',
     acceptOffer: 'आपकी बुकिंग',

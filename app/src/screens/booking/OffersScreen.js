@@ -11,11 +11,12 @@ import { StopSearchDialog } from '../../components/offers/StopSearchDialog';
 import { useSearch } from '../../hooks/useSearch';
 import { useSearchGuard } from '../../hooks/useSearchGuard';
 import { useWidenSearch } from '../../hooks/useStartSearch';
+import { describeSearch } from '../../utils/describeOffer';
 import { finishBooking } from '../../utils/finishBooking';
 
 function Offers({ bookingId, navigation }) {
   const { t } = useTranslation();
-  const { query, booking, phase } = useSearch(bookingId);
+  const { query, booking, phase, mayBook } = useSearch(bookingId);
   const widen = useWidenSearch();
   const guard = useSearchGuard(bookingId, phase === 'open' && !widen.busy);
   const pick = useCallback(
@@ -40,16 +41,11 @@ function Offers({ bookingId, navigation }) {
         </Screen>
       );
     }
-    const { drop, tripType, fares, searchExpiresAt } = booking;
     return (
       <Screen
         title={t('offers.title')}
-        subtitle={
-          tripType === 'rental'
-            ? `${t('tripType.rental')} · ${t('confirm.includes', fares[0].tariff)}`
-            : t('offers.to', { place: drop.label })
-        }
-        right={<SearchCountdown until={searchExpiresAt} />}
+        subtitle={describeSearch(booking)}
+        right={<SearchCountdown until={booking.searchExpiresAt} />}
         scroll={false}
         padded={false}
       >
@@ -61,7 +57,7 @@ function Offers({ bookingId, navigation }) {
   return (
     <>
       {content()}
-      <StopSearchDialog guard={guard} />
+      <StopSearchDialog guard={guard} mayBook={mayBook} />
     </>
   );
 }
