@@ -20,14 +20,15 @@ export async function buildDemo({ settings, webRoot, tickMs }) {
   const [sms, payments, mail] = gateways;
   let fleet;
 
+  const demoSettings = {
+    ...settings,
+    smsUrl: sms.url,
+    paymentUrl: payments.url,
+    smtpUrl: mail.url,
+    mailFrom: 'City Cab demo <receipts@example.com>',
+  };
   const app = await buildServer({
-    settings: {
-      ...settings,
-      smsUrl: sms.url,
-      paymentUrl: payments.url,
-      smtpUrl: mail.url,
-      mailFrom: 'City Cab demo <receipts@example.com>',
-    },
+    settings: demoSettings,
     operator: { ...operator, company: withSampleSupplier(operator.company), promos: withSamplePromos(operator) },
     webRoot,
   });
@@ -39,6 +40,8 @@ export async function buildDemo({ settings, webRoot, tickMs }) {
   return {
     app,
     async startFleet(url) {
+      // Shared links need an address, and a server that listens on every one cannot tell which others reach it by.
+      if (url.includes(settings.host)) demoSettings.publicUrl ??= url;
       const onError = (error) => app.log.warn({ err: error }, 'a call of the demo fleet failed');
       fleet = await startFleet({ url, key: settings.dispatchKey, cities: operator.cities, askForPin, onError, tickMs });
     },

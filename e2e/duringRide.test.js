@@ -3,7 +3,7 @@ import { formatMoney } from '../core/money.js';
 import { formatPlate } from '../core/plate.js';
 import { MINUTE } from '../test-support/movableClock.js';
 import { report, rideAt, search } from '../test-support/rides.js';
-import { LOCAL_TRIP } from '../test-support/samples.js';
+import { BUSINESS, LOCAL_TRIP } from '../test-support/samples.js';
 import { browserTest } from './support/browserTest.js';
 import { expectAccessible } from './support/expectAccessible.js';
 import { button, heading } from './support/planning.js';
@@ -55,6 +55,23 @@ browserTest('the fare and the PIN are in view, and the time left follows the cab
     await server.dispatch.locate(driver, partWay(share));
     await sees(page, `At Bandra West in about ${Math.round((booking.durationS * (1 - share)) / 60)} min`);
   }
+});
+
+browserTest('Tracking names who really pays: cash once the wallet is unlinked, or the company', async (tools) => {
+  const { server, open } = tools;
+  const { page, rider, booking } = await openOnRide(tools, 'on_trip');
+  await sees(page, 'Play Wallet');
+  await rider.delete(`/wallets/${booking.walletId}`);
+  await sees(page, /^Cash$/);
+
+  server.gateways.payment.companiesOf = () => [BUSINESS.gstin];
+  const employee = await riderWith(server);
+  await employee.put('/me/business', BUSINESS);
+  const ride = await rideAt(server, 'arriving', { rider: employee, choices: { isBusiness: true } });
+  const other = await open({ rider: employee });
+  await sees(other, 'Company account');
+  await server.dispatch.post(`/dispatch/bookings/${ride.booking.id}/close`, { reason: 'Flooded roads' });
+  await sees(other, 'We cancelled this trip, and nothing was charged. Reason: Flooded roads');
 });
 
 browserTest('a stop and another drop are priced before they apply, and dispatch is told', async (tools) => {

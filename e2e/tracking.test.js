@@ -119,6 +119,6 @@ browserTest('a driver whom dispatch gave no number cannot be called', async ({ s
   const rider = await server.signIn({ name: 'Asha Rao' });
   await rideAt(server, 'arriving', { rider, driver: await server.dispatch.addDriver({ phoneMasked: null }) });
   const page = await open({ rider });
-  assert.equal(await button(page, 'Call driver').isDisabled(), true);
-  assert.match(await button(page, 'Call driver').innerText(), /This driver has no number/);
+  assert.equal(await button(page, /^Call driver/).isDisabled(), true);
+  assert.match(await button(page, /^Call driver/).innerText(), /This driver has no number/);
 });

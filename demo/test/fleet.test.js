@@ -63,6 +63,8 @@ describe('the demo fleet', () => {
     await socket.join(id);
     const { driver, startPin } = await accept(rider, offers[0]);
     assert.match(startPin, /^\d{4}$/);
+    const { url } = await rider.post(`/bookings/${id}/share`, {});
+    assert.match(await (await fetch(url)).text(), /The driver is|On the way/);
     const done = await rider.until({ id }, isCompleted);
 
     assert.equal(done.finalFare, offers[0].fare);

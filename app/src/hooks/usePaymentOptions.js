@@ -33,7 +33,7 @@ export function usePaymentOptions(trip) {
 
 /** The name of what pays for a booking: its company's account, its wallet, or its method. */
 export function useWayToPay({ payer, paymentMethod, walletId, takesQr, paymentStatus }) {
-  const wallet = useWallets().data?.find(({ id }) => id === walletId);
+  const wallet = useWallets({ enabled: Boolean(walletId) }).data?.find(({ id }) => id === walletId);
   const lacksCode = paymentMethod === 'bharat_qr' && takesQr === false && paymentStatus !== 'paid';
   return wayName(wayOf({ payer, method: lacksCode ? 'cash' : paymentMethod }), wallet?.provider);
 }

@@ -1,7 +1,7 @@
 import { i18n } from '../i18n';
 import { cabOf } from './tripMessages';
 
-function wordsFor({ status, driver, cancelledBy, source, mode }) {
+function wordsFor({ status, driver, cancelledBy, closeReason, detached, mode }) {
   const cab = () => i18n.t('notifications.cab', cabOf(driver));
   switch (status) {
     case 'driver_assigned':
@@ -12,7 +12,11 @@ function wordsFor({ status, driver, cancelledBy, source, mode }) {
     case 'confirmed':
       return [i18n.t('tracking.driverCancelled'), i18n.t('tracking.offeredAgain')];
     case 'cancelled':
-      if (cancelledBy !== 'driver' || source !== 'app') return null;
+      if (detached)
+        return detached === 'given_up' ? null : [i18n.t('notMyRide.gone'), i18n.t(`notMyRide.why.${detached}`)];
+      if (closeReason)
+        return [i18n.t('tracking.cancelled'), i18n.t('tripDetail.closed.cancelled', { reason: closeReason })];
+      if (cancelledBy !== 'driver') return null;
       return [i18n.t('tracking.driverCancelled'), i18n.t('tracking.driverCancelledText')];
     case 'no_driver':
       return mode === 'later' ? [i18n.t('bookingStatus.no_driver'), i18n.t('tracking.unclaimed')] : null;

@@ -6,12 +6,12 @@ import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 
 /** What any screen of a walk-up trip becomes once that trip has left the account. */
-export function DetachedTrip({ title, booking: { detached } }) {
+export function DetachedTrip({ title, reason }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen title={title} footer={<Button title={t('tracking.home')} onPress={() => navigation.popToTop()} />}>
-      <EmptyState icon={CircleX} title={t('notMyRide.gone')} text={t(`notMyRide.why.${detached}`)} />
+      <EmptyState icon={CircleX} title={t('notMyRide.gone')} text={t(`notMyRide.why.${reason}`)} />
     </Screen>
   );
 }

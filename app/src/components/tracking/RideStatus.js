@@ -1,4 +1,5 @@
 import { minutesLeft } from '@citycab/core/cabProgress.js';
+import { formatPlate } from '@citycab/core/plate.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../constants/colors';
@@ -25,7 +26,7 @@ function useTimeLeft(booking) {
 
 function ToPickup({ booking }) {
   const { t } = useTranslation();
-  const { status, scheduledAt, cityId } = booking;
+  const { status, scheduledAt, cityId, driver } = booking;
   const city = useCity(cityId);
   const time = useTimeLeft(booking);
   // A driver who takes a ride booked ahead comes for its time, however near they are.
@@ -36,7 +37,7 @@ function ToPickup({ booking }) {
       {scheduledAt && (
         <AppText variant="strong">{t('tracking.pickupAt', { time: formatCityTime(scheduledAt, city) })}</AppText>
       )}
-      {status === 'arriving' && <Detail>{t('tracking.checkPlate')}</Detail>}
+      {status === 'arriving' && <Detail>{t('tracking.checkPlate', { plate: formatPlate(driver.plate) })}</Detail>}
       {status === 'driver_assigned' && isDue && (
         <Detail>{time ? t('tracking.arrivesIn', { time }) : t('tracking.coming')}</Detail>
       )}

@@ -10,7 +10,7 @@ import { DetachedTrip } from '../tagging/DetachedTrip';
  */
 export function TripLoader({ title, completed, children }) {
   const query = useTrip(useRoute().params.bookingId);
-  if (query.data?.detached) return <DetachedTrip title={title} booking={query.data} />;
+  if (query.detached) return <DetachedTrip title={title} reason={query.detached} />;
   if (query.data && (!completed || query.data.status === 'completed')) return children(query.data);
   return (
     <Screen title={title}>

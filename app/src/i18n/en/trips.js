@@ -4,7 +4,7 @@ export default {
     onTheWay: 'Your driver is on the way',
     coming: 'Coming to your pickup',
     arriving: 'Your driver is arriving',
-    checkPlate: 'Check the number plate before you get in.',
+    checkPlate: 'Before you get in, check for {{plate}}.',
     goingTo: 'Drop: {{place}}',
     reconnecting: 'Reconnecting',
     callDriver: 'Call driver',

@@ -4,7 +4,7 @@ export default {
     onTheWay: 'आपके ड्राइवर रास्ते में हैं',
     coming: 'आपके पिकअप की ओर आ रहे हैं',
     arriving: 'आपके ड्राइवर पहुँच रहे हैं',
-    checkPlate: 'बैठने से पहले नंबर प्लेट मिला लें।',
+    checkPlate: 'बैठने से पहले नंबर {{plate}} मिला लें।',
     goingTo: 'ड्रॉप: {{place}}',
     reconnecting: 'फिर से जुड़ रहे हैं',
     callDriver: 'ड्राइवर को कॉल',

@@ -28,7 +28,7 @@ export function TrackingScreen({ navigation, route }) {
     if (next && isFocused) navigation.replace(next, { bookingId });
   }, [next, isFocused, navigation, bookingId]);
 
-  if (booking?.detached) return <DetachedTrip title={t('tracking.title')} booking={booking} />;
+  if (query.detached) return <DetachedTrip title={t('tracking.title')} reason={query.detached} />;
   if (!booking || next) {
     return (
       <Screen title={t('tracking.title')}>

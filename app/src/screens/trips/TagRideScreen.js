@@ -21,7 +21,7 @@ import { screenForBooking } from '../../utils/screenForBooking';
 function Tagged({ tagged, wallet, navigation }) {
   const { t } = useTranslation();
   const booking = useBooking(tagged.id).data ?? tagged;
-  if (booking.detached) return <DetachedTrip title={t('tagRide.title')} booking={booking} />;
+  if (booking.detached) return <DetachedTrip title={t('tagRide.title')} reason={booking.detached} />;
   const open = () => navigation.replace(...screenForBooking(booking));
 
   return (

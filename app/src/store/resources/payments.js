@@ -29,8 +29,9 @@ export const usePaymentAccount = () =>
   useQuery({ queryKey: ACCOUNT_KEY, queryFn: fetchAccount, enabled: usePaymentMethods().includes('wallet') });
 
 /** The query of the rider's linked wallets. A `balance` is null while the gateway or the server is silent. */
-export function useWallets() {
+export function useWallets({ enabled = true } = {}) {
   const query = useQuery({
+    enabled,
     ...KEPT_ON_PHONE,
     queryKey: WALLETS_KEY,
     queryFn: ({ signal }) => api.get('/wallets', { signal }),

@@ -80,11 +80,12 @@ export function useKeepPastTrips() {
   }, []);
 }
 
-/** Like useBooking, but falls back on the lists that are saved on the phone. */
+/** Like useBooking, but falls back on the lists that are saved on the phone. `detached` says why it is no longer the rider's. */
 export function useTrip(bookingId) {
   const query = useBooking(bookingId);
   const open = useOpenBookings().query.data;
-  return { ...query, data: query.data ?? findPastTrip(bookingId) ?? open?.find(({ id }) => id === bookingId) };
+  const data = query.data ?? findPastTrip(bookingId) ?? open?.find(({ id }) => id === bookingId);
+  return { ...query, data, detached: query.error?.code === 'NOT_FOUND' ? 'unheard' : data?.detached };
 }
 
 export const useUnpaidBookings = () =>
