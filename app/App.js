@@ -1,38 +1,36 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './src/components/common/CrashGuard';
 import { colors } from './src/constants/colors';
 import { size } from './src/constants/layout';
-import { FONT_FILES } from './src/constants/typography';
+import { GestureRoot } from './src/lib/GestureRoot';
 import { queryClient } from './src/lib/queryClient';
+import { hideSplash } from './src/lib/splash';
+import { loadTypeface } from './src/lib/typeface';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { loadRidingStage } from './src/navigation/useRidingStage';
 import { watchConnection } from './src/store/connectionStore';
 import { restoreSession } from './src/store/sessionStore';
 
-SplashScreen.preventAutoHideAsync();
-
 export default function App() {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [restored, setRestored] = useState(false);
-  const ready = restored && (fontsLoaded || Boolean(fontError));
+  const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    restoreSession().finally(() => setRestored(true));
+    // Without its typeface the app is drawn in the system's.
+    const loading = [restoreSession({ beforeResuming: loadRidingStage }), loadTypeface().catch(console.warn)];
+    Promise.all(loading).finally(() => setReady(true));
     return watchConnection();
   }, []);
 
   useEffect(() => {
-    if (ready) SplashScreen.hideAsync();
+    if (ready) hideSplash();
   }, [ready]);
 
   return (
-    <GestureHandlerRootView style={styles.page}>
+    <GestureRoot style={styles.page}>
       <StatusBar style="dark" />
       <View style={styles.column}>
         <SafeAreaProvider>
@@ -41,7 +39,7 @@ export default function App() {
           </QueryClientProvider>
         </SafeAreaProvider>
       </View>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

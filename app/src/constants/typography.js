@@ -1,15 +1,6 @@
-import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
-import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
-import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { typeface } from '../lib/typeface';
 
-export const FONT_FILES = {
-  Jakarta400: PlusJakartaSans_400Regular,
-  Jakarta600: PlusJakartaSans_600SemiBold,
-  Jakarta700: PlusJakartaSans_700Bold,
-};
-
-const style = (weight, size, lineHeight) => typeface({ family: `Jakarta${weight}`, weight, size, lineHeight });
+const style = (weight, size, lineHeight) => typeface({ weight, size, lineHeight });
 
 // Line heights leave room for Devanagari's vowel signs.
 export const textStyles = {

@@ -17,9 +17,6 @@ import { PickOnMapScreen } from '../screens/planning/PickOnMapScreen';
 import { PlaceSearchScreen } from '../screens/planning/PlaceSearchScreen';
 import { RentalSetupScreen } from '../screens/planning/RentalSetupScreen';
 import { ScheduleScreen } from '../screens/planning/ScheduleScreen';
-import { CodeScreen } from '../screens/signIn/CodeScreen';
-import { ProfileSetupScreen } from '../screens/signIn/ProfileSetupScreen';
-import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { ChangeRouteScreen } from '../screens/tracking/ChangeRouteScreen';
 import { TrackingScreen } from '../screens/tracking/TrackingScreen';
 import { RateTripScreen } from '../screens/trips/RateTripScreen';
@@ -28,36 +25,32 @@ import { TagRideScreen } from '../screens/trips/TagRideScreen';
 import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 
-/** Every screen, by the stage of a rider's session. The first screen of a stage is where it starts. */
-export const STAGES = {
-  signIn: { SignIn: SignInScreen, Code: CodeScreen },
-  profileSetup: { ProfileSetup: ProfileSetupScreen },
-  riding: {
-    Home: HomeScreen,
-    PlaceSearch: PlaceSearchScreen,
-    PickOnMap: PickOnMapScreen,
-    ChooseClass: ChooseClassScreen,
-    RentalSetup: RentalSetupScreen,
-    OutstationSetup: OutstationSetupScreen,
-    Schedule: ScheduleScreen,
-    Offers: OffersScreen,
-    BookForMe: BookForMeScreen,
-    Confirm: ConfirmScreen,
-    Tracking: TrackingScreen,
-    ChangeRoute: ChangeRouteScreen,
-    Payment: PaymentScreen,
-    RateTrip: RateTripScreen,
-    Trips: TripsScreen,
-    TripDetail: TripDetailScreen,
-    ReportProblem: ReportProblemScreen,
-    TagRide: TagRideScreen,
-    Payments: PaymentsScreen,
-    Promos: PromosScreen,
-    Profile: ProfileScreen,
-    DeleteAccount: DeleteAccountScreen,
-    Help: HelpScreen,
-    SavedPlaces: SavedPlacesScreen,
-    BusinessProfile: BusinessProfileScreen,
-    EmergencyContacts: EmergencyContactsScreen,
-  },
+/** Every screen of a signed-in rider, who starts on the first. */
+export const RIDING_SCREENS = {
+  Home: HomeScreen,
+  PlaceSearch: PlaceSearchScreen,
+  PickOnMap: PickOnMapScreen,
+  ChooseClass: ChooseClassScreen,
+  RentalSetup: RentalSetupScreen,
+  OutstationSetup: OutstationSetupScreen,
+  Schedule: ScheduleScreen,
+  Offers: OffersScreen,
+  BookForMe: BookForMeScreen,
+  Confirm: ConfirmScreen,
+  Tracking: TrackingScreen,
+  ChangeRoute: ChangeRouteScreen,
+  Payment: PaymentScreen,
+  RateTrip: RateTripScreen,
+  Trips: TripsScreen,
+  TripDetail: TripDetailScreen,
+  ReportProblem: ReportProblemScreen,
+  TagRide: TagRideScreen,
+  Payments: PaymentsScreen,
+  Promos: PromosScreen,
+  Profile: ProfileScreen,
+  DeleteAccount: DeleteAccountScreen,
+  Help: HelpScreen,
+  SavedPlaces: SavedPlacesScreen,
+  BusinessProfile: BusinessProfileScreen,
+  EmergencyContacts: EmergencyContactsScreen,
 };

@@ -44,6 +44,10 @@ export async function loadSavedData() {
   ]);
 }
 
+/** For stores whose code arrived after the start. */
+export const loadLateStores = () =>
+  Promise.all(savedStores.filter(({ persist }) => !persist.hasHydrated()).map(({ persist }) => persist.rehydrate()));
+
 export async function wipeRiderData() {
   for (const step of signOutSteps) step();
   queryClient.clear();

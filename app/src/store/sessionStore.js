@@ -53,11 +53,15 @@ export async function endSession(cause) {
   await Promise.all([tokenVault.erase(), wipeRiderData()]);
 }
 
-/** Loads everything kept on the phone, and takes up the saved session if there is one. */
-export async function restoreSession() {
+/**
+ * Loads everything kept on the phone, and takes up the saved session if there is one.
+ * `beforeResuming` must load the code that defines the rider's stores and changes, where it comes separately.
+ */
+export async function restoreSession({ beforeResuming } = {}) {
   // A keystore restored from another phone cannot be read; the rider then signs in again.
   const [token] = await Promise.all([tokenVault.read().catch(console.warn), loadSavedData()]);
   const { user } = useSessionStore.getState();
+  if (token && user) await beforeResuming?.();
   closeRealtime();
   if (token && user) beginSession(token, user);
   else if (token || user) await endSession(null);

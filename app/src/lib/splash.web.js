@@ -1,0 +1,2 @@
+// It is drawn by public/index.html.
+export const hideSplash = () => document.getElementById('splash')?.remove();

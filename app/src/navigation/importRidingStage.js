@@ -1,0 +1,3 @@
+import * as ridingStage from './ridingStage';
+
+export const importRidingStage = async () => ridingStage;
