@@ -34,6 +34,7 @@ const offerOf = ({ rideRequestId, fare, etaMin }, driver, createdAt, expiresAt) 
   plate: driver.plate,
   driverRating: driver.rating,
   driverRecord: recordOf(driver),
+  takesQr: Boolean(driver.merchantId),
   fare,
   etaMin,
   createdAt,

@@ -1,3 +1,4 @@
+import { bookingFields } from '../bookings/schemas.js';
 import { driverRecord } from '../drivers/schemas.js';
 import { instant, integer, nullable, number, object, paise, string } from '../http/schemaTypes.js';
 import { carClass } from '../pricing/schemas.js';
@@ -13,6 +14,7 @@ export const DriverOffer = object({
   plate: string,
   driverRating: number,
   driverRecord,
+  takesQr: bookingFields.takesQr,
   fare: paise,
   etaMin: integer,
   createdAt: instant,

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, SECOND } from '../../test-support/movableClock.js';
-import { bid, rideAt, schedule } from '../../test-support/rides.js';
+import { bid, report, rideAt, schedule } from '../../test-support/rides.js';
 import { newPhone, PLACES } from '../../test-support/samples.js';
 import { waitFor } from '../../test-support/waitFor.js';
 import { has, outcomesOf, times } from './support/checks.js';
-import { cancel, pay, reload } from './support/riders.js';
+import { cancel, pay } from './support/riders.js';
 import { serverSuite } from './support/serverSuite.js';
 import { storedRows } from './support/storedRows.js';
 
-const LASTING_TABLES = /^(users|sessions|drivers|bookings|payments|sos_events|kysely_.*)$/;
+const LASTING_TABLES = /^(users|sessions|drivers|stickers|bookings|payments|sos_events|kysely_.*)$/;
 
 serverSuite('what must not grow without bound', (server, database) => {
   const rowCount = async () => Object.values(await storedRows(server, database)).flat().length;
@@ -28,7 +28,7 @@ serverSuite('what must not grow without bound', (server, database) => {
     }
   });
 
-  test('renewed offers and pings add no rows, and a silent driver’s last ping is forgotten', async () => {
+  test('renewed offers and pings add no rows, and a silent driver’s last ping is forgotten once they are free', async () => {
     const [searching, riding] = [await rideAt(server, 'offered'), await rideAt(server, 'on_trip')];
     const before = await rowCount();
     for (let count = 0; count < 20; count++) {
@@ -37,8 +37,9 @@ serverSuite('what must not grow without bound', (server, database) => {
       await server.dispatch.locate(riding.driver, PLACES.bandra);
     }
     assert.equal(await rowCount(), before);
+    await report(server, riding.booking, 'completed');
     await server.advance(DAY);
-    has(await reload(riding.rider, riding.booking), { lastPing: null });
+    has((await rideAt(server, 'driver_assigned', { driver: riding.driver })).booking, { lastPing: null });
   });
 
   test('a rider has at most 50 upcoming rides, even when booking them at once', async () => {

@@ -238,8 +238,9 @@ async function carryOverOffers({ db, run }) {
   await run('alter table offers add column fare bigint not null default 0');
   await run('alter table offers add column eta_min integer not null default 0');
   await run('create index offers_by_expiry on offers (expires_at)');
-  for (const { booking_id, driver_id, data } of await db.selectFrom('offers').selectAll().execute()) {
-    const offer = { ...JSON.parse(data), driverRecord: null };
+  const offers = db.selectFrom('offers').innerJoin('drivers', 'drivers.id', 'driver_id').selectAll('offers');
+  for (const { booking_id, driver_id, data, merchant_id } of await offers.select('merchant_id').execute()) {
+    const offer = { ...JSON.parse(data), driverRecord: null, takesQr: Boolean(merchant_id) };
     await db
       .updateTable('offers')
       .set({ fare: offer.fare, eta_min: offer.etaMin, data: JSON.stringify(offer) })
