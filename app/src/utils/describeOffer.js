@@ -2,6 +2,7 @@ import { SEATS } from '@citycab/core/carClasses.js';
 import { tradeAgainst } from '@citycab/core/shortlist.js';
 import { i18n } from '../i18n';
 import { formatDuration, formatMoney } from './format';
+import { placeName } from './placeName';
 
 export const describeClass = (carClass) =>
   `${i18n.t(`carClass.${carClass}`)} · ${i18n.t('common.seats', { count: SEATS[carClass] })}`;
@@ -30,4 +31,4 @@ export const describeRecord = (record) =>
 export const describeSearch = ({ tripType, drop, fares }) =>
   tripType === 'rental'
     ? `${i18n.t('tripType.rental')} · ${i18n.t('confirm.includes', fares[0].tariff)}`
-    : i18n.t('offers.to', { place: drop.label });
+    : i18n.t('offers.to', { place: placeName(drop) });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, shadow, space } from '../../constants/layout';
 import { placeColors } from '../../constants/mapColors';
+import { placeName } from '../../utils/placeName';
 import { MapMarker } from './MapCanvas';
 import { MapText } from './MapText';
 
@@ -17,7 +18,7 @@ export function PlacePin({ kind, place, number, nameBelow }) {
   return (
     <MapMarker
       point={place}
-      look={isNamed ? `${place.label} ${nameBelow}` : number}
+      look={isNamed ? `${placeName(place)} ${nameBelow}` : number}
       layer={number ? 2 : 3}
       testID={`${kind}-pin`}
     >
@@ -27,7 +28,7 @@ export function PlacePin({ kind, place, number, nameBelow }) {
         </View>
         {isNamed && (
           <View style={[styles.name, nameBelow ? styles.below : styles.above]}>
-            <MapText numberOfLines={1}>{place.label}</MapText>
+            <MapText numberOfLines={1}>{placeName(place)}</MapText>
           </View>
         )}
       </View>
