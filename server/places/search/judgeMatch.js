@@ -18,7 +18,10 @@ function isAddressOf(index, placeId, query, byName) {
   const { terms } = query;
   // Half of an unknown name is no name: Kaggalipura is not near Allipura.
   const isUnknownHalf = ({ gluedIn, weight }, termId) =>
-    gluedIn && weight === 1 && byName[termId] === 0 && terms.some((half, at) => half.gluedIn === gluedIn && byName[at] > 0);
+    gluedIn &&
+    weight === 1 &&
+    byName[termId] === 0 &&
+    terms.some((half, at) => half.gluedIn === gluedIn && byName[at] > 0);
   if (terms.some(isUnknownHalf)) return false;
   const isSpot = index.places[placeId].radiusM === 0;
   const naming = namingOf(index, placeId, query);
