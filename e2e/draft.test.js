@@ -5,7 +5,17 @@ import { BUSINESS, PLACES } from '../test-support/samples.js';
 import { confirmButton, shownText, UNHURRIED } from './support/auction.js';
 import { busy } from './support/badNetwork.js';
 import { browserTest } from './support/browserTest.js';
-import { alert, button, choosePlace, classCard, field, heading, openBookingOf, openHome } from './support/planning.js';
+import {
+  alert,
+  button,
+  choosePlace,
+  classCard,
+  field,
+  heading,
+  openBookingOf,
+  openHome,
+  placeRows,
+} from './support/planning.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
 
 const business = (page) => page.getByRole('switch', { name: /Book for business/ });
@@ -140,7 +150,8 @@ browserTest('the pickup is the rider’s position after a booking elsewhere, and
   const { server } = tools;
   const { rider, page } = await openHome(tools);
   await pickupRow(page, '').click();
-  await choosePlace(page, 'Pickup', 'Connaught Place');
+  await field(page, 'Pickup').fill('Delhi airport');
+  await placeRows(page).filter({ hasText: /Delhi/ }).first().click();
   await button(page, 'Book later').click();
   await choosePlace(page, 'Drop', 'Saket');
   await button(page, 'Choose a time').click();

@@ -19,6 +19,7 @@ export const queryClient = new QueryClient({
       // By default only fields that were read cause a render, so one behind an `||` can stay stale for good.
       notifyOnChangeProps: 'all',
     },
+    mutations: { gcTime: 0 },
     hydrate: { queries: { gcTime: Infinity } },
   },
 });

@@ -21,7 +21,7 @@ export const useUnsettled = createRiderStore(() => ({}), { name: 'unsettledChang
 
 const changes = new Map();
 
-const slotOf = ({ name }, subject) => (subject ? `${name} ${subject}` : name);
+export const slotOf = ({ name }, subject) => (subject ? `${name} ${subject}` : name);
 const callIn = (slot) => useUnsettled.getState()[slot];
 const isOpen = (call) => Boolean(call) && call.state !== 'failed';
 const record = (slot, call) => useUnsettled.setState({ [slot]: call });

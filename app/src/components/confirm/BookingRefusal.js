@@ -19,11 +19,10 @@ function useRemedy(code) {
   }[code];
 }
 
-/** Why a search or a booking `action` failed, with the way to put it right. `onChangeTime` leads to its times. */
-export function BookingRefusal({ action: { error, reset }, onRetry, onChangeTime }) {
+function RefusalWithRemedy({ action: { error, reset }, onRetry, onChangeTime }) {
   const { t } = useTranslation();
-  const isAboutTime = ['SCHEDULE_OUT_OF_RANGE', 'RETURN_TOO_EARLY'].includes(error?.code);
-  const usual = useRemedy(error?.code);
+  const isAboutTime = ['SCHEDULE_OUT_OF_RANGE', 'RETURN_TOO_EARLY'].includes(error.code);
+  const usual = useRemedy(error.code);
   const remedy = isAboutTime && onChangeTime ? { title: 'confirm.changeTime', go: onChangeTime } : usual;
 
   function putRight() {
@@ -35,3 +34,6 @@ export function BookingRefusal({ action: { error, reset }, onRetry, onChangeTime
     <RefusalNotice error={error} onRetry={onRetry} action={remedy && { title: t(remedy.title), onPress: putRight }} />
   );
 }
+
+/** Why a search or a booking `action` failed, with the way to put it right. `onChangeTime` leads to its times. */
+export const BookingRefusal = (props) => (props.action.error ? <RefusalWithRemedy {...props} /> : null);

@@ -8,9 +8,12 @@ import { SearchCountdown } from '../../components/offers/SearchCountdown';
 import { SearchInDoubt } from '../../components/offers/SearchInDoubt';
 import { SearchOver } from '../../components/offers/SearchOver';
 import { StopSearchDialog } from '../../components/offers/StopSearchDialog';
+import { UnsettledChanges } from '../../components/ride/UnsettledChanges';
 import { useSearch } from '../../hooks/useSearch';
 import { useSearchGuard } from '../../hooks/useSearchGuard';
 import { useWidenSearch } from '../../hooks/useStartSearch';
+import { slotOf } from '../../store/changes';
+import { acceptOffer } from '../../store/resources/requests';
 import { describeSearch } from '../../utils/describeOffer';
 import { finishBooking } from '../../utils/finishBooking';
 
@@ -49,6 +52,7 @@ function Offers({ bookingId, navigation }) {
         scroll={false}
         padded={false}
       >
+        <UnsettledChanges only={slotOf(acceptOffer, bookingId)} />
         <OfferBoard booking={booking} query={query} widen={widen} onPick={pick} />
       </Screen>
     );

@@ -1,6 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 import { serverNow } from '../../services/serverClock';
-import { defineChange } from '../changes';
+import { defineChange, dismissFailure, slotOf } from '../changes';
 import { tripOf, useDraftStore } from '../draftStore';
 import { endOffer } from '../offersStore';
 import { onBookingChange, refreshBooking, refreshBookingLists, rememberBooking, rememberNewSearch } from './bookings';
@@ -61,7 +61,7 @@ export const acceptOffer = defineChange({
 
 // By the booking and not by Confirm's answer, since the server can also accept an offer for the rider.
 onBookingChange((booking, previous) => {
-  if (booking.id === draft().bookingId && booking.driverId && previous?.status === 'searching') {
-    draft().markBooked(booking.id);
-  }
+  if (!booking.driverId || previous?.status !== 'searching') return;
+  dismissFailure(slotOf(acceptOffer, booking.id));
+  if (booking.id === draft().bookingId) draft().markBooked(booking.id);
 });

@@ -3,10 +3,15 @@ import { refusalText } from '../../i18n/refusalText';
 import { dismissFailure, useUnsettled } from '../../store/changes';
 import { Notice } from '../common/Notice';
 
-/** What the rider asked for and left behind: changes with no answer yet, and those that turned out to have failed. */
-export function UnsettledChanges() {
+/**
+ * What the rider asked for and left behind: changes with no answer yet, and those that turned out to have failed.
+ * `only` narrows them to one slot.
+ */
+export function UnsettledChanges({ only }) {
   const { t } = useTranslation();
-  const calls = Object.entries(useUnsettled()).filter(([, { state }]) => state !== 'sending');
+  const calls = Object.entries(useUnsettled()).filter(
+    ([slot, { state }]) => state !== 'sending' && slot === (only ?? slot),
+  );
 
   return calls.map(([slot, { name, state, code }]) => {
     const what = t([`changeName.${name}`, 'doubt.someChange']);
