@@ -11,7 +11,9 @@ const STYLE = `
   table { width: 100%; border-collapse: collapse; break-inside: avoid }
   th, td { padding: 0.2rem 0; border-top: 1px solid #e5e7eb; vertical-align: top; overflow-wrap: anywhere }
   th { width: 45%; font-weight: normal; text-align: left; color: #4b5563 }
-  td { text-align: right; white-space: pre-line }`;
+  td { text-align: right; white-space: pre-line }
+  @page { margin: 12mm }
+  @media print { body { font-size: 11px } h2 { font-size: 1.1em; margin-top: 0.6rem } th, td { padding: 0.1rem 0 } }`;
 
 const row = ([name, value]) => `<tr><th scope="row">${escapeHtml(name)}</th><td>${escapeHtml(value)}</td></tr>`;
 const table = (rows) => `<table>${rows.map(row).join('')}</table>`;
