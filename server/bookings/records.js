@@ -4,7 +4,7 @@ import { isoTime, newId } from '../stamps.js';
 import { countRide } from './countRide.js';
 import { deadlineOf, isRequested, phaseOf } from './phases.js';
 import { deleteRating, storeRating } from './queries.js';
-import { bookings } from './table.js';
+import { bookings, fillInUnstored } from './table.js';
 
 export const contactOf = (rider) => rider && { name: rider.name, phone: rider.phone };
 
@@ -37,6 +37,7 @@ export function draftBooking({ rider, city, trip, quote, fares, now }) {
     returnAt: trip.returnAt,
     scheduledAt: trip.scheduledAt,
     passenger: null,
+    passengerTexted: false,
     fareMode: 'exact',
     fares,
     quotedFare: null,
@@ -58,6 +59,7 @@ export function draftBooking({ rider, city, trip, quote, fares, now }) {
     promo: null,
     isBusiness: false,
     payer: 'rider',
+    takesQr: false,
     meter: null,
     finalFare: null,
     fareLines: null,
@@ -102,7 +104,7 @@ export function announceAgain(publisher, booking) {
   return booking;
 }
 
-/** Drops what lasts only while a booking looks for a driver, and fills in the columns by which it is found. */
+/** Drops what lasts only while a booking looks for a driver, and fills in what follows from the rest. */
 function derive(booking) {
   const { status, internal } = booking;
   if (status !== 'searching') booking.autoAccept = null;
@@ -113,6 +115,7 @@ function derive(booking) {
   internal.phase = phaseOf(booking);
   internal.dueAt = deadlineOf(booking);
   if (!isRequested(booking) && internal.invited.length > 0) internal.invited = [];
+  fillInUnstored(booking);
 }
 
 function saveRating(tx, { id, rating }) {

@@ -1,4 +1,5 @@
 import { defineTable, flag, group, instant, json, plain } from '../db/defineTable.js';
+import { wasPassengerTexted } from './texts.js';
 
 const Place = group({ lat: plain, lng: plain, label: plain, address: plain, kind: plain, note: plain });
 
@@ -101,14 +102,21 @@ function dropBlanks(place) {
   place.note ??= undefined;
 }
 
+/** Sets the fields that have no column. Left to the views, each new field would make a copy several times slower. */
+export function fillInUnstored(booking) {
+  booking.promoCode = booking.promo?.code ?? null;
+  booking.isBusiness = booking.internal.business !== null;
+  booking.takesQr = Boolean(booking.internal.merchantId);
+  booking.passengerTexted = wasPassengerTexted(booking);
+}
+
 function readBooking(row) {
   const booking = bookings.read(row);
   dropBlanks(booking.pickup);
   dropBlanks(booking.drop);
   booking.rider = row.rider_phone === null ? null : { name: row.rider_name, phone: row.rider_phone };
   booking.rating = row.stars === null ? null : { stars: row.stars, tags: JSON.parse(row.tags), comment: row.comment };
-  booking.promoCode = booking.promo?.code ?? null;
-  booking.isBusiness = booking.internal.business !== null;
+  fillInUnstored(booking);
   return booking;
 }
 

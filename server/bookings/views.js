@@ -1,5 +1,4 @@
 import { requestClosesAt } from './phases.js';
-import { wasPassengerTexted } from './texts.js';
 
 const HIDDEN_PLACES = {
   pickup: null,
@@ -14,13 +13,7 @@ const HIDDEN_PLACES = {
 
 const RIDER_ONLY = { startPin: undefined, autoAccept: undefined, autoAcceptRefusal: undefined };
 
-const viewOf = (booking, hidden) => ({
-  ...booking,
-  ...hidden,
-  passengerTexted: wasPassengerTexted(booking),
-  takesQr: Boolean(booking.internal.merchantId),
-  internal: undefined,
-});
+const viewOf = (booking, hidden) => ({ ...booking, ...hidden, internal: undefined });
 
 export const dispatchView = (booking) => viewOf(booking, RIDER_ONLY);
 
