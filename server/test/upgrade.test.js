@@ -15,10 +15,10 @@ onBothDatabases('upgrading the first release’s database', (database) => {
   async function firstRelease(t) {
     const deployment = await createDeployment({ database });
     t.after(deployment.close);
-    const { now, session, answers } = await loadRelease(deployment, '0.1.0');
+    const { now, session, answers, unfinished } = await loadRelease(deployment, '0.1.0');
     const upgrade = async () =>
       (await startTestServer({ deployment, clock: movableClock({ startAt: now }) })).riderFor(session);
-    return { deployment, answers, upgrade };
+    return { deployment, now, answers, unfinished, upgrade };
   }
 
   test('keeps odd text as it was, but for what no database column can hold', async (t) => {
@@ -47,6 +47,26 @@ onBothDatabases('upgrading the first release’s database', (database) => {
     has(await rider.get('/me/business'), { company: kept });
     has((await rider.get('/sos'))[0], { sentTo: [kept] });
     assert.deepEqual(await deployment.query("select name from drivers where id = 'driver-1'"), [{ name: kept }]);
+  });
+
+  test('counts each driver’s record from their trips, and keeps every sticker of a shared cab', async (t) => {
+    const { deployment, now, unfinished } = await firstRelease(t);
+    await addFirstReleaseTrips(deployment, 24);
+    await runStatements(
+      deployment,
+      `update bookings set data = replace(data, '"startedAt":"2027-01-06T06', '"startedAt":"2027-01-06T07')
+        where id like '00000000-%1';
+      insert into drivers select 'a-night-driver', car_class, plate, 'citycab:night', data
+        from drivers where tag_qr = '${unfinished.sticker}';`,
+    );
+
+    const server = await startTestServer({ deployment, clock: movableClock({ startAt: now }) });
+    const drivers = await server.dispatch.get('/dispatch/drivers');
+    has(drivers[1], { id: 'driver-1', driverRecord: { trips: 25, cancelPct: 0, onTimePct: 88 } });
+    assert.equal(drivers.filter(({ tagQr }) => tagQr === 'citycab:night').length, 2);
+    const rider = await server.signIn({ phone: '+919812345678' });
+    for (const qr of [unfinished.sticker, 'citycab:night'])
+      has(await rider.post('/tags', { qr }), { status: 'on_trip' });
   });
 
   test('killed half way leaves it as it was, and the next start takes all of it', async (t) => {
