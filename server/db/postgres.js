@@ -14,7 +14,7 @@ const TRIES = 4;
 const PASSING_FAULT = /^(08|40|53|55P03|57|58|25006|25P03)/;
 const LOST_A_RACE = /^40/;
 
-const DIALECT = { isOneOf: (column, list) => sql`${sql.ref(column)} = any(${list})` };
+const DIALECT = { locksRows: true, isOneOf: (column, list) => sql`${sql.ref(column)} = any(${list})` };
 const [BEGIN, COMMIT, ROLLBACK] = ['begin', 'commit', 'rollback'].map((name) => ({ query: { name, sql: name } }));
 
 function throwTranslated(error) {

@@ -15,7 +15,10 @@ const PASSING_FAULT = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|NOMEM|CANTOPEN|READONLY)/
 const NO_ROWS = [];
 const MAX_IDLE_LOG_BYTES = 64 * 1024 * 1024;
 
-const DIALECT = { isOneOf: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))` };
+const DIALECT = {
+  locksRows: false,
+  isOneOf: (column, list) => sql`${sql.ref(column)} in (select value from json_each(${list}))`,
+};
 
 class EmbeddedDialect extends SqliteDialect {
   // Otherwise a failed migration would stay half applied.

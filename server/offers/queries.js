@@ -43,25 +43,19 @@ export const listOffersOfDrivers = defineQuery((db, p, { isOneOf }) =>
   db.selectFrom('offers').select(ENDED_OFFER).where(isOneOf('driver_id', p.ids)),
 );
 
-const deleteOffers = (narrow) =>
-  defineQuery((db, p) => {
-    const doomed = db.selectFrom('offers').select(['booking_id', 'driver_id']).forUpdate();
-    return db
-      .deleteFrom('offers')
-      .where(sql`(booking_id, driver_id)`, 'in', narrow(doomed, p))
-      .returning(ENDED_OFFER);
-  });
+const deleteOffers = (db, condition) => db.deleteFrom('offers').where(condition).returning(ENDED_OFFER);
+const lockOffers = (db) => db.selectFrom('offers').select(['booking_id', 'driver_id']).forUpdate();
+const isAmong = (offers) => sql`(booking_id, driver_id) in ${offers}`;
 
-// Locked in key order, so that two accepts with offers in common cannot deadlock.
-export const deleteOffersOfBookingOrDriver = deleteOffers((query, p) =>
-  query
-    .where((where) => where('booking_id', '=', p.bookingId).or('driver_id', '=', p.driverId))
-    .orderBy('booking_id')
-    .orderBy('driver_id'),
-);
+export const deleteOffersOfBookingOrDriver = defineQuery((db, p, { locksRows }) => {
+  const isOfEither = sql`(booking_id = ${p.bookingId} or driver_id = ${p.driverId})`;
+  // Locked in key order, so that two accepts with offers in common cannot deadlock.
+  const inKeyOrder = lockOffers(db).where(isOfEither).orderBy('booking_id').orderBy('driver_id');
+  return deleteOffers(db, locksRows ? isAmong(inKeyOrder) : isOfEither);
+});
 
-export const deleteExpiredOffers = deleteOffers((query, p) =>
-  query.where('expires_at', '<=', p.now).limit(p.limit).skipLocked(),
+export const deleteExpiredOffers = defineQuery((db, p) =>
+  deleteOffers(db, isAmong(lockOffers(db).where('expires_at', '<=', p.now).limit(p.limit).skipLocked())),
 );
 
 /** Searches with auto-accept on, and whether a live offer `fits` the limits of each. */
