@@ -9,6 +9,9 @@ const STORED_FORMAT = '1';
 /** Spread into a query's options to keep its answer for use offline. */
 export const KEPT_ON_PHONE = { gcTime: Infinity, meta: { keptOnPhone: true } };
 
+/** Spread into the options of what only its rider changes, and so needs no fetch for each screen that shows it. */
+export const SELDOM_CHANGED = { staleTime: 10 * 60_000 };
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     // A failed read is shown at once with a retry, never left spinning until the network returns.

@@ -16,9 +16,6 @@ function wordsFor({ status, driver, cancelledBy, closeReason, detached, mode }) 
         return detached === 'given_up' ? null : [i18n.t('notMyRide.gone'), i18n.t(`notMyRide.why.${detached}`)];
       if (closeReason)
         return [i18n.t('tracking.cancelled'), i18n.t('tripDetail.closed.cancelled', { reason: closeReason })];
-      if (cancelledBy === 'operator') {
-        return [i18n.t('tracking.cancelled'), i18n.t('tripDetail.closed.cancelled', { reason: closeReason })];
-      }
       if (cancelledBy !== 'driver') return null;
       return [i18n.t('tracking.driverCancelled'), i18n.t('tracking.driverCancelledText')];
     case 'no_driver':

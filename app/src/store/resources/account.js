@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { amend, refresh } from '../../lib/queryClient';
+import { amend, refresh, SELDOM_CHANGED } from '../../lib/queryClient';
 import { api } from '../../services/api';
 import { defineChange } from '../changes';
 import { endSession, setUser, signIn, useSessionStore } from '../sessionStore';
@@ -54,7 +54,7 @@ function nullIfNone(refusal) {
 
 /** The query of the rider's BusinessProfile. Its `data` is null when they have none. */
 export const useBusinessProfile = () =>
-  useQuery({ queryKey: BUSINESS_KEY, queryFn: () => api.get('/me/business').catch(nullIfNone) });
+  useQuery({ ...SELDOM_CHANGED, queryKey: BUSINESS_KEY, queryFn: () => api.get('/me/business').catch(nullIfNone) });
 
 export const saveBusinessProfile = defineChange({
   name: 'saveBusinessProfile',

@@ -57,7 +57,7 @@ function absorb(incoming) {
 
   queryClient.setQueryData(OPEN_KEY, (open) => open && withBooking(open, booking));
   if (previous && isOver(booking) && listedAs(previous) !== listedAs(booking)) {
-    for (const key of ENDED_LISTS) refresh(key, 'all');
+    for (const key of ENDED_LISTS) refresh(key);
   }
   // Only the booking's own call says where a new driver's cab is.
   if (previous && !hasDriver(previous.status) && hasDriver(booking.status)) refreshBooking(booking.id);

@@ -1,6 +1,6 @@
 import { savedPlaceKey, sortSavedPlaces } from '@citycab/core/savedPlaces.js';
 import { useQuery } from '@tanstack/react-query';
-import { amend, KEPT_ON_PHONE } from '../../lib/queryClient';
+import { amend, KEPT_ON_PHONE, SELDOM_CHANGED } from '../../lib/queryClient';
 import { api } from '../../services/api';
 import { defineChange } from '../changes';
 
@@ -12,7 +12,8 @@ const replace = (name, replacements) =>
   amend(KEY, (places = []) => sortSavedPlaces([...places.filter((saved) => !isNamed(saved, name)), ...replacements]));
 
 /** The query of the rider's `{name, place}`s, home and work first. */
-export const useSavedPlaces = () => useQuery({ ...KEPT_ON_PHONE, queryKey: KEY, queryFn: () => api.get('/me/places') });
+export const useSavedPlaces = () =>
+  useQuery({ ...KEPT_ON_PHONE, ...SELDOM_CHANGED, queryKey: KEY, queryFn: () => api.get('/me/places') });
 
 export const savePlace = defineChange({
   name: 'savePlace',

@@ -1,18 +1,11 @@
-import { canBeFollowed, isOver } from '@citycab/core/tripRules.js';
+import { canBeFollowed } from '@citycab/core/tripRules.js';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { KEPT_ON_PHONE, queryClient, refresh } from '../../lib/queryClient';
 import { api } from '../../services/api';
 import { defineChange } from '../changes';
 import { useOnline } from '../connectionStore';
-import {
-  onBookingChange,
-  refreshBooking,
-  rememberBooking,
-  rememberDetached,
-  useBooking,
-  useOpenBookings,
-} from './bookings';
+import { refreshBooking, rememberBooking, rememberDetached, useBooking, useOpenBookings } from './bookings';
 
 const PAGE_SIZE = 20;
 const PAGES_KEPT = 3;
@@ -72,12 +65,7 @@ export function usePastTrips() {
 
 /** Saves past trips on the phone at the start and as each one ends, so that Trips works offline if never opened. */
 export function useKeepPastTrips() {
-  useEffect(() => {
-    queryClient.prefetchInfiniteQuery(pastTripsQuery);
-    return onBookingChange((booking, previous) => {
-      if (previous && isOver(booking)) refresh(pastTripsQuery.queryKey, 'all');
-    });
-  }, []);
+  useInfiniteQuery({ ...pastTripsQuery, notifyOnChangeProps: [], refetchOnWindowFocus: false });
 }
 
 /** Like useBooking, but falls back on the lists that are saved on the phone. `detached` says why it is no longer the rider's. */
