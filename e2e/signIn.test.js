@@ -42,6 +42,25 @@ browserTest('a returning rider goes straight Home, and a revoked session back to
   await field(page, 'Mobile number').waitFor();
 });
 
+browserTest(
+  'the brand shows before any script, and Sign-in works while the other screens cannot be fetched',
+  async ({ server, open }) => {
+    const { phone } = await server.signIn({ name: 'Asha Rao' });
+    const bare = await open({ javaScriptEnabled: false });
+    await bare.locator('#splash', { hasText: 'City Cab' }).waitFor();
+    await saveScreenshot(bare, 'splash');
+
+    const page = await open({ before: (blank) => blank.route('**/ridingStage-*', (route) => route.abort()) });
+    await field(page, 'Mobile number').fill(phone);
+    await button(page, 'Continue').click();
+    await field(page, '6-digit code').waitFor();
+    await field(page, '6-digit code').fill(server.gateways.sms.codeFor(phone));
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    await page.unrouteAll();
+    await heading(page, 'Mumbai').waitFor();
+  },
+);
+
 async function startFreshDemo() {
   const folder = await scratchFolder();
   const { url, close } = await startDemo({ PORT: '0', DATA_DIR: folder.path, WEB_ROOT, LOG_LEVEL: 'error' });

@@ -47,24 +47,29 @@ browserTest(
   },
 );
 
-browserTest('acceptance check 7, in a browser: Send alert opens an sms: link to both contacts', async (tools) => {
-  const contacts = [
-    { name: 'Ravi', phone: '+919876500001' },
-    { name: 'Meera', phone: '+919876500002' },
-  ];
-  const { page, booking } = await openOnRide(tools, 'on_trip', { contacts });
-  const dispatch = await tools.server.dispatch.connect();
-  tools.t.after(dispatch.close);
-  const linkOpened = await watchDeviceLinks(page);
-  await button(page, 'SOS').click();
-  await button(page, 'Send alert').click();
+browserTest(
+  'acceptance check 7, in a browser: Send alert opens an sms: link to both contacts',
+  async (tools) => {
+    const contacts = [
+      { name: 'Ravi', phone: '+919876500001' },
+      { name: 'Meera', phone: '+919876500002' },
+    ];
+    const { page, booking } = await openOnRide(tools, 'on_trip', { contacts });
+    const dispatch = await tools.server.dispatch.connect();
+    tools.t.after(dispatch.close);
+    const linkOpened = await watchDeviceLinks(page);
+    await Promise.all([page.waitForResponse('**/share'), button(page, 'SOS').click()]);
+    await button(page, 'Send alert').click();
 
-  const link = new URL(await linkOpened('sms:'));
-  assert.equal(link.pathname, '+919876500001,+919876500002');
-  assert.match(link.searchParams.get('body'), /https:\/\/maps\.google\.com\/\?q=19\.09740,72\.87450/);
-  const event = await dispatch.event('sos', { bookingId: booking.id });
-  assert.deepEqual(event.sentTo, ['+919876500001', '+919876500002']);
-});
+    const link = new URL(await linkOpened('sms:'));
+    assert.equal(link.pathname, '+919876500001,+919876500002');
+    assert.match(link.searchParams.get('body'), /https:\/\/maps\.google\.com\/\?q=19\.09740,72\.87450/);
+    assert.match(link.searchParams.get('body'), /Follow the cab: https:\/\/cabs\.example\/follow\/\S+$/);
+    const event = await dispatch.event('sos', { bookingId: booking.id });
+    assert.deepEqual(event.sentTo, ['+919876500001', '+919876500002']);
+  },
+  { server: { env: { PUBLIC_URL: 'https://cabs.example' } } },
+);
 
 const withHotline = (policeHotline) => (operator) => ({
   ...operator,

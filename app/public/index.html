@@ -40,7 +40,7 @@
   <body>
     <div id="splash">
       <img src="/mark.svg" width="88" height="88" alt="" />
-      %WEB_TITLE%
+      City Cab
       <noscript>Turn on JavaScript to use this app.</noscript>
     </div>
     <div id="root"></div>
