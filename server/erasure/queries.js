@@ -42,7 +42,7 @@ const blanking = (table, key, changes) =>
 
 export const blankTrips = blanking('bookings', 'id', {
   ...nulls(...placeColumns('pickup'), ...placeColumns('drop'), 'pickup_advice', 'route_line'),
-  ...nulls('passenger_name', 'passenger_phone', 'close_reason', 'start_pin', 'wallet_id'),
+  ...nulls('passenger_name', 'passenger_phone', 'close_reason', 'start_pin', 'wallet_id', 'business_address'),
   stops: '[]',
   version: sql`version + 1`,
 });

@@ -37,7 +37,7 @@ function erasureTests(server, database) {
     const { rider, choices } = await riderWithWallet(server, { name: `Asha ${WORD}`, email: `${WORD}@example.com` });
     const [contact, passenger] = [newPhone(), newPhone()].map((phone) => ({ name: `Ravi ${WORD}`, phone }));
     await rider.put('/me/contacts/1', contact);
-    await rider.put('/me/business', { ...BUSINESS, billingEmail: `${WORD}@work.example` });
+    await rider.put('/me/business', { ...BUSINESS, billingEmail: `${WORD}@work.example`, address: `${WORD} tower` });
     await rider.put(`/me/places/${WORD}`, TRIP.pickup);
 
     const trip = { ...TRIP, stops: [placeAt('19.01', '72.84')] };
