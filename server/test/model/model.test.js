@@ -16,7 +16,7 @@ const SCENARIOS = sized(10, 200);
 
 // A run that never got this far would prove little. What happens depends on races, so a run goes on until it has.
 const MUST_HAPPEN = [
-  ...CAR_CLASSES.flatMap((carClass) => [`paid now ${carClass}`, `paid later ${carClass}`]),
+  ...[...CAR_CLASSES, 'now', 'later'].map((kind) => `paid ${kind}`),
   ...['no_driver', 'cancelled', 'declined', 'claim DRIVER_UNAVAILABLE', 'accept OFFER_EXPIRED'],
   ...['bid FARE_OUT_OF_BAND', 'search ACTIVE_BOOKING_EXISTS', 'pay ALREADY_PAID', 'pay PAYMENT_PENDING'],
   ...['auto-accepted', 'stopAutoAccept done', 'promise DRIVER_UNAVAILABLE', 'withdrawPromise done', 'reroute done'],

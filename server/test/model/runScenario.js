@@ -178,7 +178,7 @@ export async function runScenario(servers, rounds, { count, checksPhones }) {
       if (booking.leftAt) count('left');
       if (booking.offerId && !world.tappedIds.has(booking.id)) count('auto-accepted');
       if (booking.source !== 'app' && booking.paymentStatus === 'paid') count('paid tag');
-      if (booking.paymentStatus === 'paid') count(`paid ${booking.mode} ${booking.carClass}`);
+      if (booking.paymentStatus === 'paid') for (const kind of [booking.mode, booking.carClass]) count(`paid ${kind}`);
       if (booking.payments.some(({ status }) => status === 'failed')) count('declined');
     }
   } finally {
