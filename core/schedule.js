@@ -15,8 +15,6 @@ export function canSchedule(scheduledAt, now) {
   return scheduledAt >= earliest && scheduledAt <= latest;
 }
 
-export const canReturn = (returnAt, startsAt) => returnAt > startsAt;
-
 /** From when drivers may claim a scheduled ride. */
 export const claimsOpenAt = (scheduledAt) => addMinutes(scheduledAt, -LEAD_MINUTES).getTime();
 
