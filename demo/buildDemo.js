@@ -6,7 +6,7 @@ import { markAsDemo } from './markAsDemo.js';
 import { overhearPins } from './overhearPins.js';
 import { SAMPLE_EMPLOYER_GSTIN, withSampleSupplier } from './sampleCompanies.js';
 import { withSamplePromos } from './samplePromos.js';
-import { addApprovalPage } from './web/approvalPage.js';
+import { approvalPage } from './web/approvalPage.js';
 import { addDemoRoutes } from './web/demoRoutes.js';
 
 /** The real server with stand-in gateways. Once `app` listens, call `startFleet` with its address. */
@@ -33,7 +33,7 @@ export async function buildDemo({ settings, webRoot, tickMs }) {
     webRoot,
   });
   markAsDemo(app, { sms, payments });
-  addApprovalPage(app, payments);
+  app.register(approvalPage, { approvals: payments.approvals });
   const askForPin = overhearPins(app);
   addDemoRoutes(app, { getFleet: () => fleet, mails: mail.mails });
 

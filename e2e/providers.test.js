@@ -3,6 +3,7 @@ import { formatMoney } from '../core/money.js';
 import { driveTo, rentalTrip, rideAt, schedule } from '../test-support/rides.js';
 import { BUSINESS } from '../test-support/samples.js';
 import { waitFor } from '../test-support/waitFor.js';
+import { BIDDERS, cardOf, confirmButton, startAuction, UNHURRIED } from './support/auction.js';
 import { browserTest } from './support/browserTest.js';
 import { expectAccessible } from './support/expectAccessible.js';
 import { button } from './support/planning.js';
@@ -147,20 +148,30 @@ for (const language of Object.keys(PHONES)) {
   });
 }
 
-browserTest('a company is named as the payer, and a rider whom it has dropped is asked', async (run) => {
-  const gateway = Object.assign(run.server.gateways.payment, { companiesOf: () => [BUSINESS.gstin] });
-  const rider = await riderWith(run.server);
-  await rider.put('/me/business', BUSINESS);
-  const { page, press, check, end } = await onTrip(run, 'en', { rider, choices: { isBusiness: true } });
-  await sees(page, 'Company account');
-  gateway.companiesOf = () => [];
-  const amount = formatMoney((await end()).amountDue);
-  await check('payment.failed.company');
+browserTest(
+  'a company is named as the payer from Confirm on, and a rider whom it has dropped is asked',
+  async (run) => {
+    const gateway = Object.assign(run.server.gateways.payment, { companiesOf: () => [BUSINESS.gstin] });
+    const { rider, offer, now } = await startAuction(run.server);
+    await rider.put('/me/business', BUSINESS);
+    await offer(BIDDERS.amaze);
+    const { page, press, check } = await phone(run, 'en', { rider });
+    await cardOf(page, BIDDERS.amaze).click();
+    await page.getByRole('switch', { name: /Book for business/ }).click();
+    await check('payment.companyPays', { company: BUSINESS.company });
+    await confirmButton(page).click();
+    await button(page, /^Call/).waitFor();
+    await sees(page, 'Company account');
+    gateway.companiesOf = () => [];
+    const amount = formatMoney((await driveTo(run.server, await now(), 'completed')).amountDue);
+    await check('payment.failed.company');
 
-  gateway.companiesOf = () => [BUSINESS.gstin];
-  await button(page, /^Payment mode/).click();
-  await radio(page, /^Company account/).click();
-  await press('payment.pay.company', { amount });
-  await check('payment.paid.company', { amount });
-  await sees(page, `Your receipt goes to ${BUSINESS.billingEmail}.`);
-});
+    gateway.companiesOf = () => [BUSINESS.gstin];
+    await button(page, /^Payment mode/).click();
+    await radio(page, /^Company account/).click();
+    await press('payment.pay.company', { amount });
+    await check('payment.paid.company', { amount });
+    await sees(page, `Your receipt goes to ${BUSINESS.billingEmail}.`);
+  },
+  UNHURRIED,
+);

@@ -21,8 +21,11 @@ const GONE = page('Nothing is waiting for you', GO_BACK);
 const choices = (path) => `<form method="post" enctype="text/plain">
   <button formaction="${path}/approve">Approve</button><button formaction="${path}/decline">Decline</button></form>`;
 
-/** The page where the stand-in payment gateway asks its rider, in place of a UPI app or a provider's own page. */
-export function addApprovalPage(app, { approvals }) {
+/** A plugin: the page where the stand-in payment gateway asks its rider, in place of a UPI app or a provider's page. */
+export async function approvalPage(app, { approvals }) {
+  // The server itself reads only JSON, which a form cannot send.
+  app.addContentTypeParser('text/plain', { parseAs: 'string' }, async (_, body) => body);
+
   function serve(method, path, pageFor) {
     function handler({ params }, reply) {
       const openUrl = APPROVAL_PATH + params.token;
