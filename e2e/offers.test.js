@@ -148,19 +148,29 @@ listTest('a drag that began on "Waiting for offers" does not freeze the list on 
   await page.getByRole('radio', { name: /^All, 2 offers/ }).waitFor();
 });
 
-listTest('a double tap on the lowest card opens Confirm, and books nothing', Object.values(BIDDERS), async (tools) => {
-  const { page, now } = tools;
-  await cardOf(page, swift).click();
-  const { x, y, width } = await confirmButton(page).boundingBox();
-  await button(page, 'Back').click();
-  const spot = { x: x + width / 2, y: y + 4 };
-  await cardOf(page, swift).click({ trial: true });
+listTest(
+  'a double tap on the lowest card, or on Book for me, opens it and books nothing',
+  Object.values(BIDDERS),
+  async (tools) => {
+    const { page, now } = tools;
+    await cardOf(page, swift).click();
+    const { x, y, width } = await confirmButton(page).boundingBox();
+    await button(page, 'Back').click();
+    const spot = { x: x + width / 2, y: y + 1 };
+    await cardOf(page, swift).click({ trial: true });
 
-  const finger = await fingerOn(page);
-  await finger.doubleTap(spot, 150);
-  await confirmButton(page).click({ trial: true });
-  assert.equal((await now()).status, 'searching');
-});
+    const finger = await fingerOn(page);
+    await finger.doubleTap(spot, 150);
+    await confirmButton(page).click({ trial: true });
+    await button(page, 'Back').click();
+
+    await button(page, 'Book for me').click({ trial: true });
+    await finger.doubleTap({ ...spot, y: y + 30 }, 150);
+    await button(page, /^Book for me · /).click({ trial: true });
+    const { status, autoAccept } = await now();
+    assert.deepEqual([status, autoAccept], ['searching', null]);
+  },
+);
 
 listTest('"Stop searching?" goes when its search does', [swift], async ({ server, page }) => {
   await button(page, 'Back').click();

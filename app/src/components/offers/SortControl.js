@@ -37,7 +37,14 @@ export const SortControl = memo(function SortControl({
         label: t(`offers.sort.${sort}`),
         detail: details[sort] ?? '–',
         spoken: [t(`offers.sortInFull.${sort}`), details[sort]].filter(Boolean).join(', '),
-        style: sort === 'shortlist' ? (largeText ? styles.whole : styles.first) : largeText ? styles.half : styles.next,
+        style:
+          sort === 'shortlist'
+            ? largeText
+              ? styles.largeFirst
+              : styles.first
+            : largeText
+              ? styles.largeNext
+              : styles.next,
       }))}
       value={value}
       onChange={onChange}
@@ -47,4 +54,9 @@ export const SortControl = memo(function SortControl({
 
 // Fixed shares, so that a segment stays put as its figure changes.
 const share = (flexBasis) => ({ flexBasis, paddingHorizontal: 0 });
-const styles = StyleSheet.create({ first: share('25%'), next: share('18%'), whole: share('100%'), half: share('50%') });
+const styles = StyleSheet.create({
+  first: share('25%'),
+  next: share('18%'),
+  largeFirst: share('45%'),
+  largeNext: share('27%'),
+});
