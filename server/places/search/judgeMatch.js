@@ -1,5 +1,5 @@
 import { EXACT, SURE } from './NameIndex.js';
-import { liesElsewhere, namingOf } from './namedAreas.js';
+import { CITY_SIZED_M, liesElsewhere, namingOf } from './namedAreas.js';
 import { COMMON_WEIGHT, isNumber } from './words.js';
 
 // A shorter name is a code, which is also some shop's or office's initials.
@@ -12,6 +12,13 @@ const WELL_NAMED = 0.75;
 const TRAINS = ['station', 'metro'];
 
 const isTelling = (term) => term.weight === 1 || isNumber(term.word);
+
+/** A city's name is in many of its places' names, and tells one from another only when nothing else was typed. */
+function withoutCity(termIds, areas) {
+  const isCity = (termId) =>
+    areas.some(({ place, telling }) => place.radiusM > CITY_SIZED_M && telling.includes(termId));
+  return termIds.every(isCity) ? termIds : termIds.filter((termId) => !isCity(termId));
+}
 
 /** Whether a query that has words which the place lacks still names it, as the area or the landmark of something. */
 function isAddressOf(index, placeId, query, byName) {
@@ -60,10 +67,14 @@ export function judgeMatch(index, placeId, query, { areas, byName, byArea }) {
   }
   if (liesElsewhere(place, byName, areas)) return null;
 
-  const telling = name.filter((termId) => isTelling(terms[termId]));
+  const telling = withoutCity(
+    name.filter((termId) => isTelling(terms[termId])),
+    areas,
+  );
   // Otherwise it is only the sort of place that was asked for, in the area that was named.
   const isNamed = telling.length === 0 || telling.some((termId) => byName[termId] > 0);
-  if (!isNamed && (place.radiusM > 0 || worstOf(name) < SURE)) return null;
+  const isOfSortAsked = name.some((termId) => byName[termId] > 0 && !isTelling(terms[termId]));
+  if (!isNamed && (place.radiusM > 0 || worstOf(name) < SURE || !isOfSortAsked)) return null;
   // A misspelling may be of a name, but not of some word inside one.
   const isInside = isNamed && telling.length > 0 && place.kind !== 'airport' && !index.hasStartOfName(placeId);
   if (isInside && worstOf(name) < SURE) return null;

@@ -9,6 +9,8 @@ export const CITY_SIZED_M = 10_000;
 const HEART = 0.6;
 /** The multiple of its reach beyond which a place is surely not in it. */
 const OUTSKIRTS = 1.2;
+/** An address gives a town's name to all of its district: "Mira Road, Thane". */
+const DISTRICT_M = 22_000;
 
 const isRoadWord = (term) => ROAD_WORDS.includes(term?.word);
 
@@ -90,7 +92,9 @@ export function matchByAreas(place, byName, areas, byArea) {
  */
 export function liesElsewhere(place, qualities, areas) {
   const first = qualities.findIndex((quality) => quality > 0);
-  const isOutside = ({ place: area, metresTo }) => metresTo(place) > area.radiusM * OUTSKIRTS + place.radiusM / 3;
+  const isOutside = ({ place: area, metresTo }) =>
+    metresTo(place) >
+    Math.max(area.radiusM * OUTSKIRTS + place.radiusM / 3, area.radiusM > CITY_SIZED_M ? DISTRICT_M : 0);
   return areas.some(
     ({ isBinding, telling }) =>
       isBinding &&

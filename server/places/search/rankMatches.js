@@ -16,6 +16,7 @@ export const POINTS = {
   inReach: 18,
   nextDoor: 6,
   unlikelyTrip: -12,
+  onlyTheTown: -40,
   exactBeforeAddress: 20,
 };
 export const POINTS_BY_RANK = [0, 7, 11, 15];
@@ -123,6 +124,7 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
       nearnessPoints(metres) +
       (index.isSpelled(placeId, query.spelling) ? spellingPoints : 0) +
       (match === 'exact' ? addressPoints : 0) +
+      (match === 'area' && place.radiusM > CITY_SIZED_M && matched < 0.8 ? POINTS.onlyTheTown : 0) +
       (metres <= REACH_M || addressed || isDestination(place, preferTowns) ? 0 : POINTS.unlikelyTrip);
     if (score <= floor) continue;
 

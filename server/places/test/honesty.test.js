@@ -49,6 +49,13 @@ test('an unknown word after the comma does not outvote the name', () => {
   assert.deepEqual(firstIn('bengaluru', q), ['Carmelaram Railway Station', 'exact']);
 });
 
+test('the city or the district at the end of an address neither hides a place nor brings in others', () => {
+  assert.deepEqual(firstIn('delhi', 'Saket, New Delhi'), ['Saket', 'exact']);
+  assert.equal(firstIn('mumbai', 'Airoli Navi Mumbai')[0], 'Airoli');
+  assert.match(firstIn('mumbai', 'Mira Road, Thane')[0], /^Mira Road/);
+  assert.deepEqual(labelsOf(searchIn('mumbai', 'Connaught Place Delhi')), ['Connaught Place']);
+});
+
 test('a place is exact by its name, its start or another spelling, and in doubt after a typo', () => {
   for (const q of ['Koramangala', 'kora', 'kormangala', 'Koramangala, Bengaluru']) {
     assert.deepEqual(firstIn('bengaluru', q), ['Koramangala', 'exact'], q);

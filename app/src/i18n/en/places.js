@@ -14,7 +14,8 @@ export default {
     found: 'Places found: {{count}}',
     areaOnly: 'Area only. Set the pin on the map',
     none: 'No place matches “{{text}}”',
-    noneText: 'Check the spelling, try a landmark nearby, or pick it on the map.',
+    noneText:
+      'Check the spelling, try a landmark nearby, or pick it on the map. If it is in another city, add that city’s name.',
     moveMap: 'Move the map',
     pinInArea: 'We know only the area. Move the map until the pin is on the spot.',
     pinName: 'Name for this pin (optional)',
