@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { formatMoney } from '../core/money.js';
+import { apiClient } from '../test-support/apiClient.js';
 import { driveTo, rentalTrip, rideAt, schedule } from '../test-support/rides.js';
 import { BUSINESS } from '../test-support/samples.js';
 import { waitFor } from '../test-support/waitFor.js';
@@ -175,3 +176,19 @@ browserTest(
   },
   UNHURRIED,
 );
+
+browserTest('pay-later is set up on its provider’s page, and not before the rider has approved there', async (run) => {
+  const gateway = Object.assign(run.server.gateways.payment, { asksRider: true });
+  const rider = await riderWith(run.server);
+  await apiClient(gateway.url).post('/', { action: 'unlink', phone: rider.phone, provider: 'pay_later' });
+  const { page, press, fromMenu, check } = await phone(run, 'en', { rider });
+  await fromMenu('menu.payments');
+  await press('wallets.setUpPayLater');
+  await press('wallets.approved');
+  await sees(page, 'The provider has not had your approval yet.');
+  await check('payment.open.provider');
+
+  [...gateway.approvals.values()].at(-1).decide(true);
+  await press('wallets.approved');
+  await sees(page, '₹10,000 available of ₹10,000');
+});

@@ -1,8 +1,9 @@
-import { PAYMENT_METHODS } from '../../core/kinds.js';
+import { PAYERS, PAYMENT_METHODS } from '../../core/kinds.js';
 import { instant, integer, nullable, object, oneOf, string } from '../http/schemaTypes.js';
 import { Place } from '../places/schemas.js';
 
 export const paymentMethod = oneOf(PAYMENT_METHODS);
+export const payer = oneOf(PAYERS);
 export const defaultPayment = oneOf(['cash', 'wallet']);
 
 export const User = object({

@@ -2,7 +2,7 @@ import { BOOKING_STATUSES } from '../../core/bookingStates.js';
 import { FARE_LINE_KINDS } from '../../core/fares.js';
 import { FARE_MODES } from '../../core/kinds.js';
 import { LIMITS } from '../../core/limits.js';
-import { paymentMethod } from '../accounts/schemas.js';
+import { payer, paymentMethod } from '../accounts/schemas.js';
 import { driverFields } from '../drivers/schemas.js';
 import {
   boolean,
@@ -24,7 +24,6 @@ import { Place } from '../places/schemas.js';
 import { carClass, Fare, outstationKind, routeLine, tripType } from '../pricing/schemas.js';
 
 export const mode = oneOf(['now', 'later']);
-const payer = oneOf(['rider', 'company']);
 export const fareMode = oneOf(FARE_MODES);
 
 export const ratingFields = { stars: integer, tags: listOf(string), comment: string };

@@ -1,11 +1,11 @@
-import { paymentMethod } from '../accounts/schemas.js';
+import { payer, paymentMethod } from '../accounts/schemas.js';
 import { listWallets } from '../accounts/walletLinks.js';
 import * as t from '../http/schemaTypes.js';
 import { cancelPayment, paymentAfterCancel } from './cancelPayment.js';
 import { accountOf } from './gateway.js';
 import { confirmLink, linkWallet } from './linkWallet.js';
 import { payForTrip, paymentAfterFirstTry } from './payForTrip.js';
-import { LinkOrStep, payer, Payment, WalletLink } from './schemas.js';
+import { LinkOrStep, Payment, WalletLink } from './schemas.js';
 import { requireMailed, resendReceipt, showInvoice } from './tripPapers.js';
 import { unlinkWallet, withBalances } from './wallets.js';
 

@@ -1,8 +1,5 @@
-import { PAYERS } from '../../core/kinds.js';
-import { paymentMethod } from '../accounts/schemas.js';
+import { payer, paymentMethod } from '../accounts/schemas.js';
 import * as t from '../http/schemaTypes.js';
-
-export const payer = t.oneOf(PAYERS);
 
 const Refund = t.object({
   id: t.described(t.string, 'Also its reference at the gateway'),
