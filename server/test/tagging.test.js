@@ -165,7 +165,7 @@ serverSuite('trips that start without the app', (server) => {
     await whenPayment(rider, booking, 'paid');
   });
 
-  test('a tag that was never confirmed shows no place after the trip either, nor in its receipt', async () => {
+  test('a tag that was never confirmed shows no place after the trip either, nor in an alert, a bill or a receipt', async () => {
     const email = 'stranger@example.com';
     const rider = await server.signIn({ email });
     const { driver, booking } = await walkUpTrip(server);
@@ -174,8 +174,10 @@ serverSuite('trips that start without the app', (server) => {
     await server.restart();
     const afterRestart = await rider.follow(booking);
     await ping(driver, 1);
+    showsNoPlace([await rider.post('/sos', { bookingId: booking.id, sentTo: [] }), await rider.get('/sos')]);
     await driveTo(server, booking, 'completed');
     await pay(rider, booking, 'cash');
+    showsNoPlace(await rider.get(`/bookings/${booking.id}/invoice`));
     await rider.post(`/bookings/${booking.id}/receipt`);
     await afterRestart.event('booking:status', { paymentStatus: 'paid' });
     const receipts = server.gateways.mail.mails.filter(({ to }) => to.includes(email));

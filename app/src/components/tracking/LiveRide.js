@@ -22,7 +22,6 @@ import { DriverCard } from '../ride/DriverCard';
 import { RouteSummary } from '../ride/RouteSummary';
 import { SosButton } from '../safety/SosButton';
 import { CancelOutcome } from '../trips/CancelSheet';
-import { ChangeRouteButton } from '../trips/ChangeRouteButton';
 import { ReconnectingPill } from './ReconnectingPill';
 import { RideActions } from './RideActions';
 import { RideStatus } from './RideStatus';
@@ -64,11 +63,10 @@ export function LiveRide({ booking, isReconnecting, cancelling }) {
           {isBeforePickup && startPin && <StartPin booking={booking} />}
           <RideTerms booking={booking} />
           <DriverCard driver={driver} />
-          <RideActions booking={booking} cancelling={cancelling} />
           {isBeforePickup && <PickupNote route={booking} />}
+          <RideActions booking={booking} cancelling={cancelling} />
           {terms.length > 0 && <DetailTable rows={terms} />}
           {!placesHidden && <RouteSummary trip={booking} />}
-          <ChangeRouteButton booking={booking} />
         </ScrollView>
       </View>
       <BottomBar>

@@ -8,6 +8,7 @@ import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
 import { NotMyRide } from '../tagging/NotMyRide';
+import { ChangeRouteButton } from '../trips/ChangeRouteButton';
 
 export function RideActions({ booking, cancelling }) {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export function RideActions({ booking, cancelling }) {
             onPress={cancelling.ask}
           />
         )}
+        <ChangeRouteButton booking={booking} style={styles.action} />
       </Row>
       <NotMyRide booking={booking} />
       {state === 'copied' && <Notice tone="success" text={t('tracking.copied')} />}
