@@ -243,8 +243,9 @@ confirmTest(
     await page.getByRole('switch', { name: /Book for business/ }).click();
     await confirmButton(page).getByText('Add your company’s details first').waitFor();
     await button(page, 'Add details').click();
-    for (const [index, text] of Object.values(BUSINESS).entries())
-      await page.getByRole('textbox').nth(index).fill(text);
+    await field(page, 'Company name').fill(BUSINESS.company);
+    await field(page, 'GSTIN').fill(BUSINESS.gstin);
+    await field(page, 'Billing e-mail').fill(BUSINESS.billingEmail);
     await Promise.all([page.waitForResponse(/me\/business$/), button(page, 'Save').click()]);
     await shownText(page, /saved/i).waitFor();
     await button(page, 'Back').click();

@@ -62,7 +62,7 @@ export default {
     discount: 'Discount ({{code}})',
     payable: 'You pay',
     promise: {
-      exact: 'This amount is fixed, whatever the traffic. It changes only if you change the route.',
+      exact: 'This fare is fixed, whatever the traffic. It changes only if you change the route.',
       estimate: 'You pay by the meter, for the distance and time that the trip really takes.',
       rental: 'Kilometres and hours beyond the package are added at the end.',
     },
