@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as rest } from 'node:timers/promises';
 import { forgetAnswersOf } from '../http/actOnce.js';
 import { deleteJob, rescheduleJob } from '../jobs/queries.js';
 import { dropTextsOf } from '../texts/textJob.js';
@@ -19,13 +19,14 @@ const HISTORIES = [
 async function blankInBatches(db, userId, { listPage, blank }) {
   let page = [{ id: '', shown_at: 0 }];
   do {
-    const cursor = page.at(-1);
+    const [cursor, startedAt] = [page.at(-1), performance.now()];
     page = await db.write(async (tx) => {
       const rows = await listPage(tx, { ...cursor, userId, limit: BATCH });
       for (const statement of blank) statement(tx, { ids: rows.map(({ id }) => id) });
       return rows;
     });
-    await nextTurn();
+    // Leaves the database to others for at least half of the time.
+    if (page.length === BATCH) await rest(performance.now() - startedAt);
   } while (page.length === BATCH);
 }
 
