@@ -43,19 +43,20 @@ export function grid(degrees) {
 export function nearestWithin(places, reachM) {
   // A degree of longitude is at least three quarters of one of latitude, anywhere in India.
   const { cellAt, cellsAround } = grid(reachM / METRES_PER_DEGREE / 0.75);
-  const placesAround = new Map();
-  const byCell = new Map();
-  for (const place of places) {
-    const cell = cellAt(place);
-    if (!byCell.has(cell)) byCell.set(cell, []);
-    byCell.get(cell).push(place);
+  let byCell;
+  function gather() {
+    const around = new Map();
+    for (const place of places) {
+      for (const cell of cellsAround(place))
+        around
+          .set(cell, around.get(cell) ?? [])
+          .get(cell)
+          .push(place);
+    }
+    return around;
   }
-  return (point) => {
-    const cell = cellAt(point);
-    const around = placesAround.get(cell) ?? cellsAround(point).flatMap((other) => byCell.get(other) ?? []);
-    if (around.length > 0) placesAround.set(cell, around);
-    return nearestOf(around, point, () => reachM);
-  };
+  // Gathered on first use, to keep it out of the server's start.
+  return (point) => nearestOf((byCell ??= gather()).get(cellAt(point)) ?? [], point, () => reachM);
 }
 
 /** Within the box around India. Its latitudes and longitudes do not overlap, so a swapped pair can be told. */

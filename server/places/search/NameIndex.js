@@ -107,8 +107,9 @@ export class NameIndex {
     this.#narrow();
   }
 
-  /** Adds the names that are a typo or two away from `width` of the query's words, run together. */
+  /** Adds the names that are a typo or two away from `width` of the query's words, run together. False if none is. */
   matchLoosely({ terms }, width) {
+    let hasFound = false;
     const spans = [];
     for (let first = 0, last = width - 1; last < terms.length; first++, last++) {
       const span = terms.slice(first, last + 1);
@@ -128,9 +129,11 @@ export class NameIndex {
         if (width > 1 && length <= this.#wordLength[word] && this.#isSurelyMatched(word)) return;
         const quality = (isWhole ? MISSPELT : MISSPELT_AND_UNFINISHED) - (cost * 45) / stem;
         this.#record(word, length, first, last, quality);
+        hasFound = true;
       });
     }
-    this.#narrow();
+    if (hasFound) this.#narrow();
+    return hasFound;
   }
 
   /** How well one term of the query matches any name of the place, in percent. */

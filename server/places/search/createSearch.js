@@ -48,27 +48,35 @@ export function createSearch({ builtIn, tables, own, localitiesOfPinCode }, { ci
   const index = new NameIndex(builtIn, tables);
   const ownIndexes = own.length > 0 ? [new NameIndex(own)] : [];
 
-  function importedIndexesFor(query, surroundings) {
+  function importedIndexesFor(query, width, surroundings) {
     const candidates = imports.flatMap((imported) => imported.candidatesFor(query, surroundings));
-    return candidates.length > 0 ? [new NameIndex(candidates)] : [];
+    if (candidates.length === 0) return [];
+    const names = new NameIndex(candidates);
+    names.matchExactly(query);
+    for (let step = 1; step <= width; step++) names.matchLoosely(query, step);
+    return [names];
   }
 
   /** Typos cost the most to look for, so they are tried only when the words as typed find nothing sure. */
   function searchWords(query, { home, preferTowns }) {
-    let hits, areas, importedIndexes;
-    for (let width = 0; width <= Math.min(WIDEST_TYPO, query.terms.length) && !hits?.[0]?.isSure; width++) {
-      const match = (names, step) => (step === 0 ? names.matchExactly(query) : names.matchLoosely(query, step));
-      for (const names of [index, ...ownIndexes]) match(names, width);
+    const builtInIndexes = [index, ...ownIndexes];
+    let areas, importedIndexes;
+    /** Ranks what has been matched with typos of up to `width` words. */
+    function rank(width) {
       const areasBefore = areas?.length;
       areas = areasNamed(index, query, home);
       // Which imported places are worth ranking depends on the areas.
-      const isAnew = areas.length !== areasBefore;
-      if (isAnew) importedIndexes = importedIndexesFor(query, { near: home.near, areas });
-      for (const names of importedIndexes)
-        for (let step = isAnew ? 0 : width; step <= width; step++) match(names, step);
-      hits = [index, ...ownIndexes, ...importedIndexes]
+      if (areas.length !== areasBefore) importedIndexes = importedIndexesFor(query, width, { near: home.near, areas });
+      return [...builtInIndexes, ...importedIndexes]
         .map((names) => rankMatches(names, query, { areas, home, preferTowns, limit: MOST_RESULTS }))
         .reduce(merged);
+    }
+
+    for (const names of builtInIndexes) names.matchExactly(query);
+    let hits = rank(0);
+    for (let width = 1; width <= WIDEST_TYPO && !hits[0]?.isSure; width++) {
+      const found = [...builtInIndexes, ...importedIndexes].map((names) => names.matchLoosely(query, width));
+      if (found.includes(true)) hits = rank(width);
     }
     return hits.filter(({ score }) => score > hits[0].score - SCORE_SPREAD).sort((a, b) => b.isWanted - a.isWanted);
   }

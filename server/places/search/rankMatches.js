@@ -33,6 +33,7 @@ const ONE_OF_A_KIND = ['airport', 'station', 'landmark', 'business'];
 const nearnessPoints = (metres) =>
   POINTS.inReach * Math.min(1, (REACH_M / (metres + 1)) ** 0.8) + POINTS.nextDoor / (1 + metres / 6_000);
 
+const mayBeFamous = ({ kind, rank }) => kind === 'town' || rank === 3;
 const isDestination = ({ kind, rank }, preferTowns) => kind === 'town' && (rank > 0 || preferTowns);
 
 /** Whether the query names the city that the place is in: "mg road bangalore", "delhi airport", "taj hotel, agra". */
@@ -74,11 +75,14 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
   const addressPoints = query.address.length > 0 ? POINTS.exactBeforeAddress : 0;
   const byName = terms.map(() => 0);
   const byArea = terms.map(() => 0);
+  const staysHome = !preferTowns && !areas.some(({ place }) => place.radiusM > CITY_SIZED_M);
   const best = [];
   let floor = 0;
 
   for (const placeId of index.matched) {
     const place = index.places[placeId];
+    const isAway = home.isAway(place);
+    if (isAway && staysHome && !mayBeFamous(place)) continue;
     let named = 0;
     for (let termId = 0; termId < terms.length; termId++) {
       byName[termId] = index.qualityOf(placeId, termId);
@@ -103,9 +107,7 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
       (preferTowns && place.kind === 'town' ? POINTS.preferredTown : 0);
     if (score + spellingPoints + addressPoints + POINTS.inReach + POINTS.nextDoor <= floor) continue;
 
-    const isAway = home.isAway(place);
     const addressed = (isAway || !home.city) && isAddressed(place, query, areas);
-    if (isAway && !addressed && !preferTowns && place.rank < 3 && place.kind !== 'town') continue;
     let match = judgeMatch(index, placeId, query, { areas, byName, byArea });
     if (!match) continue;
     const metres = home.metresTo(place);
