@@ -71,6 +71,7 @@ test('with no contacts the control room can be alerted, once for two taps, and t
   expect(device.sendSMSAsync).not.toHaveBeenCalled();
 
   await restartApp();
+  await screen.findByRole('button', { name: 'Call driver' });
   await server.dispatch.post(`/dispatch/sos/${events[0].id}/acknowledge`);
   await screen.findByText('The control room has taken up your alert.');
   await tap('SOS');

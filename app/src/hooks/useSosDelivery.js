@@ -17,7 +17,8 @@ function useAcknowledgementNotice() {
   useEffect(() => {
     if (!alert || !acknowledgedAt) return;
     amendAlert(alert.key, { acknowledgedAt });
-    if (!useSosStore.getState().isOpen) Notifier.show(t('sos.title'), t('sos.seen'), { bookingId: alert.bookingId });
+    if (useSosStore.getState().isOpen) return;
+    Notifier.show(t('sos.title'), t('sos.seen'), { bookingId: alert.bookingId, about: 'sos' });
   }, [alert, acknowledgedAt, t]);
 }
 

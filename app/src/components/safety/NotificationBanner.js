@@ -16,13 +16,13 @@ import { Touchable } from '../common/Touchable';
 
 const SHOWN_MS = 10_000;
 
-/** Stands in for the system's notifications. It keeps quiet about the ride that is already on screen. */
+/** Stands in for the system's notifications. It keeps quiet about what the ride on screen already shows. */
 export function NotificationBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const banner = useStore(bannerStore, (state) => state.banner);
-  const isInView = Boolean(banner) && isRideInView(navigation, banner.data.bookingId);
+  const isInView = Boolean(banner) && banner.data.about !== 'sos' && isRideInView(navigation, banner.data.bookingId);
 
   useEffect(() => {
     if (!banner) return undefined;
