@@ -4,7 +4,7 @@ import { bid, report } from '../../test-support/rides.js';
 import { PROMOS } from '../../test-support/samples.js';
 import { controlOn, rideIn, searchIn, showsList } from './invariants.js';
 
-const CODES = [PROMOS.tenPercent.code, PROMOS.capped.code, PROMOS.tenPercent.code, PROMOS.expired.code, 'NOSUCH'];
+const CODES = [PROMOS.tenPercent.code, PROMOS.capped.code, PROMOS.expired.code, 'NOSUCH'];
 
 /** The controls of the booking flow, and how readily a finger goes to each. The first that is shown leads to a ride. */
 const CONTROLS = [
@@ -12,17 +12,18 @@ const CONTROLS = [
   [/^(Cash|Pay later)\b/, 4],
   [/^Close$/, 1],
   [/^(Remove|Book without).* code/, 2],
-  [/^(Switch to this offer|Search again|Open that ride)$/, 16],
+  [/^(Switch to this offer|Search again|Open that ride)$/, 30],
   [/^Confirm · /, 30],
   [/^Offer: /, 8],
   [/^(Finding offers|Driver assigned|Your driver)/, 3],
   [/^(Home|Work)$/, 5],
-  [/^(See offers|Choose a time|Continue)$/, 16],
+  [/^(See offers|Choose a time|Continue)$/, 30],
   [/^(Stop searching|Leave.*|Cancel ride|Yes, cancel it|Try again|Ask all car classes|Turn off|Book for me · .*)$/, 6],
-  [/^(Book for me|Book for business.*|See all offers)$/, 3],
-  [/^(Payment mode: |Now$|Back$|Show \d+ more|Raise |Lower )/, 1.5],
+  [/^(Book for me|Book for business.*)$/, 6],
+  [/^(Payment mode: |Now$|Back$|Show \d+ more|Raise|Lower:|See all offers)/, 1.5],
   [/^(All|Hatchback|Sedan|SUV|Shortlist|Lowest fare|Lowest ETA|Highest rating|Car model)(,|$)/, 0.5],
 ];
+const FIRST_FORWARD = 4;
 const LEADING = 10;
 
 /** One of `[item, weight]` pairs, by a number from 0 to 1. */
@@ -33,6 +34,9 @@ function weighted(pairs, roll) {
 
 const oneOf = (items, roll) => items[Math.floor(roll * items.length)];
 const withinReach = ({ controls }) => controls.filter(({ enabled, spots }) => enabled && spots.length > 0);
+
+const leadingControl = (screen, from, to = LEADING) =>
+  CONTROLS.slice(from, to).flatMap(([pattern]) => withinReach(screen).filter(({ name }) => pattern.test(name)))[0];
 
 function aim({ screen, plansAhead }, { which, how }) {
   const isForNow = controlOn(screen, /^See offers$/);
@@ -71,9 +75,8 @@ async function makeBid({ server, drivers, offers, bookings }, { which, how }) {
 
 /** `onTheGlass(ride, spot, step)` as a move at some control, whose call meets the step's fault. */
 const touching = (verb, onTheGlass) => async (ride, step) => {
-  // A rider who means to confirm waits for the button.
-  if (step.which < 0.6 && controlOn(ride.screen, /^(Confirm|Book for me) · /)?.enabled === false)
-    await ride.lookAgain();
+  // Most often the rider waits a moment for a button that leads on, sooner than fiddle with the rest.
+  if (step.how < 0.8 && !leadingControl(ride.screen, FIRST_FORWARD)) await ride.lookAgain();
   const { name, spot } = aim(ride, step);
   ride.network.arm(step.fault);
   const more = await onTheGlass(ride, spot, step);
@@ -98,7 +101,8 @@ const MOVES = [
     }),
   },
   {
-    weight: ({ screen }) => (screen.text.includes('Waiting for offers') ? 8 : 1),
+    weight: ({ screen }) => (screen.text.includes('Waiting for offers') ? 10 : 0.5),
+    restChance: 0.6,
     async make(ride, step) {
       const from = { x: 195, y: 300 + 300 * step.which };
       await ride.finger.down(from);
@@ -106,12 +110,12 @@ const MOVES = [
       const news = await makeBid(ride, step);
       await ride.linger(400);
       await ride.finger.up();
-      return `drag while ${news}`;
+      return `drag while ${news}, and then ${await makeBid(ride, { which: (step.which + 0.5) % 1, how: step.how })}`;
     },
   },
   {
     weight: ({ screen, bookings }) =>
-      !searchIn(bookings) ? 0 : showsList(screen) && !controlOn(screen, /^Offer: /) ? 30 : 5,
+      !searchIn(bookings) ? 0 : showsList(screen) && !controlOn(screen, /^Offer: /) ? 40 : 3,
     async make(ride, step) {
       const others = [0.37, 0.71].slice(0, Math.floor(step.how * 3));
       const news = [];
@@ -121,7 +125,8 @@ const MOVES = [
     },
   },
   {
-    weight: ({ bookings, network }) => (network.isDown() ? 20 : searchIn(bookings) ? 3 : 0),
+    weight: ({ screen, bookings, network }) => (network.isDown() && screen.plate ? 25 : searchIn(bookings) ? 2.5 : 0),
+    restChance: 0.5,
     async make({ page, server }, { how }) {
       const seconds = oneOf([11, 31, 31, 125], how);
       await page.evaluate((ms) => window.skipTime(ms), seconds * SECOND);
@@ -130,7 +135,7 @@ const MOVES = [
     },
   },
   {
-    weight: ({ bookings }) => (rideIn(bookings) ? 8 : 0),
+    weight: ({ bookings }) => (rideIn(bookings) ? 14 : 0),
     async make({ server, bookings }) {
       // Refused if the rider's own cancel has got there first.
       await report(server, rideIn(bookings), 'cancelled').catch((refusal) => {
@@ -140,7 +145,7 @@ const MOVES = [
     },
   },
   {
-    weight: ({ screen }) => (screen.choices && controlOn(screen, /^Book for business/).spots.length > 0 ? 4 : 0),
+    weight: ({ screen }) => (screen.choices && controlOn(screen, /^Book for business/).spots.length > 0 ? 7 : 0),
     async make({ page, network, mind }, { which, fault }) {
       const code = oneOf(CODES, which);
       network.arm(fault);
@@ -176,13 +181,14 @@ const MOVES = [
   },
 ];
 
-/** Makes the move that the step's numbers come to on this screen, and says what it was. */
-export function makeMove(ride, step) {
+/** Makes the move that the step's numbers come to on this screen, and says `what` it was and whether the rider then `rests`. */
+export async function makeMove(ride, step) {
   const move = weighted(
     MOVES.map((each) => [each, each.weight(ride)]),
     step.what,
   );
-  return move.make(ride, step);
+  const what = await move.make(ride, step);
+  return { what, rests: step.rest < (move.restChance ?? (ride.network.isDown() ? 0.3 : 0.1)) };
 }
 
 /** The move of a calm rider who only wants a cab. */
@@ -195,9 +201,7 @@ export async function moveTowardsRide(ride, count) {
   }
   const isForLater = /Pickup time|Choose a time/.test(screen.text) || (screen.choices && !screen.plate);
   const isInTheWay = isForLater || (rideIn(bookings) && controlOn(screen, /^See offers$/));
-  const [next] = CONTROLS.slice(0, isInTheWay ? 3 : LEADING).flatMap(([pattern]) =>
-    withinReach(screen).filter(({ name }) => pattern.test(name)),
-  );
+  const next = leadingControl(screen, 0, isInTheWay ? FIRST_FORWARD - 1 : LEADING);
   if (next) await finger.tap(next.spots[0]);
   else await page.evaluate(() => history.state?.depth > 0 && history.back());
   return next ? `tap "${next.name}"` : 'Back';

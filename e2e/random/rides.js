@@ -10,7 +10,7 @@ const step = fc.record({
   which: roll,
   how: roll,
   fault: fc.option(fc.constantFrom(...FAULTS), { freq: 2 }),
-  rests: roll.map((number) => number < 0.17),
+  rest: roll,
 });
 
 export const rides = fc.record({

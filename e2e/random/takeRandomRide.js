@@ -74,10 +74,11 @@ export async function takeRandomRide(tools, { plansAhead, steps }) {
   try {
     await rest(ride);
     for (const step of steps) {
-      moves.push(await makeMove(ride, step));
+      const { what, rests } = await makeMove(ride, step);
+      moves.push(what);
       await linger(HURRIED_MS);
       await lookAndCheck(ride);
-      if (step.rests) {
+      if (rests) {
         moves.push('rest');
         await rest(ride);
       }
