@@ -4,6 +4,7 @@ import { formatMoney } from '../core/money.js';
 import { sortOffers } from '../core/offerOrder.js';
 import { MINUTE, SECOND } from '../test-support/movableClock.js';
 import { accept, bid, search } from '../test-support/rides.js';
+import { LOCAL_TRIP, PLACES } from '../test-support/samples.js';
 import { waitFor } from '../test-support/waitFor.js';
 import {
   BIDDERS,
@@ -178,6 +179,18 @@ listTest('"Stop searching?" goes when its search does', [swift], async ({ server
   await server.advance(900 * SECOND);
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await heading(page, 'No driver this time').waitFor();
+});
+
+listTest('a search that a newer one has replaced gives way to it', [swift], async ({ page, rider }) => {
+  await rider.post('/bookings', {
+    ...LOCAL_TRIP,
+    drop: PLACES.colaba,
+    mode: 'now',
+    carClasses: ['suv'],
+    replacesSearch: true,
+  });
+  await shownText(page, 'To Colaba').waitFor();
+  await heading(page, 'Waiting for offers').waitFor();
 });
 
 listTest('a renewed offer takes over its driver’s card', [swift, amaze], async ({ page, offer }) => {

@@ -11,7 +11,7 @@ const CONTROLS = [
   [/^(Keep looking|Keep my ride|Back to Home)$/, 2],
   [/^(Cash|Pay later)\b/, 4],
   [/^Close$/, 1],
-  [/^(Remove|Book without).* code/, 2],
+  [/^(Remove|Book without).* code/, 5],
   [/^(Switch to this offer|Search again|Open that ride)$/, 30],
   [/^Confirm · /, 30],
   [/^Offer: /, 8],
@@ -19,10 +19,13 @@ const CONTROLS = [
   [/^(Home|Work)$/, 5],
   [/^(See offers|Choose a time|Continue)$/, 30],
   [/^(Stop searching|Leave.*|Cancel ride|Yes, cancel it|Try again|Ask all car classes|Turn off|Book for me · .*)$/, 6],
-  [/^(Book for me|Book for business.*)$/, 6],
+  [/^Book for me$/, 5],
+  [/^Book for business/, 2.5],
   [/^(Payment mode: |Now$|Back$|Show \d+ more|Raise|Lower:|See all offers)/, 1.5],
   [/^(All|Hatchback|Sedan|SUV|Shortlist|Lowest fare|Lowest ETA|Highest rating|Car model)(,|$)/, 0.5],
 ];
+// Where a lost answer does most harm.
+const COMMITS = /^(Confirm · |Book for me · |Yes, cancel it)/;
 const FIRST_FORWARD = 4;
 const LEADING = 10;
 
@@ -78,9 +81,10 @@ const touching = (verb, onTheGlass) => async (ride, step) => {
   // Most often the rider waits a moment for a button that leads on, sooner than fiddle with the rest.
   if (step.how < 0.8 && !leadingControl(ride.screen, FIRST_FORWARD)) await ride.lookAgain();
   const { name, spot } = aim(ride, step);
-  ride.network.arm(step.fault);
+  const fault = step.fault ?? (COMMITS.test(name) && step.how < 0.5 ? 'lostAnswerThenDown' : null);
+  ride.network.arm(fault);
   const more = await onTheGlass(ride, spot, step);
-  return [`${verb} "${name}"`, step.fault, typeof more === 'string' && more].filter(Boolean).join(', ');
+  return [`${verb} "${name}"`, fault, typeof more === 'string' && more].filter(Boolean).join(', ');
 };
 
 /** A move's `weight` on this screen, and `make(ride, step)`, which says what it did. */
@@ -125,10 +129,11 @@ const MOVES = [
     },
   },
   {
-    weight: ({ screen, bookings, network }) => (network.isDown() && screen.plate ? 25 : searchIn(bookings) ? 2.5 : 0),
+    weight: ({ screen, bookings, network }) =>
+      (network.isDown() && screen.plate) || screen.text.includes('Stop searching?') ? 25 : searchIn(bookings) ? 2.5 : 0,
     restChance: 0.5,
     async make({ page, server }, { how }) {
-      const seconds = oneOf([11, 31, 31, 125], how);
+      const seconds = oneOf([11, 31, 31, 125, 125], how);
       await page.evaluate((ms) => window.skipTime(ms), seconds * SECOND);
       await server.advance(seconds * SECOND);
       return `${seconds} s pass`;
@@ -145,7 +150,7 @@ const MOVES = [
     },
   },
   {
-    weight: ({ screen }) => (screen.choices && controlOn(screen, /^Book for business/).spots.length > 0 ? 7 : 0),
+    weight: ({ screen }) => (screen.choices && controlOn(screen, /^Book for business/).spots.length > 0 ? 5 : 0),
     async make({ page, network, mind }, { which, fault }) {
       const code = oneOf(CODES, which);
       network.arm(fault);

@@ -33,7 +33,8 @@ export function createRiderMind() {
       const terms = screen.controls.find((control) => /^(Confirm|Book for me) · /.test(control.name));
 
       if (drop) mind.trip = another({ drop: drop.label, choices: NO_CHOICES });
-      else if (LEADS_TO_ANY_TRIP.test(screen.text) || /^(Open that ride|Swap)/.test(name)) mind.trip = another();
+      else if (LEADS_TO_ANY_TRIP.test(screen.text) || /^(Open that ride|Swap|Your |Driver |No driver)/.test(name))
+        mind.trip = another();
       else if (name === 'See offers') trip.classes = classesAmong(screen.controls.filter(({ checked }) => checked));
       else if (name === 'Ask all car classes') trip.classes = null;
       else if (/^(Stop searching|Leave)/.test(name)) mind.trip = another({ drop: trip.drop });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/common/QueryState';
@@ -14,12 +15,14 @@ import { useSearchGuard } from '../../hooks/useSearchGuard';
 import { useWidenSearch } from '../../hooks/useStartSearch';
 import { slotOf } from '../../store/changes';
 import { acceptOffer } from '../../store/resources/requests';
+import { useOpenBookings } from '../../store/resources/bookings';
 import { describeSearch } from '../../utils/describeOffer';
 import { finishBooking } from '../../utils/finishBooking';
 
 function Offers({ bookingId, navigation }) {
   const { t } = useTranslation();
   const { query, booking, phase, mayBook } = useSearch(bookingId);
+  const isFocused = useIsFocused();
   const widen = useWidenSearch();
   const guard = useSearchGuard(bookingId, phase === 'open' && !widen.busy);
   const pick = useCallback(
@@ -31,6 +34,14 @@ function Offers({ bookingId, navigation }) {
   useEffect(() => {
     if (phase === 'booked') finishBooking(navigation, 'Tracking', { bookingId });
   }, [phase, navigation, bookingId]);
+
+  // A newer search, begun on another screen or with its answer lost, has taken this one's place.
+  const successor = useOpenBookings().liveRides.find(
+    ({ status, createdAt }) => phase === 'over' && status === 'searching' && createdAt > booking.createdAt,
+  );
+  useEffect(() => {
+    if (successor && isFocused) navigation.setParams({ bookingId: successor.id });
+  }, [successor, isFocused, navigation]);
 
   function content() {
     if (phase === 'unknown' || (phase === 'over' && widen.unknown)) return <SearchInDoubt booking={booking} />;
