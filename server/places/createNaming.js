@@ -22,8 +22,8 @@ export function createNaming({ places, cities, imports }) {
   const anyLocalityAt = nearestWithin(localities, LOCALITY_REACH_M);
   const trustedNeighbourOf = nearestWithin(trustedLocalities, REGION_REACH_M);
   const localityAt = (point) => trustedLocalityAt(point) ?? anyLocalityAt(point);
-  const regionAt = (point) =>
-    (trustedLocalityAt(point) ?? trustedNeighbourOf(point))?.region ?? cityAt(cities, point)?.name;
+  const regionAt = (point, locality = trustedLocalityAt(point)) =>
+    (locality?.rank > 0 ? locality : trustedNeighbourOf(point))?.region ?? cityAt(cities, point)?.name;
 
   function addressOf(place) {
     if (place.radiusM > 0) {
@@ -32,7 +32,8 @@ export function createNaming({ places, cities, imports }) {
       return addressFrom([region], place.label) || (city && city.name !== place.label ? `${city.name} area` : 'India');
     }
     if (place.kind === 'airport') return place.region ?? regionAt(place);
-    return addressFrom([localityAt(place)?.label, regionAt(place) ?? place.region], place.label) || 'India';
+    const locality = localityAt(place);
+    return addressFrom([locality?.label, regionAt(place, locality) ?? place.region], place.label) || 'India';
   }
 
   /** A record as the API's Place. */

@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE, RADIANS } from '../../../core/geo.js';
 import { REACH_M } from '../search/homeOf.js';
-import { POINTS, POINTS_BY_RANK } from '../search/rankMatches.js';
+import { POINTS, POINTS_BY_RANK, SCORE_SPREAD } from '../search/rankMatches.js';
 import { FILLER_WEIGHT, isNumber } from '../search/words.js';
 import {
   FIELD,
@@ -141,5 +141,5 @@ export function likeliestPlaces(keys, query, surroundings) {
       }
     });
   }
-  return best.map(({ id }) => id);
+  return best.filter(({ score }) => score > best[0].score - SCORE_SPREAD).map(({ id }) => id);
 }

@@ -33,7 +33,8 @@ const ONE_OF_A_KIND = ['airport', 'station', 'landmark', 'business'];
 const nearnessPoints = (metres) =>
   POINTS.inReach * Math.min(1, (REACH_M / (metres + 1)) ** 0.8) + POINTS.nextDoor / (1 + metres / 6_000);
 
-const mayBeFamous = ({ kind, rank }) => kind === 'town' || rank === 3;
+const isFamous = ({ kind, rank }, metres) =>
+  kind === 'town' ? metres < TOWN_FAME_M[rank] : rank === 3 && ONE_OF_A_KIND.includes(kind);
 const isDestination = ({ kind, rank }, preferTowns) => kind === 'town' && (rank > 0 || preferTowns);
 
 /** Whether the query names the city that the place is in: "mg road bangalore", "delhi airport", "taj hotel, agra". */
@@ -53,9 +54,8 @@ function isWorthTheDistance(index, placeId, query, { byName, byArea, match, metr
   const isAllTyped = [...query.name, ...query.address].every((termId) => byName[termId] + byArea[termId] > 0);
   if (addressed) return isAllTyped || isTown;
   if (preferTowns) return isAllTyped || (isTown && place.rank > 0);
-  const isFamous = isTown ? metres < TOWN_FAME_M[place.rank] : place.rank === 3 && ONE_OF_A_KIND.includes(place.kind);
   const leastQuality = isTown && place.rank > 1 ? SURE : EXACT;
-  if (!isFamous || !isAllTyped || match !== 'exact') return false;
+  if (!isFamous(place, metres) || !isAllTyped || match !== 'exact') return false;
   const isBeingTyped = query.spelling.length >= TOWN_PREFIX && index.isSpelled(placeId, query.spelling);
   return index.fullNameOf(placeId)?.quality >= leastQuality || (isTown && place.rank > 1 && isBeingTyped);
 }
@@ -82,7 +82,8 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
   for (const placeId of index.matched) {
     const place = index.places[placeId];
     const isAway = home.isAway(place);
-    if (isAway && staysHome && !mayBeFamous(place)) continue;
+    const metres = home.metresTo(place);
+    if (isAway && staysHome && !isFamous(place, metres)) continue;
     let named = 0;
     for (let termId = 0; termId < terms.length; termId++) {
       byName[termId] = index.qualityOf(placeId, termId);
@@ -110,7 +111,6 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
     const addressed = (isAway || !home.city) && isAddressed(place, query, areas);
     let match = judgeMatch(index, placeId, query, { areas, byName, byArea });
     if (!match) continue;
-    const metres = home.metresTo(place);
     if (
       isAway &&
       !isWorthTheDistance(index, placeId, query, { byName, byArea, match, metres, addressed, preferTowns })
