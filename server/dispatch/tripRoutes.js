@@ -16,7 +16,8 @@ import { detailsOf } from '../trips/showBooking.js';
 import { SOURCE_BY_ORIGIN, startWalkUpTrip } from '../trips/startWalkUpTrip.js';
 import { bookingChange, paging } from './routeParts.js';
 
-const Extra = t.object({ kind: t.oneOf(EXTRA_KINDS), amount: t.paise });
+const MAX_EXTRA = 1_00_000_00;
+const Extra = t.object({ kind: t.oneOf(EXTRA_KINDS), amount: { ...t.paise, maximum: MAX_EXTRA } });
 
 export const tripRoutes = [
   {

@@ -7,6 +7,8 @@ import { secureHeaders } from './secureHeaders.js';
 import { useSchemas } from './useSchemas.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
+// Room for the longest place query, in any script, once it is percent-encoded.
+const MAX_HEAD_BYTES = 32 * 1024;
 
 function acceptEmptyJson(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -29,6 +31,7 @@ export function createApp({ logLevel }) {
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_BODY_BYTES,
+    http: { maxHeaderSize: MAX_HEAD_BYTES },
     requestTimeout: 30_000,
     return503OnClosing: false,
     exposeHeadRoutes: false,

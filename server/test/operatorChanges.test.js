@@ -16,6 +16,7 @@ const EDITS = {
     promos: [],
   }),
   'the city is deleted': (operator) => ({
+    ...operator,
     cities: operator.cities.filter(({ id }) => id !== 'mumbai'),
     fareRules: operator.fareRules.filter(({ cityId }) => cityId !== 'mumbai'),
     rentalPackages: operator.rentalPackages.filter(({ cityId }) => cityId !== 'mumbai'),
@@ -49,7 +50,7 @@ serverSuite('an edited operator’s file', (server) => {
       has(await driveTo(server, discounted.booking, 'completed'), { amountDue: discounted.offer.fare - 2500 });
 
       const { price, extraKm } = fareOfClass(rental.booking, 'sedan').tariff;
-      const over = { distanceM: 41_000, durationS: 60 };
+      const over = { distanceM: 41_000, durationS: 3600 };
       has(await driveTo(server, rental.booking, 'completed', over), { finalFare: price + extraKm });
 
       const finish = async (booking) => driveTo(server, await claim(server, booking, another), 'completed');

@@ -6,13 +6,13 @@ import { startTestServer } from '../../../test-support/testServer.js';
  * Declares tests that share one server, on each database. `server` is filled in before the first of them runs.
  * It logs nothing, since many tests cause errors on purpose, unless LOG_LEVEL is set.
  */
-export function serverSuite(title, declare, options) {
+export function serverSuite(title, declare, { env, ...options } = {}) {
   onBothDatabases(title, (database) => {
     const server = {};
     before(async () =>
       Object.assign(
         server,
-        await startTestServer({ database, env: { LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent' }, ...options }),
+        await startTestServer({ database, env: { LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent', ...env }, ...options }),
       ),
     );
     afterEach(() => {
