@@ -6,7 +6,7 @@ import { browserTest } from './support/browserTest.js';
 const SOAKED_RIDES = 40;
 
 const anySeed = () => Math.floor(Math.random() * 2 ** 31);
-const usualSeeds = () => (process.env.SOAK ? Array.from({ length: SOAKED_RIDES }, anySeed) : [1, 2, 3]);
+const usualSeeds = () => (process.env.SOAK ? Array.from({ length: SOAKED_RIDES }, anySeed) : [4, 7, 12]);
 const seeds = process.env.RIDE_SEEDS?.split(',').map(Number) ?? usualSeeds();
 
 for (const seed of seeds) {

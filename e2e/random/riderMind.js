@@ -19,6 +19,9 @@ export function createRiderMind() {
   let trips = 0;
   const another = (fields) => ({ number: ++trips, drop: null, classes: null, choices: null, ...fields });
 
+  const bookedWith = ({ number }) =>
+    mind.consents.findLast(({ trip, rideId }) => rideId && trip === number)?.screen.choices ?? null;
+
   const mind = {
     trip: another(),
     consents: [],
@@ -38,6 +41,8 @@ export function createRiderMind() {
       else if (name === 'See offers') trip.classes = classesAmong(screen.controls.filter(({ checked }) => checked));
       else if (name === 'Ask all car classes') trip.classes = null;
       else if (/^(Stop searching|Leave)/.test(name)) mind.trip = another({ drop: trip.drop });
+      else if (name === 'Search again' && screen.text.includes('Your driver cancelled'))
+        trip.choices = bookedWith(trip);
       else if (EDITS_CHOICES.test(name)) trip.choices = null;
       else if (terms && (name === terms.name || name === 'Try again')) {
         mind.consents.push({ trip: trip.number, terms: terms.name, readForMs, screen });
