@@ -24,7 +24,7 @@ export const startSearch = defineChange({
     data: { ...search, pricedAt, mode: 'now', replacesSearch: true },
   }),
   onAnswer(booking, { wish }) {
-    if (wish === draftedSearch().wish) draft().change({ bookingId: booking.id });
+    if (wish === draftedSearch().wish) draft().change({ bookingId: booking.id, isBooked: false });
     rememberNewSearch(booking);
   },
   // These two are about a trip that this phone may not have heard of.
