@@ -1,18 +1,30 @@
 // Records a database of this release, for every later one to open: node server/test/releases/recordRelease.js
 // It writes VERSION.sql, which either database can load, and VERSION.json, what the server answered on it.
 import { readFile, writeFile } from 'node:fs/promises';
-import { bid, rentalTrip, rideAt, schedule, search, walkUpTrip } from '../../../test-support/rides.js';
-import { BUSINESS, LOCAL_TRIP, newPhone, OUTSTATION_TRIP } from '../../../test-support/samples.js';
+import { bid, promise, rentalTrip, rideAt, schedule, search, walkUpTrip } from '../../../test-support/rides.js';
+import {
+  BUSINESS,
+  LOCAL_TRIP,
+  newPhone,
+  OUTSTATION_TRIP,
+  PLACES,
+  withSamplePromos,
+} from '../../../test-support/samples.js';
 import { startTestServer } from '../../../test-support/testServer.js';
-import { cancel, pay, riderWithWallet, whenPayment } from '../support/riders.js';
+import { cancel, pay, refund, riderWithWallet, whenPayment } from '../support/riders.js';
+import { dumpOf } from './dumpOf.js';
 
-const RIDER_PATHS = ['/me', '/me/contacts', '/me/business', '/sos', '/wallets'];
+const RIDER_PATHS = ['/me', '/me/contacts', '/me/business', '/me/places', '/sos', '/wallets'];
 
 async function leaveEachKindOfRow(server) {
   const { gateways } = server;
   const { rider, choices } = await riderWithWallet(server, { name: 'आशा D’Souza 🚕', email: 'asha@example.com' });
   await rider.put('/me/contacts/1', { name: "Ravi's phone", phone: '9876543210' });
   await rider.put('/me/business', BUSINESS);
+  await rider.put('/me/places/home', PLACES.bandra);
+  gateways.payment.asksRider = true;
+  await rider.post('/wallets', { provider: 'Empty Wallet' });
+  gateways.payment.asksRider = false;
   await cancel(rider, await search(rider));
 
   const rental = { trip: await rentalTrip(server), carClass: 'suv', choices: { isBusiness: true, promoCode: 'HALF' } };
@@ -21,13 +33,16 @@ async function leaveEachKindOfRow(server) {
   gateways.payment.declines = () => true;
   await pay(rider, rated, 'pay_later');
   gateways.mail.fault = 'down';
-  await pay(rider, rated, 'cash');
+  await refund(server, await pay(rider, rated, 'cash'), { amount: 1000 });
+  await rider.post(`/bookings/${rated.id}/problems`, { kind: 'lost_item', text: 'An umbrella' });
 
   gateways.payment.fault = ({ action }) => action === 'charge' && 'down';
   const { booking: charging } = await rideAt(server, 'completed', { rider, choices, carClass: 'hatchback' });
   await whenPayment(rider, charging, 'pending');
 
   const upcoming = await schedule(server, rider, { trip: OUTSTATION_TRIP, fareMode: 'estimate' });
+  await promise(server, upcoming, await server.dispatch.addDriver());
+  await rider.post(`/bookings/${upcoming.id}/share`);
   const keyed = { key: 'a-key', body: { ...LOCAL_TRIP, mode: 'now', carClasses: ['sedan'] } };
   const searching = await rider.post('/bookings', keyed.body, keyed);
   const offer = await bid(server, searching, await server.dispatch.addDriver());
@@ -53,24 +68,12 @@ async function leaveEachKindOfRow(server) {
   return { now: server.clock.now(), session: { token: rider.token, user: rider.user }, unfinished, answers };
 }
 
-const literal = (value) => (typeof value === 'string' ? `'${value.replaceAll("'", "''")}'` : String(value));
-
-async function dumpOf({ query }) {
-  const statements = [];
-  for (const { type, name, sql } of await query('select * from sqlite_master where sql is not null')) {
-    statements.push(sql);
-    if (type !== 'table') continue;
-    const rows = await query(`select * from "${name}"`);
-    if (rows.length === 0) throw new Error(`Nothing was left in the table ${name}`);
-    statements.push(
-      ...rows.map((row) => `insert into "${name}" values (${Object.values(row).map(literal).join(', ')})`),
-    );
-  }
-  return statements.map((statement) => `${statement};\n`).join('');
-}
-
 const { version } = JSON.parse(await readFile(new URL('../../../package.json', import.meta.url)));
-const server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
+const company = { name: 'Test Cabs Ltd', address: '1 Test Road, Mumbai', gstin: '27AAACT0000T1Z5' };
+const server = await startTestServer({
+  env: { LOG_LEVEL: 'silent', PUBLIC_URL: 'https://cabs.example.com' },
+  editOperator: (operator) => ({ ...withSamplePromos(operator), company: { ...operator.company, ...company } }),
+});
 try {
   const recorded = await leaveEachKindOfRow(server);
   await server.stop();
