@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { SECOND } from '../test-support/movableClock.js';
-import { rideAt } from '../test-support/rides.js';
+import { bid, rideAt } from '../test-support/rides.js';
 import { waitFor } from '../test-support/waitFor.js';
 import { BIDDERS, cardOf, confirmButton, shownText, startAuction, UNHURRIED } from './support/auction.js';
 import { breakableLink, busy } from './support/badNetwork.js';
@@ -134,4 +134,27 @@ browserTest(
     link.mend();
     await reconnecting.waitFor({ state: 'hidden' });
   },
+);
+
+browserTest(
+  'a rider who went back to the classes is taken to the ride that a lost Confirm turns out to have booked',
+  async (tools) => {
+    const link = breakableLink();
+    const { rider, page } = await openHome(tools, { before: link.before });
+    await button(page, 'Where to?').click();
+    await choosePlace(page, 'Drop', 'Bandra');
+    await button(page, 'See offers').click();
+    await bid(tools.server, await openBookingOf(rider), await tools.server.dispatch.addDriver());
+    await page.getByTestId('offer').click();
+    link.cutAt(/accept$/, { arrives: true });
+    await confirmButton(page).click();
+    await cannotTell(page).waitFor();
+    await button(page, 'Back').click();
+    await heading(page, 'Checking your booking').waitFor();
+    await button(page, 'Back').click();
+    await classCard(page, 'sedan').waitFor();
+    link.mend();
+    await tracking(page).waitFor();
+  },
+  UNHURRIED,
 );

@@ -35,7 +35,10 @@ test('offers of three classes arrive, are sorted, and the one picked is booked a
   await waitFor(() => expect(modelsShown()).toEqual(['Toyota Innova', 'Honda Amaze', 'Maruti Swift']));
 
   await tap(/Toyota Innova/);
-  const confirm = await screen.findByRole('button', { name: `Confirm · ${formatMoney(offers[2].fare)}` });
+  const confirm = await screen.findByRole('button', {
+    name: `Confirm · ${formatMoney(offers[2].fare)}`,
+    disabled: false,
+  });
   for (let taps = 0; taps < 5; taps++) fireEvent.press(confirm);
   await screen.findByText('Your driver is on the way');
   expect(await now()).toMatchObject({ offerId: offers[2].id, carClass: 'suv', amountDue: offers[2].fare });

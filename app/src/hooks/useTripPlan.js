@@ -30,7 +30,7 @@ function whyNotYet({ online, quote, carClasses }) {
 export function useTripPlan() {
   const navigation = useNavigation();
   const draft = useDraftStore();
-  const { mode, isBooked, change } = draft;
+  const { mode, isBooked, bookingId, change } = draft;
   const { scheduledAt, returnAt } = useTimes(draft);
   const trip = tripOf({ ...draft, returnAt });
   const quote = useQuote({ ...trip, scheduledAt });
@@ -45,10 +45,12 @@ export function useTripPlan() {
   const isFocused = useIsFocused();
   useEffect(reset, [reset, draft, isFocused]);
 
-  // This screen lies under Schedule and Confirm, so a late answer finds it wherever the rider has gone back to.
+  // A late answer can book the trip after the rider has gone back. This screen lies under all that follow it.
   useEffect(() => {
     if (isBooked && mode === 'later') finishBooking(navigation, 'Trips');
-  }, [isBooked, mode, navigation]);
+    // The list of offers moves on by itself.
+    else if (isBooked && isFocused) finishBooking(navigation, 'Tracking', { bookingId });
+  }, [isBooked, mode, isFocused, bookingId, navigation]);
 
   const sold = quote.data?.fares.map(({ carClass }) => carClass) ?? [];
   const ticked = sold.filter((each) => draft.carClasses.includes(each));
