@@ -3,7 +3,9 @@ import { chmodSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSyn
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
+import { BUILT_IN_FILE } from '../../server/operator/loadOperator.js';
 import { createDeployment } from '../../test-support/deployment.js';
+import { loadRelease } from '../../test-support/releasedData.js';
 import { driveTo, rideAt } from '../../test-support/rides.js';
 import { startServerProcess } from '../../test-support/serverProcess.js';
 import { runToEnd } from './startCommand.js';
@@ -40,6 +42,48 @@ test('a backup taken while the server is writing restores riders, sessions and a
     await server.start();
     assert.equal((await rider.get(`/bookings/${booking.id}`)).status, 'on_trip');
   }
+});
+
+test('a restore never gives out an invoice’s number again, also from a first-release backup', async (t) => {
+  const deployment = await createDeployment();
+  t.after(deployment.close);
+  const { folder } = deployment;
+  const run = (...words) => runToEnd(words, { cwd: folder, env: deployment.envWith() });
+  const OPERATOR_FILE = join(folder, 'operator.yaml');
+  writeFileSync(OPERATOR_FILE, readFileSync(BUILT_IN_FILE, 'utf8').replace(/^#(   (name|address|gstin):)/gm, '$1'));
+  await loadRelease(deployment, '0.1.0');
+  await run('backup', 'first-release');
+  const server = await startServerProcess(deployment, { env: { OPERATOR_FILE } });
+
+  let rides = 0;
+  async function serialsOfRefundedRide() {
+    const rider = await server.signIn({ phone: `+91981234000${rides}` });
+    const driver = await server.dispatch.addDriver({ id: `invoiced-${rides++}` });
+    const { booking } = await rideAt(server, 'completed', { rider, driver });
+    const payment = await rider.post('/payments', { bookingId: booking.id, method: 'cash' });
+    await server.dispatch.post(`/dispatch/payments/${payment.id}/refund`, { reason: 'A detour' });
+    const page = await rider.get(`/bookings/${booking.id}/invoice`);
+    return [/INV\d+-(\d+)/, /CRN\d+-(\d+)/].map((number) => Number(number.exec(page)[1]));
+  }
+
+  await serialsOfRefundedRide();
+  await run('backup', 'copy');
+  let [invoice, note] = await serialsOfRefundedRide();
+  for (const backup of ['copy', 'first-release']) {
+    await server.kill();
+    assert.equal((await run('restore', backup)).code, 0);
+    await server.start();
+    const [nextInvoice, nextNote] = await serialsOfRefundedRide();
+    // The recorded database has a pending charge, which takes an invoice of its own.
+    assert.ok(nextInvoice > invoice && nextNote === note + 1, `${backup}: ${nextInvoice} and ${nextNote}`);
+    [invoice, note] = [nextInvoice, nextNote];
+  }
+
+  await server.stop();
+  writeFileSync(join(folder, 'data/citycab.sqlite'), 'not a database, though long enough to have a header'.repeat(10));
+  const { code, output } = await run('restore', 'copy');
+  assert.equal(code, 0, output);
+  assert.match(output, /last invoice numbers could not be read/);
 });
 
 test('a file that is not a whole backup of a known release is refused, and the database is left alone', async (t) => {

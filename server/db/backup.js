@@ -15,8 +15,8 @@ function sync(fileOrFolder) {
   }
 }
 
-function withDatabase(file, use) {
-  const database = new Database(file, { readonly: true });
+function withDatabase(file, use, { readonly = true } = {}) {
+  const database = new Database(file, { readonly });
   try {
     return use(database);
   } finally {
@@ -24,15 +24,15 @@ function withDatabase(file, use) {
   }
 }
 
-/** Gives `target` the data of `source` at one instant. It appears only once it is whole, after `makeWay()`. */
-function copyDatabase(source, target, makeWay) {
+/** Gives `target` the data of `source` at one instant. It appears only once it is whole, after `prepare(copy)`. */
+function copyDatabase(source, target, prepare) {
   const partial = `${target}.${process.pid}.partial`;
   try {
     writeFileSync(partial, '', { mode: 0o600 });
     // SQLite's page-by-page backup starts again at each write, and so may never end.
     withDatabase(source, (database) => database.prepare('VACUUM INTO ?').run(partial));
     sync(partial);
-    makeWay?.();
+    prepare?.(partial);
     renameSync(partial, target);
     sync(path.dirname(target));
   } catch (error) {
@@ -74,16 +74,47 @@ function setAside(databaseFile) {
   return folder;
 }
 
-/** Puts a backup in the embedded database's place. Resolves to the folder that holds what was there, or null. */
+/** `{definition, rows}` of the table of last invoice numbers, or null if the database is from before it had one. */
+function readInvoiceSeries(database) {
+  const definition = database.prepare("select sql from sqlite_master where name = 'invoice_series'").pluck().get();
+  return definition ? { definition, rows: database.prepare('select * from invoice_series').all() } : null;
+}
+
+/** Riders hold the invoices issued since a backup, so the restored copy numbers on from the last of them. */
+function carryOnInvoiceSeries(copy, { definition, rows }) {
+  // An earlier release's backup is not upgraded here, since that release may be the one to open it.
+  if (!readInvoiceSeries(copy)) copy.exec(definition);
+  const raise = copy.prepare(`insert into invoice_series values (:series, :last_serial)
+    on conflict (series) do update set last_serial = max(last_serial, excluded.last_serial)`);
+  for (const row of rows) raise.run(row);
+}
+
+/** `{series}` of the database that is to be replaced, or `{unreadable}` with why not: it may well be damaged. */
+function lastInvoicesIn(databaseFile) {
+  try {
+    return { series: withDatabase(databaseFile, readInvoiceSeries) };
+  } catch (error) {
+    return { unreadable: error.message };
+  }
+}
+
+/**
+ * Puts a backup in the embedded database's place. Resolves to `{keptIn, unreadable}`: the folder that holds what was
+ * there, if anything was, and why its last invoice numbers could not be carried on, if they were not.
+ */
 export async function restoreDatabase(settings, file) {
   requireEmbedded(settings, 'pg_restore');
   const { databaseFile } = settings;
   const unlock = lockDataFolder(databaseFile);
   try {
     await requireSoundBackup(file);
+    const { series, unreadable } = lastInvoicesIn(databaseFile);
     let keptIn = null;
-    copyDatabase(file, databaseFile, () => filesOf(databaseFile).length > 0 && (keptIn = setAside(databaseFile)));
-    return keptIn;
+    copyDatabase(file, databaseFile, (partial) => {
+      if (series) withDatabase(partial, (copy) => carryOnInvoiceSeries(copy, series), { readonly: false });
+      if (filesOf(databaseFile).length > 0) keptIn = setAside(databaseFile);
+    });
+    return { keptIn, unreadable };
   } finally {
     unlock();
   }

@@ -30,7 +30,8 @@ const TABLES = [
     at bigint not null,
     unique (payment_id, position)
   )`,
-  'create table invoice_series (series text not null primary key, last_serial integer not null)',
+  // A restore may have brought this one along, from the database that it replaced.
+  'create table if not exists invoice_series (series text not null primary key, last_serial integer not null)',
   `create table invoices (
     number text not null primary key check (length(number) <= 16),
     booking_id text not null references bookings (id),
