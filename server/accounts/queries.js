@@ -16,7 +16,8 @@ export const users = defineTable('users', {
 
 const selectUser = (db, p) => db.selectFrom('users').select(users.columns).where('id', '=', p.id);
 export const findUser = defineQuery(selectUser, users.first);
-export const lockUser = defineQuery((db, p) => selectUser(db, p).forUpdate(), users.first);
+// This weaker lock does not hold up a row that only refers to the user, such as an SOS.
+export const lockUser = defineQuery((db, p) => selectUser(db, p).forNoKeyUpdate(), users.first);
 
 /** Gives the phone's user, locked, whether it was there or is the one passed in. */
 export const insertUserOrFind = defineQuery(

@@ -1,6 +1,6 @@
 import { discountOn } from '../../core/fares.js';
 import { choosePayment } from '../accounts/paymentChoice.js';
-import { lockRider, requirePhone } from '../accounts/users.js';
+import { requirePhone } from '../accounts/users.js';
 import { withMeansToPay } from '../accounts/withMeansToPay.js';
 import { requirePromo, requireUseLeft } from '../pricing/promos.js';
 import { refuse } from '../Refusal.js';
@@ -13,7 +13,6 @@ export function amountsFor(fare, promo) {
 async function promoChosen(services, tx, rider, { promoCode }, cityId) {
   if (!promoCode?.trim()) return null;
   const promo = requirePromo(services, promoCode, cityId);
-  if (promo.usesPerRider) await lockRider(tx, rider);
   const { code, discountPct, maxDiscount } = await requireUseLeft(tx, promo, rider);
   return { code, discountPct, maxDiscount };
 }
@@ -31,7 +30,10 @@ export const choicesIn = ({ paymentMethod, walletId, promoCode, isBusiness, paye
   passenger,
 });
 
-/** The changes that fix a booking's class, its fare (null if metered) and the rider's choices. */
+/**
+ * The changes that fix a booking's class, its fare (null if metered) and the rider's choices. They hold only if the
+ * rider is locked: otherwise the wallet may be unlinked, or the promo's last use taken, before the commit.
+ */
 export async function agreeTerms(services, tx, { booking, rider, fare, quotedFare, choices }) {
   const means = await withMeansToPay(tx, rider, choices);
   const promo = await promoChosen(services, tx, rider, choices, booking.cityId);

@@ -20,7 +20,7 @@ function defineLock(select) {
   };
 }
 
-/** Every change to a booking starts here. Locks are taken in one order: booking, driver, offers. */
+/** Every change to a booking starts here. Locks are taken in one order: rider, booking, driver, offers. */
 export const lockBooking = defineLock(selectBooking);
 
 const lockTripOfCab = (plateOf) =>

@@ -140,9 +140,10 @@ export function changeBooking(tx, before, changes) {
   };
   if (booking.status !== before.status && !canMove(before.status, booking.status)) refuse('INVALID_STATE');
   derive(booking);
+  // The driver's row comes first: whoever holds it may be waiting to learn whether this trip still does.
+  countRide(tx, before, booking);
   bookings.update(tx, before, booking);
   if (booking.rating !== before.rating) saveRating(tx, booking);
-  countRide(tx, before, booking);
   const formerDriverId = phaseOf(before) === 'driving' ? before.driverId : null;
   announce(tx, booking, { wasRequested: isRequested(before), formerDriverId });
   return booking;

@@ -1,11 +1,10 @@
 import { LIMITS } from '../../core/limits.js';
 import { listDriversWithStickers } from '../drivers/queries.js';
-import { saveDriver } from '../drivers/saveDriver.js';
 import { Driver, priorRecord } from '../drivers/schemas.js';
 import { operatorView } from '../drivers/views.js';
 import * as t from '../http/schemaTypes.js';
 import { carClass } from '../pricing/schemas.js';
-import { removeDriver } from '../requests/removeDriver.js';
+import { removeDriver, saveDriver } from '../requests/changeDriver.js';
 import { recordLocations } from '../trips/recordLocations.js';
 import { paging } from './routeParts.js';
 

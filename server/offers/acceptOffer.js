@@ -1,4 +1,5 @@
 import { fareOfClass } from '../../core/fares.js';
+import { lockRider } from '../accounts/users.js';
 import { agreeTerms } from '../bookings/agreeTerms.js';
 import { lockBooking } from '../bookings/queries.js';
 import { requireOwnBooking } from '../bookings/records.js';
@@ -9,7 +10,7 @@ import { isoTime } from '../stamps.js';
 import { findOffer } from './queries.js';
 import { sendDriver, takeDriver } from './takeDriver.js';
 
-/** Books an offer for its locked search, whether the rider tapped it or asked the server to. */
+/** Books an offer for a locked rider's locked search, whether the rider tapped it or asked the server to. */
 export async function bookOffer(services, tx, { booking, offer, rider, choices }) {
   // Until the driver is locked the offer can still be replaced or withdrawn, so it is checked after that.
   const { driver, endedOfferIds } = await takeDriver(tx, offer.driverId, booking.id).catch(asExpired);
@@ -32,13 +33,14 @@ function asExpired(error) {
 export async function acceptOffer(services, { rider, params, body, write }) {
   const choices = await withPayer(services, rider, body);
   return write(async (tx) => {
-    const [found, offer] = await Promise.all([
+    const [user, found, offer] = await Promise.all([
+      lockRider(tx, rider),
       lockBooking(tx, params),
       findOffer(tx, { bookingId: params.id, id: body.offerId }),
     ]);
     const booking = requireOwnBooking(found, rider);
     if (booking.status !== 'searching') refuse('INVALID_STATE');
     if (!offer) refuse('OFFER_EXPIRED');
-    return riderView(await bookOffer(services, tx, { booking, offer, rider, choices }));
+    return riderView(await bookOffer(services, tx, { booking, offer, rider: user, choices }));
   });
 }

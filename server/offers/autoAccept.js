@@ -1,4 +1,4 @@
-import { findUser } from '../accounts/queries.js';
+import { lockUser } from '../accounts/queries.js';
 import { agreeTerms, choicesIn } from '../bookings/agreeTerms.js';
 import { hasRunOut } from '../bookings/phases.js';
 import { lockBooking } from '../bookings/queries.js';
@@ -48,26 +48,27 @@ const turnOff = (db, { id, autoAccept }, { code }) =>
     changeBooking(tx, booking, { autoAccept: null, autoAcceptRefusal: code });
   });
 
-async function acceptBest(services, id, goneIds = []) {
+async function acceptBest(services, search, goneIds = []) {
+  const { id, user_id: userId } = search;
   const { db, clock } = services;
   let booking, offer;
   try {
     await db.write(async (tx) => {
-      let offers;
-      [booking, offers] = await Promise.all([
+      let rider, offers;
+      [rider, booking, offers] = await Promise.all([
+        lockUser(tx, { id: userId }),
         lockBooking(tx, { id }),
         listLiveOffers(tx, { bookingId: id, now: clock.now() }),
       ]);
-      const { autoAccept, userId } = booking;
+      const { autoAccept } = booking;
       const untried = offers.filter((live) => !goneIds.includes(live.id));
       offer = autoAccept && bestWithin(untried, autoAccept);
       if (!offer) return;
-      const rider = await findUser(tx, { id: userId });
       await bookOffer(services, tx, { booking, offer, rider, choices: autoAccept.choices });
     });
   } catch (error) {
     if (!(error instanceof Refusal) || error.status >= 500) throw error;
-    if (OFFER_IS_GONE.includes(error.code)) await acceptBest(services, id, [...goneIds, offer.id]);
+    if (OFFER_IS_GONE.includes(error.code)) await acceptBest(services, search, [...goneIds, offer.id]);
     else await turnOff(db, booking, error);
   }
 }
@@ -80,6 +81,6 @@ export function createAutoAccepting(services) {
     pageSize: 100,
     pagesPerSweep: 10,
     listPage: (page) => listAutoAccepting(db, { ...page, now: clock.now() }),
-    visit: (searches) => Promise.all(searches.filter(isDue).map(({ id }) => acceptBest(services, id))),
+    visit: (searches) => Promise.all(searches.filter(isDue).map((search) => acceptBest(services, search))),
   });
 }

@@ -69,6 +69,7 @@ export const listAutoAccepting = defineQuery((db, p) => {
     .where('expires_at', '>', p.now);
   return pageOf(db.selectFrom('bookings').where('auto_accept_max_fare', 'is not', null), p).select([
     'id',
+    'user_id',
     'created_at',
     sql`case when exists ${fitting} then 1 else 0 end`.as('fits'),
   ]);

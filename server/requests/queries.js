@@ -54,10 +54,9 @@ export const listRidesAhead = defineQuery((db, p) => {
     .limit(p.limit);
 }, readBookings);
 
-export const listPromisesOf = defineQuery(
-  (db, p) => selectBookings(db).where('reserved_driver_id', '=', p.driverId),
-  readBookings,
-);
+const selectPromises = (db, p) => selectBookings(db).where('reserved_driver_id', '=', p.driverId);
+export const listPromisesOf = defineQuery(selectPromises, readBookings);
+export const lockPromisesOf = defineQuery((db, p) => selectPromises(db, p).forUpdate('bookings'), readBookings);
 
 export const listClaimedRidesOf = defineQuery(
   (db, p) =>

@@ -43,6 +43,16 @@ serverSuite('promises and texts for rides booked ahead', (server, database) => {
     has(await cancel(rider, booking), { reservedDriver: null });
   });
 
+  test('a promise shows its driver’s new cab, and ends if that is of another class', async () => {
+    const { rider, booking, driver } = await inAnHour();
+    await promise(server, booking, driver);
+    await addDriver({ id: driver.id, plate: 'MH02AB1234' });
+    has((await reload(rider, booking)).reservedDriver, { id: driver.id, plate: 'MH02AB1234' });
+    await addDriver({ id: driver.id, carClass: 'suv' });
+    has(await reload(rider, booking), { reservedDriver: null });
+    has(await promise(server, booking, await addDriver()), { status: 'confirmed' });
+  });
+
   test('only a known driver of its class can promise, and only a ride booked ahead', async () => {
     const { booking, driver } = await inAnHour();
     await refuses(promise(server, booking, await addDriver({ carClass: 'suv' })), 'CLASS_NOT_REQUESTED');

@@ -1,5 +1,6 @@
 import { parsePlate } from '../../core/plate.js';
 import { findWallet, paymentMethodsOf, requireMethod, requireWallet } from '../accounts/paymentChoice.js';
+import { lockRider } from '../accounts/users.js';
 import { withWallets } from '../accounts/withMeansToPay.js';
 import { lockTripByPlate, lockTripBySticker } from '../bookings/queries.js';
 import { changeBooking, contactOf } from '../bookings/records.js';
@@ -21,7 +22,11 @@ async function walletTerms({ settings }, tx, trip, rider, walletId) {
   if (!walletId && !paymentMethodsOf(settings).includes('wallet')) return {};
   requireMethod(settings, 'wallet');
   const find = walletId || trip.source === 'app' ? requireWallet : findWallet;
-  return { paymentMethod: 'wallet', walletId: find(await withWallets(tx, rider), walletId)?.id ?? null };
+  return {
+    payer: 'rider',
+    paymentMethod: 'wallet',
+    walletId: find(await withWallets(tx, rider), walletId)?.id ?? null,
+  };
 }
 
 // A sticker is inside the cab, and a plate is there for the whole street to read.
@@ -29,6 +34,7 @@ const yieldsToSticker = ({ taggedBy, placesHidden }) => taggedBy === 'plate' && 
 
 export const tagRide = (services, { rider, body, write }) =>
   write(async (tx) => {
+    const user = await lockRider(tx, rider);
     await spendAllowance(tx, { key: `tag ${rider.id}`, ...TRIES }, services.clock.now());
     const trip = await lockTrip(tx, body);
     // Returned, not thrown, so that the wrong guess is counted.
@@ -38,7 +44,7 @@ export const tagRide = (services, { rider, body, write }) =>
     const displaces = trip.userId !== null && !isOwn;
     if (displaces && !(body.qr && yieldsToSticker(trip))) return new Refusal('ALREADY_TAGGED');
 
-    const terms = await walletTerms(services, tx, trip, rider, body.walletId);
+    const terms = await walletTerms(services, tx, trip, user, body.walletId);
     if (isOwn) return riderView(changeBooking(tx, trip, { ...terms, ...(trip.source !== 'app' && { taggedBy }) }));
     // Neither a plate nor a sticker, which may be an old photograph, proves who is in the cab.
     const tag = { ...terms, userId: rider.id, rider: contactOf(rider), taggedBy, placesHidden: true };
