@@ -1,4 +1,5 @@
 import { setTimeout as wait } from 'node:timers/promises';
+import { PAY_LATER } from '../../core/kinds.js';
 import { endSessionsOf } from '../accounts/sessions.js';
 import { deleteCodes } from '../accounts/signInCodes.js';
 import { changeUser, lockRider } from '../accounts/users.js';
@@ -32,9 +33,11 @@ async function closeAccount({ clock, jobs }, tx, rider) {
 
 export async function deleteAccount(services, { rider, write }) {
   const { jobId, wallets } = await write((tx) => closeAccount(services, tx, rider));
+  // Only the gateway knows whether pay-later was linked, and it knows the rider by a number that may change hands.
+  const providers = [...wallets.map(({ provider }) => provider), PAY_LATER];
   await Promise.all([
     Promise.race([services.jobs.tried(jobId), wait(LONGEST_WAIT_MS, null, { ref: false })]),
-    ...wallets.map(({ provider }) => askGateway(services, { action: 'unlink', phone: rider.phone, provider })),
+    ...providers.map((provider) => askGateway(services, { action: 'unlink', phone: rider.phone, provider })),
   ]);
   return {};
 }

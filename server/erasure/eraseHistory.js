@@ -11,7 +11,10 @@ const LEASE_MS = 60_000;
 const SECOND_LOOK_MS = 2 * 60 * 60_000;
 
 const HISTORIES = [
-  { listPage: queries.listTripPage, blank: [queries.blankTrips, queries.blankRatings, queries.deleteTripLinks] },
+  {
+    listPage: queries.listTripPage,
+    blank: [queries.blankTrips, queries.blankRatings, queries.blankRefunds, queries.deleteTripLinks],
+  },
   { listPage: queries.listSosPage, blank: [queries.blankSosEvents] },
   { listPage: queries.listProblemPage, blank: [queries.blankProblems] },
 ];

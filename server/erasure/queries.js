@@ -49,6 +49,12 @@ export const blankTrips = blanking('bookings', 'id', {
 
 export const blankRatings = blanking('ratings', 'booking_id', { comment: '', tags: '[]' });
 
+export const blankRefunds = defineWrite((db, p, { isOneOf }) =>
+  db
+    .updateTable('refunds')
+    .set({ reason: '' })
+    .where('payment_id', 'in', db.selectFrom('payments').select('id').where(isOneOf('booking_id', p.ids))),
+);
 export const deleteTripLinks = defineWrite((db, p, { isOneOf }) =>
   db.deleteFrom('trip_links').where(isOneOf('booking_id', p.ids)),
 );

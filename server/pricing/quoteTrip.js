@@ -118,7 +118,11 @@ export async function quoteChangedRoute({ operator, geography }, booking, { drop
   const trip = { ...booking, drop: drop ?? null, stops: stops ?? [] };
   checkPlaces(city, trip);
   // The hour that was priced, so that only the change of route changes the fare.
-  const { route } = await routeOf(geography, city, trip, Date.parse(booking.scheduledAt ?? booking.createdAt));
+  const startsAt = Date.parse(booking.scheduledAt ?? booking.createdAt);
+  const { route, outwardS } = await routeOf(geography, city, trip, startsAt);
+  if (booking.returnAt && Date.parse(booking.returnAt) < startsAt + outwardS * 1000) {
+    refuse('RETURN_TOO_EARLY', { field: 'drop', message: 'The cab cannot get there before the time of your return.' });
+  }
   const [fare] = booking.fares;
   const estimate = estimateFare(fare.tariff, route);
   const rescaled = (amount) => (amount === null ? null : shareOf(amount, estimate, fare.estimate));

@@ -3,10 +3,11 @@ import { findUser } from '../accounts/queries.js';
 import { newId } from '../stamps.js';
 
 /** Where a trip's receipt goes as things stand now, and the field that holds that address; or null. */
-export async function receiptAddressOf(session, { userId, isBusiness }) {
+export async function receiptAddressOf(session, { userId, internal: { business } }) {
   if (userId === null) return null;
-  const business = isBusiness && (await findBusinessProfile(session, { userId }));
-  if (business) return { sentTo: business.billingEmail, field: 'billingEmail' };
+  const profile = business && (await findBusinessProfile(session, { userId }));
+  // A profile with another GSTIN is another company's, which must not learn of this trip.
+  if (profile && profile.gstin === business.gstin) return { sentTo: profile.billingEmail, field: 'billingEmail' };
   const { email } = await findUser(session, { id: userId });
   return email ? { sentTo: email, field: 'email' } : null;
 }

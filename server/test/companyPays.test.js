@@ -77,6 +77,23 @@ serverSuite('who pays for a business trip', (server) => {
     has(await pay(rider, booking, 'pay_later', { payer: 'company' }), { status: 'success', payer: 'company' });
   });
 
+  test('tagging the ride moves it from the company to the wallet that the answer names', async () => {
+    const { rider, choices, wallet } = await employee({ isListed: true });
+    const { booking, driver } = await rideAt(server, 'on_trip', { rider, choices });
+    has(await rider.post('/tags', { plate: driver.plate }), { payer: 'rider', walletId: wallet.id });
+    await driveTo(server, booking, 'completed');
+    await whenPayment(rider, booking, 'paid');
+    has(chargesTo(server, rider)[0], { method: 'wallet', gstin: undefined });
+  });
+
+  test('one company’s trip is never mailed to the rider’s next company', async () => {
+    const { rider, choices } = await employee({ isListed: true });
+    const { booking } = await rideAt(server, 'completed', { rider, choices });
+    await rider.put('/me', { email: 'own@example.com' });
+    await rider.put('/me/business', { company: 'Next', gstin: '29AAACZ9999Z1Z8', billingEmail: 'next@example.com' });
+    has(await rider.post(`/bookings/${booking.id}/receipt`), { sentTo: 'own@example.com' });
+  });
+
   test('a private trip is never a company’s', async () => {
     const { rider } = await employee({ isListed: true });
     const { booking } = await rideAt(server, 'completed', { rider, choices: { payer: 'company' } });

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fareOfClass, payableOn, shareOf } from '../../core/fares.js';
 import { formatPlate } from '../../core/plate.js';
-import { MINUTE } from '../../test-support/movableClock.js';
+import { HOUR, MINUTE } from '../../test-support/movableClock.js';
 import { driveTo, rentalTrip, report, rideAt, schedule, walkUpTrip } from '../../test-support/rides.js';
-import { LOCAL_TRIP, PLACES, PROMOS } from '../../test-support/samples.js';
+import { LOCAL_TRIP, OUTSTATION_TRIP, PLACES, PROMOS } from '../../test-support/samples.js';
 import { has, outcomesOf, refuses, times } from './support/checks.js';
 import { cancel, reload } from './support/riders.js';
 import { serverSuite } from './support/serverSuite.js';
@@ -53,6 +53,13 @@ serverSuite('a change of route', (server) => {
     const { rider, booking } = await rideAt(server, 'on_trip');
     await refuses(change(rider, booking, { drop: PLACES.pune }), 'USE_OUTSTATION');
     await refuses(change(rider, booking, { drop: null }), 'INVALID_INPUT', 'drop');
+  });
+
+  test('is refused to a drop that the cab cannot reach before its return', async () => {
+    const trip = { ...OUTSTATION_TRIP, outstationKind: 'return', returnAt: server.clock.iso(8 * HOUR) };
+    const { rider, booking } = await rideAt(server, 'on_trip', { trip });
+    await refuses(change(rider, booking, { drop: PLACES.jaisalmer }), 'RETURN_TOO_EARLY', 'drop');
+    has(await change(rider, booking, { drop: PLACES.pune }), { stops: LONGER.stops });
   });
 
   test('made as the trip ends, is either billed or refused', async () => {

@@ -4,7 +4,7 @@ import { DAY, MINUTE } from '../../test-support/movableClock.js';
 import { rideAt, schedule, search } from '../../test-support/rides.js';
 import { BUSINESS, newPhone, withSamplePromos } from '../../test-support/samples.js';
 import { has, refuses } from './support/checks.js';
-import { cancel, pay, riderWithWallet, whenPayment } from './support/riders.js';
+import { cancel, pay, refund, riderWithWallet, whenPayment } from './support/riders.js';
 import { serverSuite } from './support/serverSuite.js';
 import { storedRows } from './support/storedRows.js';
 
@@ -42,7 +42,8 @@ function erasureTests(server, database) {
 
     const trip = { ...TRIP, stops: [placeAt('19.01', '72.84')] };
     const { booking, driver } = await rideAt(server, 'completed', { rider, trip, choices: { ...choices, passenger } });
-    await whenPayment(rider, booking, 'paid');
+    const [payment] = (await whenPayment(rider, booking, 'paid')).payments;
+    await refund(server, payment, { amount: 100, reason: `Sorry, Asha ${WORD}` });
     await rider.post(`/bookings/${booking.id}/rating`, { stars: 2, tags: [WORD], comment: WORD }, { key: 'a' });
     await rider.post(`/bookings/${booking.id}/problems`, { kind: 'lost_item', text: `My ${WORD}` }, { key: 'b' });
     await server.dispatch.locate(driver, TRIP.drop);
@@ -91,6 +92,15 @@ function erasureTests(server, database) {
     const newcomer = await server.signIn({ phone: rider.phone });
     assert.notEqual(newcomer.user.id, rider.user.id);
     assert.deepEqual(await newcomer.get('/bookings'), []);
+  });
+
+  test('whoever has the number next cannot pay from the wallet or the pay-later that were linked', async () => {
+    server.gateways.payment.calls.length = 0;
+    const { rider } = await riderWithWallet(server);
+    await rider.post('/wallets', { provider: 'pay_later' });
+    await rider.delete('/me');
+    has((await (await server.signIn({ phone: rider.phone })).get('/payment-account')).payLater, { active: false });
+    assert.equal(server.gateways.payment.calls.filter(({ action }) => action === 'unlink').length, 2);
   });
 
   test('a history of several batches is erased whole', async () => {

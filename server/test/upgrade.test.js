@@ -69,6 +69,19 @@ onBothDatabases('upgrading the first release’s database', (database) => {
       has(await rider.post('/tags', { qr }), { status: 'on_trip' });
   });
 
+  test('knows whose stored answers it holds, so that they go with a deleted account', async (t) => {
+    const { deployment, now, answers, upgrade } = await firstRelease(t);
+    const { id: userId, email } = answers['/me'];
+    const { id: bookingId } = Object.values(answers).find(({ rating }) => rating);
+    const stored = [{ userId }, { bookingId }, { sentTo: email }, { sentTo: answers['/me/business'].billingEmail }];
+    const rows = stored.map((answer, index) => `('old-${index}', ${now + 60_000}, '${JSON.stringify(answer)}')`);
+    await runStatements(deployment, `insert into answers values ${rows};`);
+
+    await upgrade();
+    const owners = await deployment.query("select user_id from answers where key like 'old-%'");
+    assert.deepEqual(owners, Array(stored.length).fill({ user_id: userId }));
+  });
+
   test('killed half way leaves it as it was, and the next start takes all of it', async (t) => {
     const { deployment, upgrade } = await firstRelease(t);
     await addFirstReleaseTrips(deployment, TRIPS, 10);
