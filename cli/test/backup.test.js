@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { BUILT_IN_FILE } from '../../server/operator/loadOperator.js';
+import { pay, refund, riderWithWallet, whenPayment } from '../../server/test/support/riders.js';
 import { createDeployment } from '../../test-support/deployment.js';
 import { loadRelease } from '../../test-support/releasedData.js';
 import { driveTo, rideAt } from '../../test-support/rides.js';
@@ -44,13 +45,39 @@ test('a backup taken while the server is writing restores riders, sessions and a
   }
 });
 
+test('a trip that is paid and refunded again after a restore moves its money once', async (t) => {
+  const deployment = await createDeployment();
+  t.after(deployment.close);
+  const gateway = deployment.gateways.payment;
+  const run = (...words) => runToEnd(words, { cwd: deployment.folder, env: deployment.envWith() });
+  const server = await startServerProcess(deployment);
+  const { rider, choices } = await riderWithWallet(server);
+  const { booking } = await rideAt(server, 'on_trip', { rider, choices });
+  await run('backup', 'copy');
+
+  // The first time, a try that never reached the gateway comes before the one that pays.
+  await gateway.close();
+  await driveTo(server, booking, 'completed');
+  await whenPayment(rider, booking, 'unpaid');
+  await gateway.reopen();
+  await refund(server, await pay(rider, booking, 'wallet'), { amount: 100 });
+
+  await server.kill();
+  await run('restore', 'copy');
+  await server.start();
+  await driveTo(server, booking, 'completed');
+  const [payment] = (await whenPayment(rider, booking, 'paid')).payments;
+  assert.equal((await refund(server, payment, { amount: 100 })).refundedAmount, 100);
+  assert.deepEqual([gateway.charges.length, gateway.refunds.length], [1, 1]);
+});
+
 test('a restore never gives out an invoice’s number again, also from a first-release backup', async (t) => {
   const deployment = await createDeployment();
   t.after(deployment.close);
   const { folder } = deployment;
   const run = (...words) => runToEnd(words, { cwd: folder, env: deployment.envWith() });
   const OPERATOR_FILE = join(folder, 'operator.yaml');
-  writeFileSync(OPERATOR_FILE, readFileSync(BUILT_IN_FILE, 'utf8').replace(/^#(   (name|address|gstin):)/gm, '$1'));
+  writeFileSync(OPERATOR_FILE, readFileSync(BUILT_IN_FILE, 'utf8').replace(/^#( +(name|address|gstin):)/gm, '$1'));
   await loadRelease(deployment, '0.1.0');
   await run('backup', 'first-release');
   const server = await startServerProcess(deployment, { env: { OPERATOR_FILE } });
@@ -60,8 +87,8 @@ test('a restore never gives out an invoice’s number again, also from a first-r
     const rider = await server.signIn({ phone: `+91981234000${rides}` });
     const driver = await server.dispatch.addDriver({ id: `invoiced-${rides++}` });
     const { booking } = await rideAt(server, 'completed', { rider, driver });
-    const payment = await rider.post('/payments', { bookingId: booking.id, method: 'cash' });
-    await server.dispatch.post(`/dispatch/payments/${payment.id}/refund`, { reason: 'A detour' });
+    const payment = await pay(rider, booking, 'cash');
+    await refund(server, payment);
     const page = await rider.get(`/bookings/${booking.id}/invoice`);
     return [/INV\d+-(\d+)/, /CRN\d+-(\d+)/].map((number) => Number(number.exec(page)[1]));
   }

@@ -34,7 +34,7 @@ export const receiptJob = {
     isRecipientRefused(error) || attempt >= MAX_ATTEMPTS ? null : Math.min(500 * 2 ** attempt, LONGEST_WAIT_MS),
   async attempt(services, { id, data }) {
     const booking = await findBooking(services.db, { id: data.bookingId });
-    const address = await receiptAddressOf(services.db, booking);
+    const address = await receiptAddressOf(services.db, booking, data);
     if (address) await send(services, id, booking, address.sentTo);
     await services.db.write(async (tx) => deleteJob(tx, { id }));
   },

@@ -32,7 +32,7 @@ export async function openRefund(services, tx, locked, { amount: asked, reason }
   const amount = asked ?? left;
   if (amount > left || left === 0) refuse('REFUND_TOO_LARGE', { field: 'amount', refundable: left });
   const refund = {
-    id: referenceOf(payment.id, earlier.length, amount),
+    id: referenceOf(payment.reference ?? payment.id, earlier.length, amount),
     paymentId: payment.id,
     position: earlier.length,
     amount,

@@ -31,7 +31,7 @@ export const resendReceipt = (services, { rider, params, write }) =>
       refuse('INVALID_STATE', { message: 'A trip has a receipt once it is completed.' });
     if (!services.settings.smtpUrl) refuse('MAIL_NOT_SET_UP');
     await spendAllowance(tx, { key: `receipt ${rider.id}`, ...RESENDS }, services.clock.now());
-    return (await mailReceiptIfPossible(services, tx, booking)) ?? refuse('EMAIL_MISSING');
+    return (await mailReceiptIfPossible(services, tx, booking, { isAskedFor: true })) ?? refuse('EMAIL_MISSING');
   });
 
 /** A job is deleted only when the mail server has taken its mail. */

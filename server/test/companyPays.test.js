@@ -5,7 +5,7 @@ import { driveTo, rideAt, schedule } from '../../test-support/rides.js';
 import { BUSINESS } from '../../test-support/samples.js';
 import { waitFor } from '../../test-support/waitFor.js';
 import { has, refuses } from './support/checks.js';
-import { chargesTo, pay, riderWithWallet, whenPayment } from './support/riders.js';
+import { chargesTo, pay, refund, riderWithWallet, whenPayment } from './support/riders.js';
 import { serverSuite } from './support/serverSuite.js';
 
 serverSuite('who pays for a business trip', (server) => {
@@ -86,12 +86,15 @@ serverSuite('who pays for a business trip', (server) => {
     has(chargesTo(server, rider)[0], { method: 'wallet', gstin: undefined });
   });
 
-  test('one company’s trip is never mailed to the rider’s next company', async () => {
+  test('one company’s trip is not mailed unasked to the rider’s next company', async () => {
     const { rider, choices } = await employee({ isListed: true });
     const { booking } = await rideAt(server, 'completed', { rider, choices });
+    const [payment] = (await whenPayment(rider, booking, 'paid')).payments;
     await rider.put('/me', { email: 'own@example.com' });
     await rider.put('/me/business', { company: 'Next', gstin: '29AAACZ9999Z1Z8', billingEmail: 'next@example.com' });
-    has(await rider.post(`/bookings/${booking.id}/receipt`), { sentTo: 'own@example.com' });
+    await refund(server, payment);
+    const mail = await waitFor(() => server.gateways.mail.mails.find(({ text }) => text.includes('Refunded')));
+    assert.deepEqual(mail.to, ['own@example.com']);
   });
 
   test('a private trip is never a company’s', async () => {
