@@ -148,7 +148,7 @@ for (const [phoneName, options] of Object.entries(PHONES)) {
 
     const later = await schedule(server, rider, { carClass: 'suv', fareMode: 'estimate' });
     await page.reload();
-    await page.getByText(later.drop.label).waitFor();
+    await page.getByText(t('home.upcoming', { time: '' })).waitFor();
     await server.advance(31 * MINUTE);
     const claimed = await claim(server, later, driver);
     const banner = page.getByRole('alert').getByRole('button', { name: t('bookingStatus.driver_assigned') });

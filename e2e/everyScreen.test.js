@@ -36,7 +36,7 @@ browserTest('all 18 screens are reached by taps alone, from a fresh install', as
   await tap('Book later');
   await reach('Place search', 'Choose your drop');
   await choosePlace(page, 'Drop', 'Pune');
-  await reach('Outstation setup', 'Outstation');
+  await reach('Outstation setup', /^[\d.]+ km/);
   await tap('Choose a time');
   await reach('Schedule');
   await tap('Back');
