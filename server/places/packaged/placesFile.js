@@ -13,7 +13,15 @@ export const PACKAGED_CREDITS = [
 
 /** Stores the built-in places with their search tables, which would take longer to make than the server takes to start. */
 export async function writePlacesFile({ places, tables, pinCodes }) {
-  const rows = places.map(({ label, kind, region, lat, lng, rank }) => [label, kind, region, lat, lng, rank]);
+  const rows = places.map(({ label, kind, region, lat, lng, rank, isRough }) => [
+    label,
+    kind,
+    region,
+    lat,
+    lng,
+    rank,
+    Number(isRough),
+  ]);
   await mkdir(FOLDER, { recursive: true });
   const draft = new URL(`places.${process.pid}.tmp`, FOLDER);
   await writeFile(draft, JSON.stringify({ rows, tables, pinCodes }));
@@ -24,7 +32,15 @@ export async function readPlacesFile() {
   try {
     const { rows, tables, pinCodes } = JSON.parse(await readFile(FILE, 'utf8'));
     return {
-      places: rows.map(([label, kind, region, lat, lng, rank]) => ({ label, kind, region, lat, lng, rank })),
+      places: rows.map(([label, kind, region, lat, lng, rank, rough]) => ({
+        label,
+        kind,
+        region,
+        lat,
+        lng,
+        rank,
+        isRough: rough === 1,
+      })),
       tables,
       pinCodes,
     };

@@ -1,6 +1,7 @@
 import { metresBetween } from '../../../core/geo.js';
 import { placeRecord } from '../placeRecord.js';
 import { keyOf, withoutAccents } from '../search/words.js';
+import { roughLocalities } from './roughLocalities.js';
 import { groupBy, middleOf, trustedPostOffices } from './trustedPostOffices.js';
 
 // The post's points are out by tens of kilometres at times, and GeoNames' by a few.
@@ -28,8 +29,10 @@ class KnownNames {
       this.#byKey.set(key, [...(this.#byKey.get(key) ?? []), place]);
   }
 
+  named = (name) => this.#byKey.get(KnownNames.#keyOf(name)) ?? [];
+
   find = (name, point, metres = SAME_OFFICE_M) =>
-    this.#byKey.get(KnownNames.#keyOf(name))?.find((place) => metresBetween(place, point) < metres);
+    this.named(name).find((place) => metresBetween(place, point) < metres);
 }
 
 const titleCase = (text) => text.toLowerCase().replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
@@ -81,8 +84,9 @@ function placesByPinCode(offices, known) {
 }
 
 /**
- * The `towns`, `localities` and `airports` worth keeping, and the places of the `pinCodes`, from the rows of the three data packages. Where the gazetteer has a place of the same
- * name nearby, its point stands and the packaged one is dropped.
+ * The `towns`, `localities` and `airports` worth keeping, and the places of the `pinCodes`, from the rows of the three
+ * data packages. Where the gazetteer has a place of the same name nearby, its point stands and the packaged one is
+ * dropped. `rough` has the gazetteer's localities that the packages do not bear out.
  */
 export function reducePackages({ gazetteer, worldTowns, states, postOffices, worldAirports }) {
   const known = new KnownNames(gazetteer);
@@ -117,18 +121,19 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
   );
 
   const stateNames = new Map(states.map(({ code, name }) => [code, withoutAccents(name)]));
-  const towns = notYetKnown(
-    worldTowns
-      .filter((town) => town.country === 'IN' && town.name !== 'Sector')
-      .map(({ name, lat, lng, admin1 }) => ({
-        name: withoutAccents(name).replace(/^[a-z]+/, titleCase),
-        lat: Number(lat),
-        lng: Number(lng),
-        region: stateNames.get(`IN.${admin1}`) ?? 'India',
-      })),
-    'town',
-    SAME_TOWN_M,
-  );
+  const geoNames = worldTowns
+    .filter((town) => town.country === 'IN' && town.name !== 'Sector')
+    .map(({ name, lat, lng, admin1 }) => ({
+      name: withoutAccents(name).replace(/^[a-z]+/, titleCase),
+      lat: Number(lat),
+      lng: Number(lng),
+      region: stateNames.get(`IN.${admin1}`) ?? 'India',
+    }));
+  const towns = notYetKnown(geoNames, 'town', SAME_TOWN_M);
+  const witnesses = new KnownNames([
+    ...gazetteer.filter(({ kind }) => kind === 'station' || kind === 'metro'),
+    ...[...offices, ...geoNames].map(({ name, lat, lng }) => ({ label: name, aliases: [], lat, lng })),
+  ]);
 
   const terminals = gazetteer.filter((place) => place.label.includes('Airport') && place.kind !== 'locality');
   const airports = worldAirports
@@ -150,5 +155,11 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
 
   const postal = notYetKnown(trustedOffices, 'locality', SAME_OFFICE_M);
   const areasFirst = new KnownNames([...gazetteer, ...postal, ...towns].sort((a, b) => !a.radiusM - !b.radiusM));
-  return { towns, localities: postal, airports, pinCodes: placesByPinCode(offices, areasFirst) };
+  return {
+    towns,
+    localities: postal,
+    airports,
+    pinCodes: placesByPinCode(offices, areasFirst),
+    rough: roughLocalities(gazetteer, witnesses.named),
+  };
 }

@@ -5,7 +5,7 @@ import { COMMON_WEIGHT, isNumber, stemLength, withoutLastVowel } from './words.j
 
 // How well a typed word is matched, in percent.
 export const EXACT = 100;
-const OTHER_READING = 96;
+export const OTHER_READING = 96;
 const BEING_TYPED = 86;
 const CUT_SHORT = 66;
 const MISSPELT = 92;

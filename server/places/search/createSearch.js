@@ -1,5 +1,6 @@
 import { metresFrom } from '../nearness.js';
 import { homeOf } from './homeOf.js';
+import { judgeLead } from './judgeMatch.js';
 import { areasNamed } from './namedAreas.js';
 import { NameIndex } from './NameIndex.js';
 import { parseQuery } from './parseQuery.js';
@@ -7,6 +8,7 @@ import { rankMatches, SCORE_SPREAD } from './rankMatches.js';
 import { keyOf } from './words.js';
 
 const MOST_RESULTS = 8;
+const MOST_LEADS = 3;
 /** How many words, run together, may be one misspelt name. */
 const WIDEST_TYPO = 2;
 const SAME_NAME_M = 1_500;
@@ -77,6 +79,10 @@ export function createSearch({ builtIn, tables, own, localitiesOfPinCode }, { ci
     for (let width = 1; width <= WIDEST_TYPO && !hits[0]?.isSure; width++) {
       const found = [...builtInIndexes, ...importedIndexes].map((names) => names.matchLoosely(query, width));
       if (found.includes(true)) hits = rank(width);
+    }
+    if (hits.length === 0) {
+      const leads = rankMatches(index, query, { areas, home, limit: MOST_LEADS, judge: judgeLead });
+      return leads.filter(({ place }) => home.isInCity(place));
     }
     return hits.filter(({ score }) => score > hits[0].score - SCORE_SPREAD).sort((a, b) => b.isWanted - a.isWanted);
   }

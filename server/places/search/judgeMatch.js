@@ -1,6 +1,8 @@
-import { EXACT, SURE } from './NameIndex.js';
+import { metresFrom } from '../nearness.js';
+import { EXACT, OTHER_READING, SURE } from './NameIndex.js';
 import { CITY_SIZED_M, liesElsewhere, namingOf } from './namedAreas.js';
-import { COMMON_WEIGHT, isNumber } from './words.js';
+import { NAME_ENDINGS, ROAD_WORDS } from './vocabulary.js';
+import { COMMON_WEIGHT, isNumber, wordsOf } from './words.js';
 
 // A shorter name is a code, which is also some shop's or office's initials.
 const SHORTEST_NAME = 5;
@@ -9,6 +11,9 @@ const MOSTLY_NAMED = 0.65;
 const LIKELY = 80;
 /** With this share of a spot's name typed, an unknown word in its address does not outvote it. */
 const WELL_NAMED = 0.75;
+/** Colonies and streets are named after people and places anywhere, so such a name leads nowhere. */
+const NAMED_AFTER = [...NAME_ENDINGS, ...ROAD_WORDS, 'street'];
+const ELSEWHERE_M = 3_000;
 const TRAINS = ['station', 'metro'];
 
 const isTelling = (term) => term.weight === 1 || isNumber(term.word);
@@ -40,16 +45,32 @@ function isAddressOf(index, placeId, query, byName) {
   return !isSpot && index.isSpelled(placeId, naming.termIds.map((termId) => terms[termId].word).join(''));
 }
 
+/** Whether the typed words, all finished, are also in the name of a place elsewhere: a chain's, such as "ITC". */
+function isSharedName(index, placeId, name) {
+  const hasWords = (id) => name.every((termId) => index.qualityOf(id, termId) >= OTHER_READING);
+  if (!hasWords(placeId)) return false;
+  const metresTo = metresFrom(index.places[placeId]);
+  return index.matched.some(
+    (id) => index.places[id].rank > 0 && hasWords(id) && metresTo(index.places[id]) > ELSEWHERE_M,
+  );
+}
+
 /** Whether a place that has every word of the typed name may yet be another than the one meant. */
 function isInDoubt(index, placeId, query, { name, address, worstOf, isNamed }) {
   const place = index.places[placeId];
-  if (place.isRough || worstOf(name) < SURE) return true;
+  if (worstOf(name) < SURE) return true;
   if (worstOf(address) < SURE && (place.radiusM > 0 || index.coverOf(placeId) < WELL_NAMED)) return true;
   if (place.kind === 'airport') return false;
-  if (!isNamed || (query.kind === 'bus' && TRAINS.includes(place.kind))) return true;
+  if (!isNamed) return true;
+  const isTrainForBus = query.kind === 'bus' && TRAINS.includes(place.kind);
+  // A few letters sound like many names: BHEL is not BEL.
+  const isShort = query.spelling.length < SHORTEST_NAME;
+  if ((isTrainForBus || isShort) && !index.isSpelled(placeId, query.spelling)) return true;
+  if (index.fullNameOf(placeId) || query.kind) return false;
+  if (index.coverOf(placeId) < MOSTLY_NAMED && isSharedName(index, placeId, name)) return true;
   // "Murugan Temple" is a whole name, and need not be Vadapalani Murugan Temple.
-  const isWholeName = !query.kind && name.length > 1 && !isTelling(query.terms[name.at(-1)]);
-  return isWholeName && !index.hasStartOfName(placeId) && !index.fullNameOf(placeId);
+  const isWholeName = name.length > 1 && !isTelling(query.terms[name.at(-1)]);
+  return isWholeName && !index.hasStartOfName(placeId);
 }
 
 /**
@@ -79,4 +100,19 @@ export function judgeMatch(index, placeId, query, { areas, byName, byArea }) {
   const isInside = isNamed && telling.length > 0 && place.kind !== 'airport' && !index.hasStartOfName(placeId);
   if (isInside && worstOf(name) < SURE) return null;
   return isInDoubt(index, placeId, query, { name, address, worstOf, isNamed }) ? 'area' : 'exact';
+}
+
+/**
+ * For a query that names no known place: `area` if this one's name starts with all that tells in it. Richmond Circle is
+ * likely to be near Richmond Town, but Mysore Bank is not on Mysore Road.
+ */
+export function judgeLead(index, placeId, { terms, name }, { areas, byName }) {
+  const place = index.places[placeId];
+  if (place.rank === 0 || place.radiusM > CITY_SIZED_M || liesElsewhere(place, byName, areas)) return null;
+  if (name.some((termId) => NAMED_AFTER.includes(terms[termId].word))) return null;
+  const telling = name.filter((termId) => terms[termId].weight === 1 && terms[termId].word.length > 1);
+  const spelling = telling.map((termId) => terms[termId].word).join('');
+  if (spelling.length < SHORTEST_NAME || telling.some((termId) => byName[termId] < SURE)) return null;
+  const isRoad = wordsOf(place.label).some((word) => ROAD_WORDS.includes(word));
+  return index.isSpelled(placeId, spelling) && !isRoad ? 'area' : null;
 }

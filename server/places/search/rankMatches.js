@@ -54,7 +54,8 @@ function isWorthTheDistance(index, placeId, query, { byName, byArea, match, metr
   const isAllTyped = [...query.name, ...query.address].every((termId) => byName[termId] + byArea[termId] > 0);
   if (addressed) return isAllTyped || isTown;
   if (preferTowns) return isAllTyped || (isTown && place.rank > 0);
-  const leastQuality = isTown && place.rank > 1 ? SURE : EXACT;
+  // Durga Puri is a colony, and no slip for Durgapur.
+  const leastQuality = isTown && place.rank > 1 && query.name.length === 1 ? SURE : EXACT;
   if (!isFamous(place, metres) || !isAllTyped || match !== 'exact') return false;
   const isBeingTyped = query.spelling.length >= TOWN_PREFIX && index.isSpelled(placeId, query.spelling);
   return index.fullNameOf(placeId)?.quality >= leastQuality || (isTown && place.rank > 1 && isBeingTyped);
@@ -64,7 +65,7 @@ function isWorthTheDistance(index, placeId, query, { byName, byArea, match, metr
  * The best `limit` of the index's current matches, best first, as `{place, match, score, isWanted, isSure}`. A wanted
  * place is in the rider's city or the one that they named. A sure one makes it needless to look for typos.
  */
-export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
+export function rankMatches(index, query, { areas, home, preferTowns, limit, judge = judgeMatch }) {
   const { terms } = query;
   const heaviest = Math.max(...terms.map((term) => term.weight));
   const leading = terms.findIndex((term) => term.weight > FILLER_WEIGHT || term.weight === heaviest);
@@ -109,7 +110,7 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
     if (score + spellingPoints + addressPoints + POINTS.inReach + POINTS.nextDoor <= floor) continue;
 
     const addressed = (isAway || !home.city) && isAddressed(place, query, areas);
-    let match = judgeMatch(index, placeId, query, { areas, byName, byArea });
+    let match = judge(index, placeId, query, { areas, byName, byArea });
     if (!match) continue;
     if (
       isAway &&
@@ -119,6 +120,8 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
     }
     // A small town shares its name with some colony or village of the rider's city.
     if (!preferTowns && home.city && place.kind === 'town' && place.rank === 0) match = 'area';
+    // The start of a far town's name may be the whole of some name at home.
+    if (isAway && !preferTowns && !addressed && !index.fullNameOf(placeId)) match = 'area';
     // The rider's own city is no answer to where in it something is.
     if (match === 'area' && place.label === home.city?.name && matched < 0.8) continue;
 
@@ -132,6 +135,8 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit }) {
 
     const isWanted = preferTowns || addressed || home.isInCity(place);
     const isSure = matched > 0.8 && (place.rank > 0 || terms.length > 1) && (isWanted || place.rank === 3);
+    // A rough point is in doubt, but its name is not, so it keeps its score.
+    if (place.isRough) match = 'area';
     const at = best.findIndex((other) => other.score < score);
     best.splice(at < 0 ? best.length : at, 0, { place, match, score, isWanted, isSure });
     if (best.length > limit) best.pop();

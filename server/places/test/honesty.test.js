@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { cityAt, metresBetween } from '../../../core/geo.js';
+import { readGazetteer } from '../packaged/readGazetteer.js';
 import { cities, cityNamed, geographyFor, labelsOf } from './support.js';
 
 const geography = await geographyFor({ after });
@@ -16,6 +17,8 @@ describe('a place that search does not know', () => {
     ['delhi', 'Kucha Pandit'],
     ['hyderabad', 'RK Puram'],
     ['chennai', 'Ganesh Nagar'],
+    ['chennai', 'Rajiv Nagar'],
+    ['chennai', 'Karima Nagar'],
   ]) {
     test(`"${q}" in ${cityId} finds nothing`, () => assert.deepEqual(labelsOf(searchIn(cityId, q)), []));
   }
@@ -61,6 +64,36 @@ test('a place is exact by its name, its start or another spelling, and in doubt 
     assert.deepEqual(firstIn('bengaluru', q), ['Koramangala', 'exact'], q);
   }
   assert.deepEqual(firstIn('bengaluru', 'koramanfala'), ['Koramangala', 'area']);
+});
+
+describe('a known place is only an area', () => {
+  for (const [why, cityId, q, label] of [
+    ['when its locality is wide', 'hyderabad', 'Kokapet', 'Kokapet'],
+    ['when it is a city of its own', 'delhi', 'Noida', 'Noida'],
+    ['when the post knows a namesake in the city', 'bengaluru', 'Tavarekere', 'Tavarekere'],
+    ['when it is little known and no source confirms it', 'hyderabad', 'Hyder Nagar', 'Hyder Nagar'],
+    ['when only its chain was named', 'chennai', 'Apollo Hospital', 'Apollo Hospital Greams Road'],
+    ['when a few letters only sound like it', 'bengaluru', 'BHEL', 'New BEL Road'],
+    ['when it only starts as an unknown name does', 'bengaluru', 'Richmond Circle', 'Richmond Town'],
+    ['when it is a far town, partly typed', 'hyderabad', 'Shivam', 'Shivamogga'],
+  ]) {
+    test(why, () => assert.deepEqual(firstIn(cityId, q), [label, 'area']));
+  }
+});
+
+test('a part of a name that no other place shares is exact', () => {
+  assert.deepEqual(firstIn('bengaluru', 'Manyata'), ['Manyata Tech Park', 'exact']);
+  assert.deepEqual(firstIn('bengaluru', 'Lalbagh'), ['Lalbagh Botanical Garden', 'exact']);
+});
+
+test('every station, airport and landmark is exact by its own name', async () => {
+  const doubted = (await readGazetteer())
+    .filter((place) => place.radiusM === 0)
+    .filter((place) => {
+      const found = geography.search({ q: place.label, near: place });
+      return !found.some(({ label, match }) => label === place.label && match === 'exact');
+    });
+  assert.deepEqual(labelsOf(doubted), []);
 });
 
 describe('other cities', () => {
