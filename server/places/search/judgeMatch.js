@@ -66,11 +66,13 @@ function isInDoubt(index, placeId, query, { name, address, worstOf, isNamed }) {
   // A few letters sound like many names: BHEL is not BEL.
   const isShort = query.spelling.length < SHORTEST_NAME;
   if ((isTrainForBus || isShort) && !index.isSpelled(placeId, query.spelling)) return true;
-  if (index.fullNameOf(placeId) || query.kind) return false;
-  if (index.coverOf(placeId) < MOSTLY_NAMED && isSharedName(index, placeId, name)) return true;
+  if (query.kind) return false;
   // "Murugan Temple" is a whole name, and need not be Vadapalani Murugan Temple.
   const isWholeName = name.length > 1 && !isTelling(query.terms[name.at(-1)]);
-  return isWholeName && !index.hasStartOfName(placeId);
+  const mayBeAnother =
+    (isWholeName && !index.hasStartOfName(placeId)) ||
+    (index.coverOf(placeId) < MOSTLY_NAMED && isSharedName(index, placeId, name));
+  return mayBeAnother && !index.fullNameOf(placeId);
 }
 
 /**
