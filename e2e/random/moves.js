@@ -26,6 +26,7 @@ const CONTROLS = [
 ];
 // Where a lost answer does most harm.
 const COMMITS = /^(Confirm · |Book for me · |Yes, cancel it)/;
+const NOWHERE = { x: 2, y: 2 };
 const FIRST_FORWARD = 4;
 const LEADING = 10;
 
@@ -49,7 +50,7 @@ function aim({ screen, plansAhead }, { which, how }) {
     withinReach(screen).map((each) => [each, weightOf(each.name)]),
     which,
   );
-  return control ? { name: control.name, spot: oneOf(control.spots, how) } : { name: 'nothing', spot: { x: 2, y: 2 } };
+  return control ? { name: control.name, spot: oneOf(control.spots, how) } : { name: 'nothing', spot: NOWHERE };
 }
 
 /** A driver bids: the same terms again, for half of those who have an offer out. */
@@ -151,13 +152,20 @@ const MOVES = [
   },
   {
     weight: ({ screen }) => (screen.choices && controlOn(screen, /^Book for business/).spots.length > 0 ? 5 : 0),
-    async make({ page, network, mind }, { which, fault }) {
+    async make(ride, { which, how, fault }) {
+      const { page, network, mind } = ride;
       const code = oneOf(CODES, which);
       network.arm(fault);
       await page.evaluate(() => [...document.querySelectorAll('[aria-label="Promo code"]')].at(-1)?.select());
       await page.keyboard.insertText(code);
       mind.trip.choices = null;
-      return `type ${code}${fault ? `, ${fault}` : ''}`;
+      const typed = `type ${code}${fault ? `, ${fault}` : ''}`;
+      if (how < 0.4) return typed;
+      // In a hurry, straight on to the button, whatever has become of the code.
+      await ride.lookAgain();
+      await ride.lookAgain();
+      await ride.finger.tap(controlOn(ride.screen, COMMITS)?.spots[0] ?? NOWHERE);
+      return `${typed}, and confirm`;
     },
   },
   {
@@ -201,7 +209,7 @@ export async function moveTowardsRide(ride, count) {
   const { screen, finger, page, bookings } = ride;
   const hasOffer = controlOn(screen, /^Offer: /)?.enabled;
   if (showsList(screen) && !hasOffer && !controlOn(screen, /^Keep looking$/)) {
-    await finger.tap(controlOn(screen, /^(All|Hatchback|Sedan|SUV),/).spots[0] ?? { x: 2, y: 2 });
+    await finger.tap(controlOn(screen, /^(All|Hatchback|Sedan|SUV),/).spots[0] ?? NOWHERE);
     return makeBid(ride, { which: (count * 0.37) % 1, how: 0.6 });
   }
   const isForLater = /Pickup time|Choose a time/.test(screen.text) || (screen.choices && !screen.plate);
