@@ -4,7 +4,6 @@ import { formatMoney } from '../core/money.js';
 import { sortOffers } from '../core/offerOrder.js';
 import { MINUTE, SECOND } from '../test-support/movableClock.js';
 import { accept, bid, search } from '../test-support/rides.js';
-import { LOCAL_TRIP, PLACES } from '../test-support/samples.js';
 import { waitFor } from '../test-support/waitFor.js';
 import {
   BIDDERS,
@@ -16,6 +15,7 @@ import {
   startAuction,
   UNHURRIED,
 } from './support/auction.js';
+import { breakableLink } from './support/badNetwork.js';
 import { browserTest } from './support/browserTest.js';
 import { expectAccessible } from './support/expectAccessible.js';
 import { fingerOn } from './support/finger.js';
@@ -181,17 +181,25 @@ listTest('"Stop searching?" goes when its search does', [swift], async ({ server
   await heading(page, 'No driver this time').waitFor();
 });
 
-listTest('a search that a newer one has replaced gives way to it', [swift], async ({ page, rider }) => {
-  await rider.post('/bookings', {
-    ...LOCAL_TRIP,
-    drop: PLACES.colaba,
-    mode: 'now',
-    carClasses: ['suv'],
-    replacesSearch: true,
-  });
-  await shownText(page, 'To Colaba').waitFor();
-  await heading(page, 'Waiting for offers').waitFor();
-});
+browserTest(
+  'a search replaced by one whose answer was lost gives way to it',
+  async ({ server, open }) => {
+    const { rider } = await startAuction(server, { carClasses: ['suv'] });
+    const link = breakableLink();
+    const page = await open({ rider, before: link.before });
+    await heading(page, 'Waiting for offers').waitFor();
+    await skipAhead(server, page, 15 * SECOND);
+    link.cutAt(/\/bookings$/, { arrives: true });
+    await button(page, 'Ask all car classes').click();
+    await shownText(page, /cannot tell yet/).waitFor();
+    await button(page, 'Back').click();
+    await button(page, /^Finding offers/).click();
+    await heading(page, 'Waiting for offers').waitFor();
+    link.mend();
+    await page.getByRole('radio', { name: /^Hatchback/ }).waitFor();
+  },
+  UNHURRIED,
+);
 
 listTest('a renewed offer takes over its driver’s card', [swift, amaze], async ({ page, offer }) => {
   const renewed = await offer(swift, { offBy: 3000 });
