@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { MOMENT_MS } from '../src/components/common/tapLimits';
 import { usePingStore } from '../src/store/pingStore';
 import { openApp, restartApp } from './support/openApp';
 import { startScriptedServer, wait } from './support/scriptedServer';
@@ -83,6 +84,7 @@ test('killed 10 s into an offer and reopened, the app has it back with about 20 
   await opened();
   expect(secondsOn('Car A')).toBe(20);
   await pick('Car A');
+  await wait(MOMENT_MS);
   expect(screen.getByRole('button', { name: 'Confirm · ₹250' })).toBeEnabled();
 });
 
@@ -92,8 +94,9 @@ test('on Confirm the button turns to "Offer expired" at 30 s, and a renewal is o
     [0, () => server.offer('Car A')],
     [32_000, () => server.offer('Car A', { fare: 24_000 })],
   ]);
-  await wait(29_700);
+  await wait(29_700 - MOMENT_MS);
   await pick('Car A');
+  await wait(MOMENT_MS);
   expect(screen.getByRole('button', { name: 'Confirm · ₹250' })).toBeEnabled();
   await wait(600);
   expect(screen.getByRole('button', { name: 'Offer expired' })).toBeDisabled();

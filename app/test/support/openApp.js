@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
-import { queryClient } from '../../src/lib/queryClient';
 import { tokenVault } from '../../src/lib/tokenVault';
 import { setApiSession } from '../../src/services/api';
 import { closeRealtime } from '../../src/services/realtime';
@@ -9,10 +8,6 @@ import { setSocketConnected } from '../../src/store/connectionStore';
 import { setLanguage } from '../../src/store/preferencesStore';
 import { wipeRiderData } from '../../src/store/riderData';
 import { useSosOutbox } from '../../src/store/sosOutbox';
-
-// A call that outlives its test would otherwise leave a five-minute timer to hold Jest open.
-const defaults = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });
 
 let app = null;
 

@@ -28,6 +28,12 @@ const LIBRARY_NOISE = /^(InteractionManager|SafeAreaView) has been deprecated/;
 const { warn } = console;
 console.warn = (first, ...rest) => LIBRARY_NOISE.test(first) || warn(first, ...rest);
 
+// A phone ends an app's timers with the app. Here the socket's and the caches' would hold Jest's worker open.
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = (...args) => start(...args).unref();
+}
+
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => {
