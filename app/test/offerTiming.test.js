@@ -43,6 +43,7 @@ async function openOffers(options) {
 async function pick(model) {
   await act(() => fireEvent.press(cardOf(model)));
   await wait(10);
+  await wait(MOMENT_MS);
 }
 
 async function textsRenderedBy(step, ms) {
