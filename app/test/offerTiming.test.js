@@ -85,7 +85,6 @@ test('killed 10 s into an offer and reopened, the app has it back with about 20 
   await opened();
   expect(secondsOn('Car A')).toBe(20);
   await pick('Car A');
-  await wait(MOMENT_MS);
   expect(screen.getByRole('button', { name: 'Confirm · ₹250' })).toBeEnabled();
 });
 
@@ -97,7 +96,6 @@ test('on Confirm the button turns to "Offer expired" at 30 s, and a renewal is o
   ]);
   await wait(29_700 - MOMENT_MS);
   await pick('Car A');
-  await wait(MOMENT_MS);
   expect(screen.getByRole('button', { name: 'Confirm · ₹250' })).toBeEnabled();
   await wait(600);
   expect(screen.getByRole('button', { name: 'Offer expired' })).toBeDisabled();
