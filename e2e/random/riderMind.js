@@ -33,12 +33,15 @@ export function createRiderMind() {
       if (isStray) return;
       const { trip } = mind;
       const drop = SAVED_PLACES[name];
+      const ticked = screen.text.includes('See offers')
+        ? classesAmong(screen.controls.filter(({ checked }) => checked))
+        : [];
       const terms = screen.controls.find((control) => /^(Confirm|Book for me) · /.test(control.name));
 
       if (drop) mind.trip = another({ drop: drop.label, choices: NO_CHOICES });
       else if (LEADS_TO_ANY_TRIP.test(screen.text) || /^(Open that ride|Swap|Your |Driver |No driver)/.test(name))
         mind.trip = another();
-      else if (name === 'See offers') trip.classes = classesAmong(screen.controls.filter(({ checked }) => checked));
+      else if (name === 'See offers' || (name === 'Try again' && ticked.length > 0)) trip.classes = ticked;
       else if (name === 'Ask all car classes') trip.classes = null;
       else if (/^(Stop searching|Leave)/.test(name)) mind.trip = another({ drop: trip.drop });
       else if (name === 'Search again' && screen.text.includes('Your driver cancelled'))
