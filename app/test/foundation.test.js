@@ -55,7 +55,7 @@ test('a mark goes only to an offer that can be taken and that beats another', ()
     ...fields,
   });
   const offers = [offer('a'), offer('b', { etaMin: 3 }), offer('c', { fare: 50, gone: 'expired' })];
-  const { marks, tallies } = arrangeOffers(offers, { carClass: 'all', carClasses: ['sedan'] });
+  const { marks, tallies } = arrangeOffers({ offers, ranked: offers }, { carClass: 'all', carClasses: ['sedan'] });
   expect(marks).toEqual({ b: { fastest: true } });
   expect(tallies.sedan).toEqual({ count: 2, lowestFare: 100 });
 });

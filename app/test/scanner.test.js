@@ -29,13 +29,13 @@ test('one code reported 30 times is one request, and scanning works again after 
   const { driver } = await rides.walkUpTrip(server);
   await openTagRide();
 
-  (await openScanner())('not a sticker', 30);
+  (await openScanner())('citycab:another-cab', 30);
   await screen.findByText('That cab is not on a trip that can be tagged.');
-  expect(tagsAsked()).toEqual([{ qr: 'not a sticker' }]);
+  expect(tagsAsked()).toEqual([{ qr: 'citycab:another-cab' }]);
 
   (await openScanner())(driver.tagQr, 30);
   await screen.findByText('Ride tagged');
-  expect(tagsAsked()).toEqual([{ qr: 'not a sticker' }, { qr: driver.tagQr }]);
+  expect(tagsAsked()).toEqual([{ qr: 'citycab:another-cab' }, { qr: driver.tagQr }]);
 });
 
 test('a code reported after the scanner was closed is never used', async () => {
