@@ -21,5 +21,6 @@ const LIVE = ['searching', ...WITH_DRIVER];
 export const canMove = (from, to) => NEXT_STATUSES[from].includes(to);
 export const canCancel = (status) => canMove(status, 'cancelled');
 export const hasEnded = (status) => NEXT_STATUSES[status].length === 0;
+export const isCalledOff = (status) => status === 'cancelled' || status === 'no_driver';
 export const hasDriver = (status) => WITH_DRIVER.includes(status);
 export const isLive = (status) => LIVE.includes(status);

@@ -1,5 +1,6 @@
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS } from './timeUnits.js';
+
+export const INDIA_OFFSET = '+05:30';
 
 /** Milliseconds by which clocks at an offset such as "+05:30" are ahead of UTC. */
 export const offsetMs = (utcOffset) => -Date.parse(`1970-01-01T00:00:00${utcOffset}`);

@@ -1,9 +1,10 @@
+import { DAY_S } from './timeUnits.js';
+
 // A tariff is a fare rule's prices {baseFare, perKm, perMin, minFare} or a rental package.
 // For a return on a later day it also has {days, minKmPerDay, allowancePerDay}.
 // A route or a meter reading is {distanceM, durationS}. All money is integer paise.
 
 const FACTOR_SCALE = 10_000;
-const DAY_S = 86_400;
 
 /** What a driver pays on the way, and passes on at cost. */
 export const EXTRA_KINDS = ['toll', 'parking', 'permit'];

@@ -19,6 +19,8 @@ export const PLACE_KINDS = [
   'town',
   'pin',
 ];
+/** The label of a pin that is near nothing known. The app shows it in the rider's language. */
+export const UNNAMED_PIN = 'Pinned location';
 
 /** A trip's `paymentStatus`, by the status of its latest payment. */
 export const TRIP_STATUS_AFTER_PAYMENT = { pending: 'pending', success: 'paid', refunded: 'paid', failed: 'unpaid' };

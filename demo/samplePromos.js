@@ -1,6 +1,7 @@
 import { formatMoney } from '../core/money.js';
+import { DAY_MS } from '../core/timeUnits.js';
 
-const LIFE_MS = 90 * 24 * 60 * 60 * 1000;
+const LIFE_MS = 90 * DAY_MS;
 
 const SAMPLES = [
   { code: 'WELCOME20', title: '20% off your ride', discountPct: 20, maxDiscount: 100_00 },

@@ -1,6 +1,7 @@
-import { offsetMs } from '../core/cityClock.js';
+import { INDIA_OFFSET, offsetMs } from '../core/cityClock.js';
+import { DAY_MS } from '../core/timeUnits.js';
 
-export const INDIA_TIME = { timezone: 'Asia/Kolkata', utcOffset: '+05:30' };
+export const INDIA_TIME = { timezone: 'Asia/Kolkata', utcOffset: INDIA_OFFSET };
 
 const OFFSET_MS = offsetMs(INDIA_TIME.utcOffset);
 
@@ -14,4 +15,4 @@ export function startOfIndianDay(day) {
   return clockInIndia(start).toJSON()?.slice(0, 10) === day ? start : NaN;
 }
 
-export const endOfIndianDay = (day) => startOfIndianDay(day) + 24 * 60 * 60_000;
+export const endOfIndianDay = (day) => startOfIndianDay(day) + DAY_MS;

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
+import { DAY_MS } from '../../core/timeUnits.js';
 import { defineQuery, defineWrite, firstRow } from '../db/defineQuery.js';
 import { newSecret } from '../stamps.js';
 import { users } from './queries.js';
 
-const DAY_MS = 24 * 60 * 60_000;
 const UNUSED_LIFE_MS = 180 * DAY_MS;
 
 const hashToken = (token) => hash('sha256', token, 'base64url');

@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
 import { sql } from 'kysely';
+import { DAY_MS } from '../../core/timeUnits.js';
 import { defineQuery, defineWrite } from '../db/defineQuery.js';
 import { Refusal, refuse } from '../Refusal.js';
 
-const KEPT_FOR_MS = 24 * 60 * 60_000;
+const KEPT_FOR_MS = DAY_MS;
 // 132 bits: a short key keeps the index small.
 const KEY_LENGTH = 22;
 // Stored in place of an answer.

@@ -1,8 +1,9 @@
+import { DAY_MS } from '../../core/timeUnits.js';
 import { abandonJob, claimDueJobs, findDueJob, insertJob, rescheduleJob } from './queries.js';
 
 // For each kind, so that a hung mail server cannot hold up charges.
 const MAX_AT_ONCE = 500;
-const ABANDONED_KEPT_MS = 24 * 60 * 60_000;
+const ABANDONED_KEPT_MS = DAY_MS;
 
 /**
  * Calls to a gateway that must outlive a crash. A job is a row, made in the transaction that needs it, and tried

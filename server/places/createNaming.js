@@ -1,4 +1,5 @@
 import { cityAt } from '../../core/geo.js';
+import { UNNAMED_PIN } from '../../core/kinds.js';
 import { nearestOf, nearestWithin } from './nearness.js';
 
 // How close a pin must be to take a spot's name. At an airport or a station it takes the kind too, and so its pickup note.
@@ -59,7 +60,7 @@ export function createNaming({ places, cities, imports }) {
 
     const area = localityAt(point) ?? nearestOf(areas, point, () => TOWN_REACH_M);
     if (area) return pin(`Near ${area.label}`, describe(area).address);
-    return pin('Pinned location', `${lat.toFixed(5)}, ${lng.toFixed(5)}`);
+    return pin(UNNAMED_PIN, `${lat.toFixed(5)}, ${lng.toFixed(5)}`);
   }
 
   return { describe, reverse };

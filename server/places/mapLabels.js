@@ -1,13 +1,11 @@
 import { cityAt } from '../../core/geo.js';
-import { metresFrom } from './nearness.js';
+import { metresFrom, spotOf } from './nearness.js';
 
 const MOST_LABELS = 600;
 // With this many gazetteer places, a city's map is better without the less certain packaged ones.
 const ENOUGH_LABELS = 100;
 const DAY_TRIP_M = 500_000;
 const KINDS_FIRST_TO_LAST = ['airport', 'locality', 'station', 'landmark', 'business', 'bus'];
-
-const spotOf = ({ lat, lng }) => `${lat},${lng}`;
 
 function placesWithin(places, city) {
   const inCity = places.filter((place) => KINDS_FIRST_TO_LAST.includes(place.kind) && cityAt([city], place));

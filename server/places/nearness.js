@@ -29,6 +29,9 @@ export function nearestOf(places, point, reachOf) {
   return nearest;
 }
 
+/** Equal for two places at the very same point. */
+export const spotOf = ({ lat, lng }) => `${lat},${lng}`;
+
 /** Numbered squares of the earth, each `degrees` wide. */
 export function grid(degrees) {
   const cellAt = ({ lat, lng }) => Math.floor((lat + 90) / degrees) * 1e6 + Math.floor((lng + 180) / degrees);

@@ -3,6 +3,8 @@ const TOWN_RADIUS_M = 12_000;
 const CITY_RADIUS_M = 50_000;
 const NO_ALIASES = [];
 
+export const isTrainStop = ({ kind }) => kind === 'station' || kind === 'metro';
+
 function radiusOf({ kind, label, region, rank }) {
   if (kind === 'town') return rank === 3 ? CITY_RADIUS_M : TOWN_RADIUS_M;
   if (kind !== 'locality') return 0;

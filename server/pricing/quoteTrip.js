@@ -3,11 +3,11 @@ import { CAR_CLASSES } from '../../core/carClasses.js';
 import { daysTouched } from '../../core/cityClock.js';
 import { estimateFare, fareBand, fareOfClass, shareOf } from '../../core/fares.js';
 import { metresBetween } from '../../core/geo.js';
+import { MINUTE_MS } from '../../core/timeUnits.js';
 import { refuse } from '../Refusal.js';
 import { isoTime } from '../stamps.js';
 import { checkPlaces } from './checkTrip.js';
 
-const MINUTE_MS = 60_000;
 const QUOTE_HOLDS_MS = 15 * MINUTE_MS;
 // Servers that share a database never agree on the time exactly.
 const CLOCK_DRIFT_MS = MINUTE_MS;

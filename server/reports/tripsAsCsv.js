@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
-import { EXTRA_KINDS, totalOf } from '../../core/fares.js';
+import { isExtra, totalOf } from '../../core/fares.js';
 import { defineQuery } from '../db/defineQuery.js';
 import { clockInIndia } from '../indiaTime.js';
 
@@ -85,7 +85,7 @@ const COLUMNS = {
 
 function cellsOf(row) {
   row.driver = JSON.parse(row.driver);
-  row.extras = totalOf(JSON.parse(row.fare_lines).filter(({ kind }) => EXTRA_KINDS.includes(kind)));
+  row.extras = totalOf(JSON.parse(row.fare_lines).filter(isExtra));
   return Object.values(COLUMNS).map((cellOf) => cellOf(row));
 }
 

@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { pageOf } from '../bookings/queries.js';
+import { contactOf } from '../bookings/records.js';
 import { defineQuery } from '../db/defineQuery.js';
 import { defineTable, group, instant, json, plain } from '../db/defineTable.js';
 
@@ -25,15 +27,10 @@ const selectEvents = (db) =>
     .innerJoin('users', 'users.id', 'sos_events.user_id')
     .select([...sosEvents.columns, 'users.name', 'users.phone']);
 
-const readEvents = (rows) =>
-  rows.map((row) => ({ ...sosEvents.read(row), rider: row.phone && { name: row.name, phone: row.phone } }));
+const readEvents = (rows) => rows.map((row) => ({ ...sosEvents.read(row), rider: row.phone && contactOf(row) }));
 
 const definePage = (narrow) =>
-  defineQuery(
-    (db, p) =>
-      narrow(selectEvents(db), p).where('sos_events.id', '<', p.before).orderBy('sos_events.id', 'desc').limit(p.limit),
-    readEvents,
-  );
+  defineQuery((db, p) => pageOf(narrow(selectEvents(db), p), p, 'sos_events.id'), readEvents);
 
 export const listSosOfRider = definePage((query, p) => query.where('user_id', '=', p.userId));
 export const listAllSos = definePage((query) => query);

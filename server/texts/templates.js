@@ -1,3 +1,5 @@
+import { INDIA_TIME } from '../indiaTime.js';
+
 // Indian networks drop any SMS whose wording is not registered, so a change here is an upgrade step for operators.
 export const TEMPLATES = {
   sign_in_code: '{code} is your City Cab sign-in code. It works for 5 minutes. Do not share it.',
@@ -34,7 +36,7 @@ export function writeText({ template, to, values: given }) {
 }
 
 const inIndia = new Intl.DateTimeFormat('en-IN', {
-  timeZone: 'Asia/Kolkata',
+  timeZone: INDIA_TIME.timezone,
   day: 'numeric',
   month: 'short',
   hour: 'numeric',

@@ -1,7 +1,7 @@
+import { DAY_S } from '../../core/timeUnits.js';
 import { refuse, refuseMissing } from '../Refusal.js';
 
 const FASTEST_KMH = 160;
-const DAY_S = 86_400;
 
 function plannedSeconds({ fares: [{ tariff }], durationS, startedAt, returnAt }) {
   const awayS = returnAt ? (Date.parse(returnAt) - Date.parse(startedAt)) / 1000 : 0;

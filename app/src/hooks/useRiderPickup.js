@@ -1,4 +1,5 @@
 import { metresBetween } from '@citycab/core/geo.js';
+import { UNNAMED_PIN } from '@citycab/core/kinds.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDraftStore } from '../store/draftStore';
@@ -6,8 +7,6 @@ import { currentPosition, useRiderPosition } from '../store/locationStore';
 import { usePlaceAt } from '../store/resources/places';
 import { useCityAt } from '../store/resources/service';
 
-// The server's name for a spot near nothing, which placeName translates.
-const UNNAMED = 'Pinned location';
 // A place's name still fits this close to it.
 const NAME_REACH_M = 150;
 
@@ -24,7 +23,7 @@ export function useRiderPickup() {
     const { pickup, change } = useDraftStore.getState();
     const { lat, lng } = position;
     if (here) change({ pickup: here });
-    else if (city && isError) change({ pickup: { lat, lng, label: UNNAMED, address: city.name } });
+    else if (city && isError) change({ pickup: { lat, lng, label: UNNAMED_PIN, address: city.name } });
     else if (!city || (pickup && metresBetween(pickup, position) > NAME_REACH_M)) change({ pickup: null });
   }, [position, city, here, isError]);
 }

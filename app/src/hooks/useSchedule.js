@@ -5,7 +5,8 @@ import { useOnline } from '../store/connectionStore';
 import { tripOf, useDraftStore } from '../store/draftStore';
 import { useQuote } from '../store/resources/pricing';
 import { useCityAt } from '../store/resources/service';
-import { isIn, isoOf, suggestedPickup, suggestedReturn } from '../utils/pickerWindow';
+import { isoOf } from '../utils/isoOf';
+import { isIn, suggestedPickup, suggestedReturn } from '../utils/pickerWindow';
 import { usePickupWindow } from './clock';
 
 function whyNotYet({ online, isBookable, quote, fare }) {

@@ -8,6 +8,7 @@ import { useCity } from '../store/resources/service';
 import { useSessionStore } from '../store/sessionStore';
 import { queueSosEvent } from '../store/sosOutbox';
 import { rememberAlert, useSosStore } from '../store/sosStore';
+import { isoOf } from '../utils/isoOf';
 import { sosPosition } from '../utils/sosPosition';
 import { sosMessage } from '../utils/tripMessages';
 
@@ -16,12 +17,10 @@ const NATIONAL_HOTLINE = '112';
 // Tapping again, or texting the same people one by one, is still the same alert.
 const SAME_ALERT_MS = 60_000;
 
-const isoTime = (ms) => new Date(ms).toISOString();
-
 function whereRiderIs(booking) {
   const { position } = useRiderPosition.getState();
   const now = serverNow();
-  const fix = position && { ...position, at: isoTime(Date.parse(position.at) + now - Date.now()) };
+  const fix = position && { ...position, at: isoOf(Date.parse(position.at) + now - Date.now()) };
   return sosPosition({ booking, fix, ping: usePingStore.getState()[booking.id], now });
 }
 
@@ -29,7 +28,7 @@ function tellOperator({ id: bookingId }, sentTo, { best }) {
   const { lastAlert: last } = useSosStore.getState();
   const isRecent = last?.bookingId === bookingId && serverNow() - Date.parse(last.at) < SAME_ALERT_MS;
   if (isRecent && sentTo.every((phone) => last.sentTo.includes(phone))) return;
-  const event = { bookingId, lat: best?.lat, lng: best?.lng, positionAt: best?.at, at: isoTime(serverNow()), sentTo };
+  const event = { bookingId, lat: best?.lat, lng: best?.lng, positionAt: best?.at, at: isoOf(serverNow()), sentTo };
   const key = queueSosEvent(useSessionStore.getState().user.id, event);
   rememberAlert({ key, bookingId, sentTo, at: event.at });
 }

@@ -6,7 +6,8 @@ import { tripOf, useDraftStore } from '../store/draftStore';
 import { useQuote } from '../store/resources/pricing';
 import { useCityAt } from '../store/resources/service';
 import { finishBooking } from '../utils/finishBooking';
-import { isIn, isoOf, suggestedPickup, suggestedReturn } from '../utils/pickerWindow';
+import { isoOf } from '../utils/isoOf';
+import { isIn, suggestedPickup, suggestedReturn } from '../utils/pickerWindow';
 import { usePickupWindow } from './clock';
 import { useStartSearch } from './useStartSearch';
 

@@ -1,4 +1,4 @@
-import { offsetMs } from '@citycab/core/cityClock.js';
+import { INDIA_OFFSET, offsetMs } from '@citycab/core/cityClock.js';
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
@@ -6,10 +6,9 @@ import { hi } from 'date-fns/locale/hi';
 import { startOfDay } from 'date-fns/startOfDay';
 import { i18n } from '../i18n';
 
-const INDIA = '+05:30';
 const LOCALES = { en: enUS, hi };
 
-const aheadMs = (city) => offsetMs(city?.utcOffset ?? INDIA);
+const aheadMs = (city) => offsetMs(city?.utcOffset ?? INDIA_OFFSET);
 
 // A date whose fields read as on the city's clocks. Not by time zone: on Hermes, each use of Intl scans every zone.
 const onCityClocks = (instant, city) => new UTCDateMini(new Date(instant).getTime() + aheadMs(city));

@@ -1,5 +1,5 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@citycab/core/timeUnits.js';
 import { startOfCityDay } from './cityTime';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './pickerWindow';
 
 /**
  * The days, hours and minutes to list round `value`, on the city's clocks. Each choice has the instant at which it

@@ -1,3 +1,4 @@
+import { isCalledOff } from '@citycab/core/bookingStates.js';
 import { payableOn } from '@citycab/core/fares.js';
 import { formatPhone } from '@citycab/core/phone.js';
 import { i18n } from '../i18n';
@@ -17,7 +18,7 @@ export function tripKindText({ source, tripType, outstationKind }) {
 
 /** What the trip costs or is expected to; null if it was called off, or is on the meter with no estimate. */
 export function tripFareText({ status, amountDue, estimateLow, estimateHigh, promo }) {
-  if (status === 'cancelled' || status === 'no_driver') return null;
+  if (isCalledOff(status)) return null;
   if (amountDue !== null) return formatMoney(amountDue);
   return estimateLow === null ? null : formatFareRange(payableOn(estimateLow, promo), payableOn(estimateHigh, promo));
 }

@@ -1,5 +1,5 @@
 import { metresBetween } from '../../../core/geo.js';
-import { placeRecord } from '../placeRecord.js';
+import { isTrainStop, placeRecord } from '../placeRecord.js';
 import { keyOf, withoutAccents } from '../search/words.js';
 import { roughLocalities } from './roughLocalities.js';
 import { groupBy, middleOf, trustedPostOffices } from './trustedPostOffices.js';
@@ -131,7 +131,7 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
     }));
   const towns = notYetKnown(geoNames, 'town', SAME_TOWN_M);
   const witnesses = new KnownNames([
-    ...gazetteer.filter(({ kind }) => kind === 'station' || kind === 'metro'),
+    ...gazetteer.filter(isTrainStop),
     ...[...offices, ...geoNames].map(({ name, lat, lng }) => ({ label: name, aliases: [], lat, lng })),
   ]);
 

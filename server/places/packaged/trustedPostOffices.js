@@ -1,4 +1,5 @@
 import { metresBetween } from '../../../core/geo.js';
+import { spotOf } from '../nearness.js';
 
 const SAME_DISTRICT_M = 70_000;
 const SAME_PIN_CODE_M = 3_000;
@@ -20,7 +21,6 @@ export const middleOf = (points) => ({
   lng: median(points.map(({ lng }) => lng)),
 });
 const isRounded = (degrees) => Math.abs(degrees * 100 - Math.round(degrees * 100)) < 1e-6;
-const spotOf = ({ lat, lng }) => `${lat},${lng}`;
 
 /**
  * The post offices, `{name, pinCode, district, isBranch, lat, lng}`, whose points agree with their neighbours'.

@@ -1,4 +1,5 @@
 import { metresFrom } from '../nearness.js';
+import { isTrainStop } from '../placeRecord.js';
 import { homeOf } from './homeOf.js';
 import { judgeLead } from './judgeMatch.js';
 import { areasNamed } from './namedAreas.js';
@@ -13,12 +14,11 @@ const MOST_LEADS = 3;
 const WIDEST_TYPO = 2;
 const SAME_NAME_M = 1_500;
 const SAME_STATION_M = 250;
-const STATIONS = ['station', 'metro'];
 const PIN_CODE_REACH_M = 6_000;
 
 function isSamePlace(a, b) {
   const metres = metresFrom(a)(b);
-  if (a.kind === b.kind && STATIONS.includes(a.kind) && metres < SAME_STATION_M) return true;
+  if (a.kind === b.kind && isTrainStop(a) && metres < SAME_STATION_M) return true;
   return metres < SAME_NAME_M && keyOf(a.label) === keyOf(b.label);
 }
 

@@ -1,4 +1,5 @@
 import { metresFrom } from '../nearness.js';
+import { isTrainStop } from '../placeRecord.js';
 import { EXACT, OTHER_READING, SURE } from './NameIndex.js';
 import { CITY_SIZED_M, liesElsewhere, namingOf } from './namedAreas.js';
 import { NAME_ENDINGS, ROAD_WORDS } from './vocabulary.js';
@@ -14,7 +15,6 @@ const WELL_NAMED = 0.75;
 /** Colonies and streets are named after people and places anywhere, so such a name leads nowhere. */
 const NAMED_AFTER = [...NAME_ENDINGS, ...ROAD_WORDS, 'street'];
 const ELSEWHERE_M = 3_000;
-const TRAINS = ['station', 'metro'];
 
 const isTelling = (term) => term.weight === 1 || isNumber(term.word);
 
@@ -62,7 +62,7 @@ function isInDoubt(index, placeId, query, { name, address, worstOf, isNamed }) {
   if (worstOf(address) < SURE && (place.radiusM > 0 || index.coverOf(placeId) < WELL_NAMED)) return true;
   if (place.kind === 'airport') return false;
   if (!isNamed) return true;
-  const isTrainForBus = query.kind === 'bus' && TRAINS.includes(place.kind);
+  const isTrainForBus = query.kind === 'bus' && isTrainStop(place);
   // A few letters sound like many names: BHEL is not BEL.
   const isShort = query.spelling.length < SHORTEST_NAME;
   if ((isTrainForBus || isShort) && !index.isSpelled(placeId, query.spelling)) return true;

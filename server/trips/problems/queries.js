@@ -1,3 +1,4 @@
+import { pageOf } from '../../bookings/queries.js';
 import { contactOf } from '../../bookings/records.js';
 import { defineQuery } from '../../db/defineQuery.js';
 import { defineTable, instant, plain } from '../../db/defineTable.js';
@@ -22,15 +23,12 @@ export const listProblemsOfBooking = defineQuery(
   problems.all,
 );
 
+const selectWithRiders = (db) =>
+  select(db).innerJoin('users', 'users.id', 'problems.user_id').select(['users.name', 'users.phone']);
+
 const pageWithRiders = (filter) =>
   defineQuery(
-    (db, p) =>
-      filter(select(db))
-        .innerJoin('users', 'users.id', 'problems.user_id')
-        .select(['users.name', 'users.phone'])
-        .where('problems.id', '<', p.before)
-        .orderBy('problems.id', 'desc')
-        .limit(p.limit),
+    (db, p) => pageOf(filter(selectWithRiders(db)), p, 'problems.id'),
     (rows) => rows.map((row) => ({ ...problems.read(row), rider: row.phone && contactOf(row) })),
   );
 export const listProblems = pageWithRiders((query) => query);

@@ -4,6 +4,7 @@ import { refusalText } from '../../i18n/refusalText';
 import { useDraftStore } from '../../store/draftStore';
 import { useCityAt } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
+import { isoOf } from '../../utils/isoOf';
 import { placeName } from '../../utils/placeName';
 import { setupScreenFor } from '../../utils/setupScreenFor';
 import { Notice } from '../common/Notice';
@@ -43,7 +44,7 @@ export function QuoteRefusal({ error, onRetry }) {
   }
 
   if (error.earliestReturnAt) {
-    const returnAt = new Date(Date.parse(error.earliestReturnAt) + RETURN_MARGIN_MS).toISOString();
+    const returnAt = isoOf(Date.parse(error.earliestReturnAt) + RETURN_MARGIN_MS);
     const earliest = t('plan.earliestReturn', { time: formatCityDateTime(error.earliestReturnAt, city) });
     const title = t('plan.returnAt', { time: formatCityDateTime(returnAt, city) });
     const action = { title, onPress: () => change({ returnAt }) };

@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@citycab/core/timeUnits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { formatCityDateTime } from '../../utils/cityTime';
-import { MINUTE_MS, nearestIn } from '../../utils/pickerWindow';
+import { nearestIn } from '../../utils/pickerWindow';
 import { AppText } from '../common/AppText';
 import { DateTimeControl } from './DateTimeControl';
 

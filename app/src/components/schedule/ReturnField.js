@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDraftStore } from '../../store/draftStore';
-import { isoOf, returnWindow } from '../../utils/pickerWindow';
+import { isoOf } from '../../utils/isoOf';
+import { returnWindow } from '../../utils/pickerWindow';
 import { QuoteRefusal } from '../plan/QuoteRefusal';
 import { DateTimeField } from './DateTimeField';
 

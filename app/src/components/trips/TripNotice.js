@@ -1,9 +1,10 @@
+import { isCalledOff } from '@citycab/core/bookingStates.js';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../common/Notice';
 
 function wordsFor({ status, cancelledBy, closeReason, leftAt, reservedDriver }, t) {
   if (closeReason) return t(`tripDetail.closed.${status}`, { reason: closeReason });
-  if (status === 'cancelled' || status === 'no_driver') return t(`tripDetail.why.${cancelledBy ?? 'no_driver'}`);
+  if (isCalledOff(status)) return t(`tripDetail.why.${cancelledBy ?? 'no_driver'}`);
   if (status === 'on_trip' && leftAt) return t('tripOver.said');
   if (status !== 'confirmed') return null;
   return reservedDriver ? t('trips.promised', { name: reservedDriver.name }) : t('trips.notPromised');

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -7,7 +6,7 @@ import { Notice } from '../../components/common/Notice';
 import { RefusalNotice } from '../../components/common/RefusalNotice';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
-import { useAfterClose } from '../../hooks/useAfterClose';
+import { useAskFirst } from '../../hooks/useAskFirst';
 import { useChange } from '../../store/changes';
 import { deleteAccount } from '../../store/resources/account';
 import { useOpenBookings } from '../../store/resources/bookings';
@@ -18,15 +17,13 @@ export function DeleteAccountScreen({ navigation }) {
   const userId = useSessionStore(({ user }) => user?.id);
   const { upcoming } = useOpenBookings();
   const deletion = useChange(deleteAccount);
-  const [isAsking, setAsking] = useState(false);
-  const stay = () => setAsking(false);
-  const { closeThen, onClosed } = useAfterClose(stay);
+  const { ask, dialog } = useAskFirst(() => deletion.run(userId));
   const seeTrips = { title: t('menu.trips'), onPress: () => navigation.navigate('Trips') };
 
   const footer = (
     <>
       <RefusalNotice error={deletion.error} action={deletion.error?.code === 'ACCOUNT_IN_USE' ? seeTrips : undefined} />
-      <Button variant="danger" title={t('deletion.action')} busy={deletion.busy} onPress={() => setAsking(true)} />
+      <Button variant="danger" title={t('deletion.action')} busy={deletion.busy} onPress={ask} />
     </>
   );
 
@@ -42,15 +39,12 @@ export function DeleteAccountScreen({ navigation }) {
         </Section>
       </Screen>
       <ConfirmDialog
-        visible={isAsking}
+        {...dialog}
         title={t('deletion.sureTitle')}
         text={t('deletion.sureText')}
         confirmTitle={t('deletion.confirm')}
         cancelTitle={t('deletion.keep')}
         danger
-        onConfirm={() => closeThen(() => deletion.run(userId))}
-        onCancel={stay}
-        onClosed={onClosed}
       />
     </>
   );

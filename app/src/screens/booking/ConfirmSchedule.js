@@ -1,4 +1,5 @@
 import { fareOfClass, payableOn } from '@citycab/core/fares.js';
+import { HOUR_MS } from '@citycab/core/timeUnits.js';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
@@ -20,7 +21,6 @@ import { scheduleRide } from '../../store/resources/requests';
 import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { describePrice } from '../../utils/describePrice';
-import { HOUR_MS } from '../../utils/pickerWindow';
 
 function Terms({ draft, trip, quote, fare }) {
   const { t } = useTranslation();

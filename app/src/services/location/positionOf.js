@@ -1,6 +1,8 @@
+import { isoOf } from '../../utils/isoOf';
+
 /** A device's location reading as the app keeps it. */
 export const positionOf = ({ coords, timestamp }) => ({
   lat: coords.latitude,
   lng: coords.longitude,
-  at: new Date(timestamp).toISOString(),
+  at: isoOf(timestamp),
 });

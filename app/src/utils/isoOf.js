@@ -1,0 +1,1 @@
+export const isoOf = (instant) => new Date(instant).toISOString();
