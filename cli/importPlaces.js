@@ -1,7 +1,7 @@
 import { loadOperator } from '../server/operator/loadOperator.js';
 import { importPlaceList } from '../server/places/importPlaceList.js';
 import { readSettings } from '../server/settings.js';
-import { ensureDataDir } from './dataDir.js';
+import { ensureDataDir } from './ensureDataDir.js';
 
 export async function run(file) {
   const { dataDir, mapDir, operatorFile } = readSettings(process.env, { serving: false });

@@ -1,6 +1,6 @@
 import { restoreDatabase } from '../server/db/backup.js';
 import { readSettings } from '../server/settings.js';
-import { ensureDataDir } from './dataDir.js';
+import { ensureDataDir } from './ensureDataDir.js';
 
 export async function run(file) {
   const settings = readSettings(process.env, { serving: false });

@@ -2,9 +2,9 @@ import { buildServer } from '../server/buildServer.js';
 import { loadOperator } from '../server/operator/loadOperator.js';
 import { readSettings } from '../server/settings.js';
 import { closeOnSignal } from './closeOnSignal.js';
-import { ensureDataDir } from './dataDir.js';
+import { ensureDataDir } from './ensureDataDir.js';
+import { findWebRoot } from './findWebRoot.js';
 import { listen } from './listen.js';
-import { findWebRoot } from './webRoot.js';
 
 export async function run() {
   const settings = readSettings(process.env);

@@ -3,7 +3,7 @@ import { createDoors } from './createDoors.js';
 import { openDatabase } from './db/openDatabase.js';
 import { dispatchRoutes } from './dispatch/routes.js';
 import { createPresence } from './drivers/createPresence.js';
-import { eraseJob } from './erasure/eraseHistory.js';
+import { eraseJob } from './erasure/eraseJob.js';
 import { erasureRoutes } from './erasure/routes.js';
 import { addRoute } from './http/addRoute.js';
 import { createApp } from './http/createApp.js';

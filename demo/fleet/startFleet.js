@@ -1,11 +1,11 @@
 import { hasDriver } from '../../core/bookingStates.js';
-import { createDispatchClient } from '../dispatchClient.js';
-import { createBidding } from './bidding.js';
-import { createClaiming } from './claiming.js';
-import { createDriving } from './driving.js';
+import { createDispatchClient } from '../createDispatchClient.js';
+import { createBidding } from './createBidding.js';
+import { createClaiming } from './createClaiming.js';
+import { createDriving } from './createDriving.js';
+import { createPromising } from './createPromising.js';
+import { createRoster } from './createRoster.js';
 import { madeUpDriver } from './madeUpDriver.js';
-import { createPromising } from './promising.js';
-import { createRoster } from './roster.js';
 import { walkUpTrips } from './walkUpTrips.js';
 
 const PINGS_PER_CALL = 1000;

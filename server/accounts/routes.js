@@ -4,8 +4,8 @@ import { Place } from '../places/schemas.js';
 import { refuse } from '../Refusal.js';
 import { findBusinessProfile, removeBusinessProfile, saveBusinessProfile } from './businessProfiles.js';
 import { listContacts, removeContact, saveContact } from './contacts.js';
-import { saveProfile } from './profile.js';
 import { listSavedPlaces, removePlace, savePlace } from './savedPlaces.js';
+import { saveProfile } from './saveProfile.js';
 import { BusinessProfile, defaultPayment, EmergencyContact, SavedPlace, User } from './schemas.js';
 import { sendSignInCode, signOut, verifySignInCode } from './signIn.js';
 

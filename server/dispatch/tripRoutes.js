@@ -8,11 +8,11 @@ import { Place } from '../places/schemas.js';
 import { refuse } from '../Refusal.js';
 import { answerTag } from '../trips/answerTag.js';
 import { closeBooking } from '../trips/closeBooking.js';
+import { detailsOf } from '../trips/detailsOf.js';
 import { listOpenProblems, listProblems } from '../trips/problems/queries.js';
 import { resolveProblem } from '../trips/problems/resolveProblem.js';
 import { REPORTED_STATUSES, reportStatus } from '../trips/reportStatus.js';
 import { BookingInFull, Problem, ProblemWithRider } from '../trips/schemas.js';
-import { detailsOf } from '../trips/showBooking.js';
 import { SOURCE_BY_ORIGIN, startWalkUpTrip } from '../trips/startWalkUpTrip.js';
 import { bookingChange, paging } from './routeParts.js';
 

@@ -1,8 +1,5 @@
-import { createHmac } from 'node:crypto';
 import { waitForAllowances } from '../db/allowances.js';
-
-/** Keyed, because a plain hash of a few digits is undone in seconds by anyone who can read the database. */
-export const keyedHash = ({ dispatchKey }, text) => createHmac('sha256', dispatchKey).update(text).digest('hex');
+import { keyedHash } from '../keyedHash.js';
 
 /** How many texts of one `purpose` a phone may get, or one rider may cause. */
 export function textLimits(settings, purpose, who) {

@@ -4,10 +4,10 @@ import { RIDER_LISTS } from '../bookings/queries.js';
 import { Booking, ratingFields } from '../bookings/schemas.js';
 import { riderView } from '../bookings/views.js';
 import * as t from '../http/schemaTypes.js';
+import { detailsOf } from './detailsOf.js';
 import { rateTrip } from './rateTrip.js';
 import { rideRoutes } from './rideRoutes.js';
 import { BookingInFull } from './schemas.js';
-import { detailsOf } from './showBooking.js';
 
 export const tripRoutes = [
   {

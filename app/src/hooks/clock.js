@@ -4,7 +4,7 @@ import { serverNow } from '../services/serverClock';
 import { pickupWindow } from '../utils/pickerWindow';
 
 /** `read(ms left until the deadline)` on the server's clock. Renders only when that reading changes. */
-export function useClockReading(read, deadline) {
+function useClockReading(read, deadline) {
   const [, renderAgain] = useReducer((count) => count + 1, 0);
   const reading = read(deadline - serverNow());
   // Not useSyncExternalStore: each of its ticks would throw away the list's background rendering.

@@ -6,7 +6,7 @@ import { useBusinessProfile } from '../store/resources/account';
 import { refreshBalances } from '../store/resources/payments';
 import { useSessionStore } from '../store/sessionStore';
 import { choiceOf } from '../utils/paymentChoices';
-import { usePayer } from './usePaymentOptions';
+import { usePayer } from './usePayer';
 import { usePromoCheck } from './usePromoCheck';
 
 const usualPayment = ({ defaultPayment, defaultWalletId }) =>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dial } from '../services/dialer';
+import { dial } from '../services/dial';
 
 /** `call(number)` opens the dialer. On a device without one, `problem` gives the number to dial elsewhere. */
 export function useDialer() {

@@ -1,6 +1,6 @@
 /* global requestAnimationFrame, cancelAnimationFrame */
 import { useEffect, useRef, useState } from 'react';
-import { poseBetween } from '../utils/cabPose';
+import { poseBetween } from '../utils/poseBetween';
 
 const SHORTEST_GLIDE_MS = 300;
 const LONGEST_GLIDE_MS = 3000;

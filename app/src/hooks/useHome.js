@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { useDraftStore } from '../store/draftStore';
 import { currentPosition, useRiderPosition } from '../store/locationStore';
 import { useCities, useCityAt } from '../store/resources/service';
-import { setupScreenFor, tripTypeTo } from '../utils/setupScreenFor';
+import { setupScreenFor } from '../utils/setupScreenFor';
+import { tripTypeTo } from '../utils/tripTypeTo';
 import { useRiderPickup } from './useRiderPickup';
 
 function whereaboutsOf({ city, point, cities, status }) {

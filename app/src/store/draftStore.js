@@ -66,7 +66,7 @@ export const useDraftStore = createRiderStore(
     /** Starts a trip, keeping only the trip type and the pickup. */
     reset: () => set(({ pickup }) => ({ ...NEW_PLAN, ...anotherTrip(), pickup: pickup && withoutNote(pickup) })),
 
-    /** A ride for later has one class; for now, every class competes until the rider narrows it. */
+    /** A ride for later has one class. In an instant one, every class competes until the rider narrows it. */
     setMode(mode) {
       const { carClasses, favouredClass } = get();
       const one = carClasses.includes(favouredClass) ? [favouredClass] : carClasses.slice(0, 1);
@@ -89,7 +89,7 @@ export const useDraftStore = createRiderStore(
         pickupFollowsRider: false,
       })),
 
-    /** Makes a booking's trip the draft, for now, with the choices that were made for it. */
+    /** Makes a booking's trip the draft of an instant ride, with the choices that were made for it. */
     takeUp(booking) {
       const { tripType, pickup, drop, stops, packageId, outstationKind, returnAt, carClasses, carClass } = booking;
       const isSameTrip = get().bookingId === booking.id && !get().isBooked;

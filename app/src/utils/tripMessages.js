@@ -22,7 +22,7 @@ export function sosMessage({ riderName, booking, where: { fix, isFixCurrent, pin
     !isFixCurrent && ping && i18n.t('message.cabLocation', sighting(ping, city)),
     needsPlaces && placeLine('message.pickup', booking.pickup),
     needsPlaces && placeLine('message.drop', booking.drop),
-    link && i18n.t('message.followSos', { link }),
+    link && i18n.t('message.follow', { link }),
   );
 }
 
@@ -31,7 +31,7 @@ export function shareMessage({ booking: { driver, pickup, drop }, link, ping, ci
   return lines(
     drop ? i18n.t('message.shareTo', { place: placeName(drop) }) : i18n.t('message.share'),
     i18n.t('message.cab', cabOf(driver)),
-    link && i18n.t('message.followSos', { link }),
+    link && i18n.t('message.follow', { link }),
     !link && (ping ? i18n.t('message.cabLocation', sighting(ping, city)) : placeLine('message.pickup', pickup)),
   );
 }

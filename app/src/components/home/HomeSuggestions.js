@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
 import { isSameSpot, useRecentPlacesStore } from '../../store/recentPlacesStore';
-import { tripTypeTo } from '../../utils/setupScreenFor';
+import { tripTypeTo } from '../../utils/tripTypeTo';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { RecentPlaces } from '../places/RecentPlaces';

@@ -21,7 +21,7 @@ import { PickupNote } from '../plan/PickupNote';
 import { DriverCard } from '../ride/DriverCard';
 import { RouteSummary } from '../ride/RouteSummary';
 import { SosButton } from '../safety/SosButton';
-import { CancelOutcome } from '../trips/CancelSheet';
+import { CancelOutcome } from '../trips/CancelOutcome';
 import { ReconnectingPill } from './ReconnectingPill';
 import { RideActions } from './RideActions';
 import { RideStatus } from './RideStatus';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
-import { useWayToPay } from '../../hooks/usePaymentOptions';
+import { useWayToPay } from '../../hooks/useWayToPay';
 import { fareName, tripFareText } from '../../utils/tripText';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';

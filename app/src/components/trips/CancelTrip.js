@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useCancelling } from '../../hooks/useCancelling';
 import { useOnline } from '../../store/connectionStore';
 import { Button } from '../common/Button';
-import { CancelOutcome, CancelSheet } from './CancelSheet';
+import { CancelOutcome } from './CancelOutcome';
+import { CancelSheet } from './CancelSheet';
 
 /** Cancels an upcoming trip, after asking. The question outlives the button, so that it can close in its own time. */
 export function CancelTrip({ booking, when }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
-import { useWayToPay } from '../../hooks/usePaymentOptions';
+import { useWayToPay } from '../../hooks/useWayToPay';
 import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { describePackage, tripFareText, tripKindText, tripTime } from '../../utils/tripText';

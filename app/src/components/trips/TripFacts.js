@@ -1,7 +1,7 @@
 import { hasEnded } from '@citycab/core/bookingStates.js';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/colors';
-import { useWayToPay } from '../../hooks/usePaymentOptions';
+import { useWayToPay } from '../../hooks/useWayToPay';
 import { useCity } from '../../store/resources/service';
 import { formatCityDateTime } from '../../utils/cityTime';
 import { fareName, meterText, termRows, tripFareText, tripKindText } from '../../utils/tripText';

@@ -39,7 +39,7 @@ export default {
     share: 'I am taking a cab.',
     shareTo: 'I am taking a cab to {{place}}.',
     drop: 'Drop ({{place}}): {{link}}',
-    followSos: 'Follow the cab: {{link}}',
+    follow: 'Follow the cab: {{link}}',
   },
   notifications: {
     channel: 'Trip updates',

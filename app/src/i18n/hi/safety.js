@@ -37,7 +37,7 @@ export default {
     share: 'मेरी कैब की जानकारी:',
     shareTo: '{{place}} तक की मेरी कैब की जानकारी:',
     drop: 'ड्रॉप ({{place}}): {{link}}',
-    followSos: 'कैब को यहाँ देखें: {{link}}',
+    follow: 'कैब को यहाँ देखें: {{link}}',
   },
   notifications: {
     channel: 'यात्रा के अपडेट',

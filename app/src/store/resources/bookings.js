@@ -107,7 +107,7 @@ export async function refreshBooking(bookingId) {
   await queryClient.prefetchQuery(bookingQuery(bookingId));
 }
 
-export const openBookingsQuery = {
+const openBookingsQuery = {
   ...KEPT_ON_PHONE,
   queryKey: OPEN_KEY,
   async queryFn() {
