@@ -44,3 +44,10 @@ export function nearestEqual(lost, offers) {
       ORDERS.fare(a, b),
   );
 }
+
+/** The offer that "Book for me" takes, or null: the cheapest within both limits. */
+export const bestWithin = (offers, { maxFare, maxEtaMin }) =>
+  firstBy(
+    offers.filter(({ fare, etaMin }) => fare <= maxFare && etaMin <= maxEtaMin),
+    ORDERS.fare,
+  );

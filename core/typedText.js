@@ -27,6 +27,9 @@ const UNSEEN =
 export const USABLE_TEXT = `^[^${UNUSABLE}]*$`;
 export const FILLED_TEXT = `^(?=[${UNSEEN}]*[^${UNSEEN}])[^${UNUSABLE}]*$`;
 
+/** For a field that is kept however it is left, and so has no moment at which to refuse. */
+export const withoutUnusable = (text) => text.replace(new RegExp(`[${UNUSABLE}]`, 'gu'), '');
+
 export const isUsableText = (text) => new RegExp(USABLE_TEXT, 'u').test(text);
 // eslint-disable-next-line no-misleading-character-class -- the marks are listed one by one, not combined
 export const isFilledText = (text) => new RegExp(FILLED_TEXT, 'u').test(text);

@@ -38,7 +38,7 @@ for (const file of readdirSync(FOLDER).filter((name) => name.endsWith('.json')))
     await sees(page, 'Meera');
     await back();
     await visit('menu.payments');
-    await sees(page, /paytm/i);
+    await sees(page, /paytm|Play Wallet/i);
     await back();
     await button(page, t('home.menu')).click();
     await sees(page, 'आशा D’Souza');

@@ -7,7 +7,7 @@ import { gstinChecksOut, parseGstin } from '../gstin.js';
 import { textLength } from '../limits.js';
 import { formatPhone, parsePhone } from '../phone.js';
 import { formatPlate, parsePlate } from '../plate.js';
-import { normalizeCode, withLatinDigits } from '../typedText.js';
+import { isUsableText, normalizeCode, withLatinDigits, withoutUnusable } from '../typedText.js';
 
 // The zero of Latin, full-width, Arabic, Urdu and each Indian script.
 const ZEROS = [...'0０٠۰०০੦૦୦௦౦೦൦'];
@@ -136,4 +136,9 @@ test('any text at all is either read to a form that reads as itself, or refused'
     const read = parse(text);
     if (read !== null) assert.equal(parse(read), read);
   });
+});
+
+test('text loses only what cannot be saved', () => {
+  assert.equal(withoutUnusable('Gate\0 2\ud83d, आशा 🚕\n'), 'Gate 2, आशा 🚕\n');
+  holdsFor(fc.string({ unit: 'binary' }), (text) => assert.ok(isUsableText(withoutUnusable(text))));
 });

@@ -14,7 +14,7 @@ const whenSaved = (page, text) =>
   page.waitForFunction((text) => Object.values(localStorage).join().includes(text), text);
 
 async function fillEachStore(server, browser) {
-  const rider = await riderWith(server, ['paytm'], { name: 'आशा D’Souza' });
+  const rider = await riderWith(server, ['Play Wallet'], { name: 'आशा D’Souza' });
   await rider.put('/me/contacts/1', { name: 'Meera', phone: '9876500002' });
   await paidTrip(server, rider, { trip: { ...LOCAL_TRIP, drop: PLACES.colaba } });
   const page = await openApp(browser, { url: server.url, rider, onFault: console.error });
@@ -26,7 +26,7 @@ async function fillEachStore(server, browser) {
   await page.reload();
   await button(page, 'Back').click();
   await openFromMenu(page, 'Payments');
-  await Promise.all(['Meera', 'Colaba', 'Imran', 'paytm'].map((text) => whenSaved(page, text)));
+  await Promise.all(['Meera', 'Colaba', 'Imran', 'Play Wallet'].map((text) => whenSaved(page, text)));
   await button(page, 'Back').click();
 
   await button(page, 'Menu').click();

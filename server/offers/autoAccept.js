@@ -1,3 +1,4 @@
+import { bestWithin } from '../../core/offerOrder.js';
 import { lockUser } from '../accounts/queries.js';
 import { agreeTerms, choicesIn } from '../bookings/agreeTerms.js';
 import { hasRunOut } from '../bookings/phases.js';
@@ -34,11 +35,6 @@ export const stopAutoAccept = (_, { rider, params, write }) =>
       booking.autoAccept ? changeBooking(tx, booking, { autoAccept: null }) : announceAgain(tx, booking),
     );
   });
-
-const bestWithin = (offers, { maxFare, maxEtaMin }) =>
-  offers
-    .filter(({ fare, etaMin }) => fare <= maxFare && etaMin <= maxEtaMin)
-    .sort((a, b) => a.fare - b.fare || a.etaMin - b.etaMin || b.driverRating - a.driverRating)[0];
 
 /** Unless the rider has changed it since, turns off an auto-accept whose choices no longer work, saying why. */
 const turnOff = (db, { id, autoAccept }, { code }) =>

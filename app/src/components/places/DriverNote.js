@@ -1,4 +1,5 @@
 import { LIMITS } from '@citycab/core/limits.js';
+import { withoutUnusable } from '@citycab/core/typedText.js';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +38,7 @@ export function DriverNote() {
           label={t('places.noteLabel')}
           placeholder={t('places.noteExample')}
           value={text}
-          onChangeText={setText}
+          onChangeText={(typed) => setText(withoutUnusable(typed))}
           onSubmitEditing={keep}
           maxLength={LIMITS.placeNote}
           enterKeyHint="done"

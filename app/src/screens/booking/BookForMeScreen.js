@@ -1,4 +1,4 @@
-import { sortOffers } from '@citycab/core/offerOrder.js';
+import { bestWithin } from '@citycab/core/offerOrder.js';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -19,10 +19,10 @@ import { startAutoAccept } from '../../store/resources/autoAccept';
 import { describeSearch } from '../../utils/describeOffer';
 import { formatMoney } from '../../utils/format';
 
-function BestFit({ bookingId, limits: { maxFare, maxEtaMin } }) {
+function BestFit({ bookingId, limits }) {
   const { t } = useTranslation();
-  const fits = (offer) => !offer.gone && offer.fare <= maxFare && offer.etaMin <= maxEtaMin;
-  const best = useOffersStore((state) => sortOffers(Object.values(offersIn(state, bookingId)).filter(fits), 'fare')[0]);
+  const liveOffers = (state) => Object.values(offersIn(state, bookingId)).filter(({ gone }) => !gone);
+  const best = useOffersStore((state) => bestWithin(liveOffers(state), limits));
 
   return (
     <AppText variant="label" color={best ? colors.successText : colors.textMuted} center>

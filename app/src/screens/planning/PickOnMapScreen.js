@@ -1,4 +1,5 @@
 import { LIMITS } from '@citycab/core/limits.js';
+import { withoutUnusable } from '@citycab/core/typedText.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -84,7 +85,7 @@ export function PickOnMapScreen({ navigation, route: { params } }) {
         label={t(address ? 'places.pinAddress' : 'places.pinName')}
         placeholder={address ? undefined : t('places.pinNameExample')}
         value={text}
-        onChangeText={setText}
+        onChangeText={(typed) => setText(withoutUnusable(typed))}
         onFocus={() => setIsNaming(true)}
         onBlur={() => setIsNaming(false)}
         maxLength={address ? LIMITS.placeAddress : LIMITS.placeLabel}

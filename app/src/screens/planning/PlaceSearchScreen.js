@@ -1,3 +1,4 @@
+import { withoutUnusable } from '@citycab/core/typedText.js';
 import { useIsFocused } from '@react-navigation/native';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useState } from 'react';
@@ -67,7 +68,7 @@ export function PlaceSearchScreen({ navigation, route: { params } }) {
       active={name === field && isFocused}
       value={(name === field ? text : null) ?? placeName(trip[name]) ?? ''}
       onFocus={() => name !== field && edit(name)}
-      onChangeText={(changed) => setTyping({ field: name, text: changed })}
+      onChangeText={(changed) => setTyping({ field: name, text: withoutUnusable(changed) })}
     />
   );
   const isComplete = !alone && draft.pickup && draft.drop && text === null;
