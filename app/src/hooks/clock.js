@@ -17,7 +17,7 @@ const isDue = (msLeft) => msLeft <= 0;
 /** Whether the server's clock has reached an instant; never, for none. */
 export const useHasPassed = (instant) => useClockReading(isDue, instant ? new Date(instant).getTime() : Infinity);
 
-const wholeSeconds = (msLeft) => Math.max(0, Math.ceil(msLeft / 1000));
+export const wholeSeconds = (msLeft) => Math.max(0, Math.ceil(msLeft / 1000));
 
 /** Whole seconds until an instant on the server's clock, never below 0. */
 export const useSecondsLeft = (instant) => useClockReading(wholeSeconds, new Date(instant).getTime());

@@ -1,34 +1,37 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, space } from '../../constants/layout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+const Segment = memo(function Segment({ value, label, detail, spoken, style, selected, onChange }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      label={spoken}
+      onPress={() => onChange(value)}
+      style={[styles.segment, style, selected && styles.selected]}
+    >
+      <AppText variant="label" color={selected ? colors.onPrimary : colors.text} center>
+        {label}
+      </AppText>
+      {detail ? (
+        <AppText variant="caption" color={selected ? colors.onPrimary : colors.textMuted} center>
+          {detail}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+});
+
 export function Segmented({ label, options, value, onChange, style }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={selected}
-            label={option.spoken}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, option.style, selected && styles.selected]}
-          >
-            <AppText variant="label" color={selected ? colors.onPrimary : colors.text} center>
-              {option.label}
-            </AppText>
-            {option.detail ? (
-              <AppText variant="caption" color={selected ? colors.onPrimary : colors.textMuted} center>
-                {option.detail}
-              </AppText>
-            ) : null}
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment key={option.value} {...option} selected={option.value === value} onChange={onChange} />
+      ))}
     </View>
   );
 }

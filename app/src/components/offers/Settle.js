@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { Animated, Easing, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { rowStyles, SETTLE_MS } from './settling';
+import { PLACED, SETTLE_MS } from './settling';
 
 /** A row placed at `top`, or kept out of sight for a null one. It fades in, and glides when its place changes. */
 export function Settle({ top, minHeight, children }) {
@@ -26,9 +26,7 @@ export function Settle({ top, minHeight, children }) {
   }, [top, translateY, opacity]);
 
   return (
-    <Animated.View
-      style={[rowStyles.placed, top === null && styles.spare, { minHeight, opacity, transform: [{ translateY }] }]}
-    >
+    <Animated.View style={[PLACED, top === null && styles.spare, { minHeight, opacity, transform: [{ translateY }] }]}>
       {children}
     </Animated.View>
   );

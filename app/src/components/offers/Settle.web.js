@@ -1,9 +1,12 @@
 import { useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { rowStyles, SETTLE_MS } from './settling';
+import { PLACED, SETTLE_MS } from './settling';
 
 const TIMING = { duration: SETTLE_MS, easing: 'ease-out' };
+const ROW = { ...PLACED, display: 'flex', flexDirection: 'column', contain: 'layout' };
+
+// Unlike a change of `top`, this moves a row without laying it out or painting it again.
+const placedAt = (top) => `translateY(${top}px)`;
 
 // The browser's own animations run off the main thread, where Animated would render on every frame.
 export function Settle({ top, minHeight, children }) {
@@ -15,16 +18,16 @@ export function Settle({ top, minHeight, children }) {
     lastTop.current = top;
     // A spare row comes into view with a change of sort, which should be seen at once.
     if (top === null || from === null || useReducedMotion.getState()) return;
-    const frames = from === undefined ? { opacity: [0.5, 1] } : { transform: [`translateY(${from - top}px)`, 'none'] };
+    const frames = from === undefined ? { opacity: [0.5, 1] } : { transform: [placedAt(from), placedAt(top)] };
     row.current.animate(frames, TIMING);
   }, [top]);
 
+  // Unlike `display: none`, this keeps a row's layout, which is most of the cost of showing it.
+  const visibility = top === null ? 'hidden' : undefined;
+  // Not a View, which would compile this style for every row that a sort moves.
   return (
-    <View ref={row} style={[rowStyles.placed, { top: top ?? 0, minHeight }, top === null && styles.spare]}>
+    <div ref={row} style={{ ...ROW, minHeight, visibility, transform: placedAt(top ?? 0) }}>
       {children}
-    </View>
+    </div>
   );
 }
-
-// Unlike `display: none`, this keeps a row's layout, which is most of the cost of showing it.
-const styles = StyleSheet.create({ spare: { visibility: 'hidden' } });

@@ -8,6 +8,12 @@ import { formatEta } from '../../utils/describeOffer';
 import { formatMoney, formatRating } from '../../utils/format';
 import { Segmented } from '../common/Segmented';
 
+// Apart from the labels, so that a tap does not word them all again.
+function ChosenSort({ bookingId, ...control }) {
+  const value = usePreferencesStore((preferences) => sortOfSearch(preferences, bookingId));
+  return <Segmented value={value} {...control} />;
+}
+
 /** The shortlist and the four sorts. Each shows what it would put first, so the rider sees the trade without a tap. */
 export const SortControl = memo(function SortControl({
   bookingId,
@@ -19,7 +25,6 @@ export const SortControl = memo(function SortControl({
   rating,
 }) {
   const { t } = useTranslation();
-  const value = usePreferencesStore((preferences) => sortOfSearch(preferences, bookingId));
   const largeText = useLargeText();
   const leading = count > 0 && {
     shortlist: t('offers.someOf', { some: shortlisted, all: count }),
@@ -30,7 +35,8 @@ export const SortControl = memo(function SortControl({
   const details = { ...leading, model: t('offers.aToZ') };
 
   return (
-    <Segmented
+    <ChosenSort
+      bookingId={bookingId}
       label={t('offers.sortBy')}
       options={['shortlist', ...OFFER_SORTS].map((sort) => ({
         value: sort,
@@ -46,7 +52,6 @@ export const SortControl = memo(function SortControl({
               ? styles.largeNext
               : styles.next,
       }))}
-      value={value}
       onChange={onChange}
     />
   );
