@@ -47,7 +47,9 @@ browserTest('all 18 screens are reached by taps alone, from a fresh install', as
   await choosePlace(page, 'Drop', 'Bandra');
   await tap('See offers');
   await reach('Offers list', 'Pick an offer');
-  const [search] = await rider.get('/bookings', { scope: 'open' });
+  // Signing in on the page has ended the first session.
+  const onPage = server.riderFor({ ...rider, token: await page.evaluate(() => localStorage.getItem('session.v1')) });
+  const [search] = await onPage.get('/bookings', { scope: 'open' });
   await bid(server, search, await server.dispatch.addDriver());
   await page.getByTestId('offer').click();
   await reach('Confirm', 'Confirm your ride');
@@ -57,7 +59,7 @@ browserTest('all 18 screens are reached by taps alone, from a fresh install', as
   await tap('SOS');
   await reach('SOS sheet', 'Emergency help');
   await tap('Close');
-  await driveTo(server, await rider.get(`/bookings/${search.id}`), 'completed');
+  await driveTo(server, await onPage.get(`/bookings/${search.id}`), 'completed');
   await reach('Payment at trip end', 'Payment');
   await page.getByRole('button', { name: /^Pay .* in cash/ }).click();
   await tap('Rate trip');

@@ -5,7 +5,7 @@ import { waitFor } from '../test-support/waitFor.js';
 import { BIDDERS, cardOf, confirmButton, shownText, startAuction, UNHURRIED } from './support/auction.js';
 import { breakableLink, busy } from './support/badNetwork.js';
 import { browserTest } from './support/browserTest.js';
-import { alert, button, choosePlace, classCard, heading, openBookingOf, openHome } from './support/planning.js';
+import { alert, button, choosePlace, classCard, heading, openBookingOf, openHome, radio } from './support/planning.js';
 import { saveScreenshot } from './support/saveScreenshot.js';
 
 const BOOKINGS = /\/bookings$/;
@@ -79,6 +79,15 @@ browserTest('Book later is booked once after a lost answer, and never behind the
   link.mend();
   await heading(page, 'Trips').waitFor();
   assert.equal((await rider.get('/bookings')).length, 1);
+
+  // Switching to Now meanwhile does not make it a ride with a driver to track.
+  await button(page, 'Back').click();
+  await confirmAs({ arrives: true });
+  await button(page, 'Back').click();
+  await radio(page, 'Now').click();
+  link.mend();
+  await heading(page, 'Trips').waitFor();
+  assert.equal((await rider.get('/bookings')).length, 2);
 });
 
 browserTest(

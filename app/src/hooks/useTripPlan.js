@@ -31,7 +31,7 @@ function whyNotYet({ online, quote, carClasses }) {
 export function useTripPlan() {
   const navigation = useNavigation();
   const draft = useDraftStore();
-  const { mode, isBooked, bookingId, change } = draft;
+  const { mode, isBooked, bookedMode, bookingId, change } = draft;
   const { scheduledAt, returnAt } = useTimes(draft);
   const trip = tripOf({ ...draft, returnAt });
   const quote = useQuote({ ...trip, scheduledAt });
@@ -48,10 +48,10 @@ export function useTripPlan() {
 
   // A late answer can book the trip after the rider has gone back. This screen lies under all that follow it.
   useEffect(() => {
-    if (isBooked && mode === 'later') finishBooking(navigation, 'Trips');
+    if (isBooked && bookedMode === 'later') finishBooking(navigation, 'Trips');
     // The list of offers moves on by itself.
     else if (isBooked && isFocused) finishBooking(navigation, 'Tracking', { bookingId });
-  }, [isBooked, mode, isFocused, bookingId, navigation]);
+  }, [isBooked, bookedMode, isFocused, bookingId, navigation]);
 
   const sold = quote.data?.fares.map(({ carClass }) => carClass) ?? [];
   const ticked = sold.filter((each) => draft.carClasses.includes(each));

@@ -54,6 +54,8 @@ export const useDraftStore = createRiderStore(
     id: null,
     bookingId: null,
     isBooked: false,
+    // Not always `mode`, which the rider may switch while an answer is late.
+    bookedMode: null,
     // The screens to open again after a relaunch.
     screens: [],
     tripType: 'local',
@@ -104,7 +106,7 @@ export const useDraftStore = createRiderStore(
     },
 
     /** The fields stay for the screens that are sliding away. The next trip starts from wherever the rider is. */
-    markBooked: (bookingId) => set({ bookingId, isBooked: true, pickupFollowsRider: true }),
+    markBooked: ({ id, mode }) => set({ bookingId: id, isBooked: true, bookedMode: mode, pickupFollowsRider: true }),
 
     /** The plan stays on its screen, but whatever is booked from there is another trip. */
     giveUp: () => set(anotherTrip()),

@@ -48,7 +48,7 @@ test('two servers act as one', NEEDS_POSTGRES, async (t) => {
       await driveTo(b, assigned, 'completed');
       await phone.event('booking:status', { status: 'completed', amountDue: offer.fare });
       const payment = await rider.post('/payments', { bookingId: booking.id, method: 'cash' });
-      await desk.event('payment', { id: payment.id, stillDue: 0 });
+      await desk.event('payment', { id: payment.id, stillDue: offer.fare });
       const paid = await phone.event('booking:status', { paymentStatus: 'paid' });
 
       const heard = phone.received('booking:status').filter(({ version }) => version >= assigned.version);

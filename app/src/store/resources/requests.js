@@ -36,7 +36,7 @@ export const scheduleRide = defineChange({
   call: ({ ride }) => ({ url: '/bookings', data: { ...ride, mode: 'later' } }),
   onAnswer(booking, { draftId }) {
     rememberBooking(booking);
-    if (draft().id === draftId) draft().markBooked(booking.id);
+    if (draft().id === draftId) draft().markBooked(booking);
   },
   onRefusal: ({ code }) => code === 'UNPAID_TRIPS' && refreshBookingLists(),
 });
@@ -63,5 +63,5 @@ export const acceptOffer = defineChange({
 onBookingChange((booking, previous) => {
   if (!booking.driverId || previous?.status !== 'searching') return;
   dismissFailure(slotOf(acceptOffer, booking.id));
-  if (booking.id === draft().bookingId) draft().markBooked(booking.id);
+  if (booking.id === draft().bookingId) draft().markBooked(booking);
 });
