@@ -17,7 +17,7 @@ const COMMANDS = [
  * Every commit is synced before anything that depends on it is answered, reads included. SQLite would do that sync
  * on the main thread and stall every socket for it, so the log is synced here, in the background, in its place.
  */
-export async function groupCommits(connection, { run, translate, checkpoints, onFailedSync }) {
+export async function groupCommits(connection, { run, translate, onFailedSync }) {
   const log = await open(`${connection.name}-wal`, 'r+');
   connection.pragma('synchronous = NORMAL');
   const [beginReading, beginWriting, commit, rollback, mark, keep, undo] = COMMANDS.map((text) =>
@@ -77,7 +77,6 @@ export async function groupCommits(connection, { run, translate, checkpoints, on
 
   function acknowledge(batch) {
     syncing = null;
-    checkpoints.afterWrites(batch.length);
     for (const write of batch) write.settle();
     if (waiting.length > 0) scheduleTurnEnd();
   }
@@ -113,7 +112,6 @@ export async function groupCommits(connection, { run, translate, checkpoints, on
       await log.close();
       clearImmediate(turnEnd);
       connection.close();
-      await checkpoints.close();
     },
   };
 }

@@ -4,7 +4,6 @@ import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { Refusal } from '../Refusal.js';
 import { SetupError } from '../SetupError.js';
-import { checkpointInBackground } from './checkpointInBackground.js';
 import { compileQuery, rowMaker } from './defineQuery.js';
 import { groupCommits } from './groupCommits.js';
 import { lockDataFolder } from './lockDataFolder.js';
@@ -13,6 +12,8 @@ import { UNIQUE_RULES } from './uniqueRules.js';
 
 const PASSING_FAULT = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|NOMEM|CANTOPEN|READONLY)/;
 const NO_ROWS = [];
+// 32 MB. The same few pages are written again and again, so a longer log means less to copy for each write.
+const LOG_PAGES = 8000;
 const MAX_IDLE_LOG_BYTES = 64 * 1024 * 1024;
 
 const DIALECT = {
@@ -84,6 +85,7 @@ async function serveFrom(connection, log) {
   connection.pragma('synchronous = FULL');
   // What is erased must not linger in free pages.
   connection.pragma('secure_delete = ON');
+  connection.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
   // A migration can leave a log as large as the database.
   connection.pragma(`journal_size_limit = ${MAX_IDLE_LOG_BYTES}`);
   await migrate(kyselyOver(connection), log);
@@ -94,8 +96,7 @@ async function serveFrom(connection, log) {
     log.fatal({ err }, 'the database could not be synced to disk');
     process.exit(1);
   }
-  const checkpoints = checkpointInBackground(connection, log);
-  return groupCommits(connection, { run: queriesOn(connection), translate, checkpoints, onFailedSync });
+  return groupCommits(connection, { run: queriesOn(connection), translate, onFailedSync });
 }
 
 export async function open(file, log) {
