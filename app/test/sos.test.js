@@ -2,13 +2,14 @@
 import { formatPlate } from '@citycab/core/plate.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { serverNow } from '../src/services/serverClock';
 import { usePingStore } from '../src/store/pingStore';
 import { signOut } from '../src/store/sessionStore';
 import { openFromMenu, signInOnScreen, whileOffline } from './support/account';
 import { rides, samples, server } from './support/backend';
 import { device } from './support/device';
 import { openApp, restartApp, savedOnPhone, tap } from './support/openApp';
-import { claimWhenOpen, openOnRide, scheduleSoon } from './support/tracking';
+import { claimWhenOpen, moveCab, openOnRide, scheduleSoon } from './support/tracking';
 
 const RAVI = { name: 'Ravi', phone: '+919876500001' };
 const MEERA = { name: 'Meera', phone: '+919876500002' };
@@ -115,12 +116,8 @@ test('an old fix gives way to the cab’s last ping, with its time, even when th
   const inDelhi = { lat: 28.61, lng: 77.2, at: '2026-03-02T04:35:00.000Z' };
   await AsyncStorage.setItem('rider.location', JSON.stringify({ state: { position: inDelhi }, version: 1 }));
   device.location = 'denied';
-  const { rider, driver, booking } = await openOnTrip();
-  await waitFor(async () => {
-    await server.dispatch.locate(driver, samples.PLACES.bandra);
-    expect(usePingStore.getState()[booking.id]).toBeDefined();
-  });
-  const positionAt = usePingStore.getState()[booking.id].at;
+  const { rider, ...ride } = await openOnTrip();
+  const positionAt = await moveCab(ride, samples.PLACES.bandra);
   await waitFor(async () => expect(await savedOnPhone()).toMatch(/^(?=.*Meera)(?=.*on_trip)/));
 
   await whileOffline(async () => {
@@ -193,7 +190,7 @@ test('offline, even after a restart, the composer and the dialer open; the event
   await whileOffline(async () => {
     await restartApp();
     const [numbers, text] = await sendAlert();
-    alertedBy = Date.now();
+    alertedBy = serverNow();
     expect(numbers).toEqual(BOTH);
     expect(text).toContain(AIRPORT_LINK);
     await tap(/^Call police/);
@@ -207,7 +204,7 @@ test('offline, even after a restart, the composer and the dialer open; the event
   await waitFor(async () => expect(await AsyncStorage.getItem('device.sosOutbox')).not.toMatch(/sentTo/));
   const events = await storedEvents(rider);
   expect(events).toHaveLength(1);
-  expect(Date.parse(events[0].at)).toBeLessThan(alertedBy + 500);
+  expect(Date.parse(events[0].at)).toBeLessThanOrEqual(alertedBy);
 });
 
 test('an alert made offline outlasts a sign-out, and is stored for its own rider alone', async () => {

@@ -8,18 +8,11 @@ import { openFromMenu } from './support/account';
 import { rides, samples, server } from './support/backend';
 import { device } from './support/device';
 import { openApp, tap } from './support/openApp';
-import { claimWhenOpen, openOnRide, scheduleSoon } from './support/tracking';
+import { claimWhenOpen, moveCab, openOnRide, scheduleSoon } from './support/tracking';
 
 const { PLACES } = samples;
 
 const heading = (name) => screen.findByRole('heading', { name });
-
-async function pingUntilHeard({ driver, booking }, { lat, lng }) {
-  await waitFor(async () => {
-    await server.dispatch.locate(driver, { lat, lng });
-    expect(usePingStore.getState()[booking.id]).toMatchObject({ lat, lng });
-  });
-}
 
 /** Makes a change through a server on another port while the app's own is down, so that no event reaches the app. */
 async function whileUnheard(change) {
@@ -55,7 +48,7 @@ test('Call driver dials the masked number, and Share gives the driver, the plate
   await tap('Call driver');
   expect(device.openURL).toHaveBeenCalledWith(`tel:${ride.driver.phoneMasked}`);
 
-  await pingUntilHeard(ride, PLACES.andheri);
+  await moveCab(ride, PLACES.andheri);
   await tap('Share');
   await waitFor(() => expect(share).toHaveBeenCalled());
   const [{ message }] = share.mock.lastCall;
@@ -106,7 +99,7 @@ test('a scheduled ride whose driver drops out stays booked, and is tracked again
   await openApp({ rider });
   await heading('Your driver is on the way');
   expect(screen.getByText(`Pickup at ${formatCityTime(claimed.scheduledAt)}`)).toBeOnTheScreen();
-  await pingUntilHeard({ driver: claimed.driver, booking: claimed }, PLACES.andheri);
+  await moveCab({ driver: claimed.driver, booking: claimed }, PLACES.andheri);
   expect(screen.queryByText(/At your pickup/)).toBeNull();
 
   await rides.report(server, claimed, 'cancelled');
@@ -118,13 +111,13 @@ test('a scheduled ride whose driver drops out stays booked, and is tracked again
 
 test('the socket drops, the trip starts, the socket returns: Reconnecting, then on trip, and pings resume', async () => {
   const ride = await openOnRide('arriving');
-  await pingUntilHeard(ride, PLACES.mumbaiAirport);
+  await moveCab(ride, PLACES.mumbaiAirport);
   await waitFor(() => expect(screen.queryByText('Reconnecting')).toBeNull());
 
   await whileUnheard((elsewhere) => rides.report(elsewhere, ride.booking, 'on_trip'));
   await waitFor(() => expect(screen.queryByText('Reconnecting')).toBeNull());
   expect(screen.getByRole('heading', { name: 'On trip' })).toBeOnTheScreen();
-  await pingUntilHeard(ride, PLACES.bandra);
+  await moveCab(ride, PLACES.bandra);
 });
 
 test('after Tracking, Trips and Home, the live trip and SOS are each one tap away', async () => {
@@ -146,7 +139,7 @@ test('with location denied, Tracking still shows the status and the cab', async 
   const ride = await openOnRide('arriving');
   await heading('Your driver is arriving');
   fireEvent(screen.getByTestId('map-frame'), 'layout', { nativeEvent: { layout: { width: 390, height: 340 } } });
-  await pingUntilHeard(ride, PLACES.andheri);
+  await moveCab(ride, PLACES.andheri);
   await screen.findByTestId('cab');
 });
 

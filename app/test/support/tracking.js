@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { usePingStore } from '../../src/store/pingStore';
 import { rides, server } from './backend';
 import { openApp } from './openApp';
 
@@ -20,4 +21,12 @@ export const scheduleSoon = (rider) =>
 export async function claimWhenOpen(booking) {
   const driver = await server.dispatch.addDriver();
   return waitFor(() => rides.claim(server, booking, driver), { interval: 250 });
+}
+
+/** Sends one ping and gives its time once the app has it: as an event, or else from the fetch that follows its join. */
+export async function moveCab({ driver, booking }, { lat, lng }) {
+  const at = new Date().toISOString();
+  await server.dispatch.locate(driver, { lat, lng }, { at });
+  await waitFor(() => expect(usePingStore.getState()[booking.id]).toMatchObject({ lat, lng, at }));
+  return at;
 }
