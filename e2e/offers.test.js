@@ -64,6 +64,35 @@ listTest(
 );
 
 listTest(
+  'a sort answers a tap, a shaky tap and the keyboard, but not a finger that slides off it',
+  [swift, amaze, innova],
+  async ({ page }) => {
+    const sort = (name) => page.getByRole('radio', { name });
+    const finger = await fingerOn(page);
+    async function slideFrom(name, distance) {
+      const { x, y, width, height } = await sort(name).boundingBox();
+      await finger.down({ x: x + width / 2, y: y + height / 2 });
+      await finger.moveTo({ x: x + width / 2, y: y + height / 2 + distance });
+      await finger.up();
+    }
+
+    await sort('Lowest ETA').tap();
+    await expectOrder(page, [innova, amaze, swift]);
+    await slideFrom('Lowest fare', 3);
+    await expectOrder(page, [swift, amaze, innova]);
+    await sort('Highest rating').press('Space');
+    await expectOrder(page, [amaze, innova, swift]);
+    await sort('Car model').press('Enter');
+    await expectOrder(page, [amaze, swift, innova]);
+
+    await slideFrom('Lowest ETA', 80);
+    // A timer set now runs after any that the touch has set.
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+    assert.ok(await sort('Car model').isChecked());
+  },
+);
+
+listTest(
   'the list opens on the cheapest, fastest and best rated; each sort orders it, and is kept for that search only',
   Object.values(BIDDERS),
   async ({ page, rider, booking }) => {

@@ -5,9 +5,9 @@ import { radius, space } from '../../constants/layout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-const Segment = memo(function Segment({ value, label, detail, spoken, style, selected, onChange }) {
+const Segment = memo(function Segment({ value, label, detail, spoken, style, selected, onChange, Target }) {
   return (
-    <Touchable
+    <Target
       role="radio"
       aria-checked={selected}
       label={spoken}
@@ -22,15 +22,15 @@ const Segment = memo(function Segment({ value, label, detail, spoken, style, sel
           {detail}
         </AppText>
       ) : null}
-    </Touchable>
+    </Target>
   );
 });
 
-export function Segmented({ label, options, value, onChange, style }) {
+export function Segmented({ label, options, value, onChange, style, Target = Touchable }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => (
-        <Segment key={option.value} {...option} selected={option.value === value} onChange={onChange} />
+        <Segment key={option.value} {...option} selected={option.value === value} onChange={onChange} Target={Target} />
       ))}
     </View>
   );

@@ -29,14 +29,14 @@ export function Touchable({ onPress, label, role = 'button', meaning, revision, 
       disabled={inactive}
       onPress={press}
       onKeyDown={role === 'button' ? undefined : pressOnSpace}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={({ pressed }) => [touchStyles.target, style, pressed && touchStyles.pressed]}
       {...fingerHandlers}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({
+export const touchStyles = StyleSheet.create({
   target: { minHeight: size.target, minWidth: size.target, userSelect: 'none' },
   pressed: { opacity: 0.85, transform: [{ scale: 0.98 }] },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { space } from '../../constants/layout';
@@ -20,14 +20,11 @@ import { OfferSkeletons } from './OfferSkeletons';
 import { CheapestOffer } from './OfferTrade';
 import { SortControl } from './SortControl';
 
-// The sort control answers the tap, and the list follows in a task of its own, ahead of any background rendering.
-const onSortChange = (notify) => usePreferencesStore.subscribe(() => setTimeout(notify));
-
 /** An open search: the class chips and the sorts, over the offers or the wait for them. */
 export function OfferBoard({ booking, query, widen, onPick }) {
   const { id, carClasses, fares } = booking;
   const { listed, grip } = useSteadyOffers(id);
-  const sort = useSyncExternalStore(onSortChange, () => sortOfSearch(usePreferencesStore.getState(), id));
+  const sort = usePreferencesStore((preferences) => sortOfSearch(preferences, id));
   const [carClass, setCarClass] = useState('all');
   const [unfolded, setUnfolded] = useState(false);
   const [guideOpen, setGuideOpen] = useState(false);

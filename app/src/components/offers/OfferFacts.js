@@ -6,6 +6,7 @@ import { describeRecord } from '../../utils/describeOffer';
 import { formatMoney, formatRating } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { CarThumb } from './CarThumb';
+import { FLAT } from './flat';
 import { OfferCountdown } from './OfferCountdown';
 import { OfferTrade } from './OfferTrade';
 
@@ -20,7 +21,7 @@ export const OfferFacts = memo(function OfferFacts({ offer, layout, t }) {
 
   return (
     <>
-      <View style={styles.top}>
+      <View {...FLAT} style={styles.top}>
         {ART_WIDTHS[layout] && (
           <CarThumb carClass={offer.carClass} width={ART_WIDTHS[layout]} faded={Boolean(offer.gone)} />
         )}
@@ -44,7 +45,7 @@ export const OfferFacts = memo(function OfferFacts({ offer, layout, t }) {
           </View>
         </View>
       </View>
-      <View style={[styles.bottom, stacked && styles.wrapping]}>
+      <View {...FLAT} style={[styles.bottom, stacked && styles.wrapping]}>
         <AppText variant="label" color={ink} role="img" aria-label={t('common.rated', { rating })} style={styles.whole}>
           <Text style={styles.star}>★</Text> {rating}
         </AppText>

@@ -7,11 +7,12 @@ import { sortOfSearch, usePreferencesStore } from '../../store/preferencesStore'
 import { formatEta } from '../../utils/describeOffer';
 import { formatMoney, formatRating } from '../../utils/format';
 import { Segmented } from '../common/Segmented';
+import { QuickTouchable } from './QuickTouchable';
 
 // Apart from the labels, so that a tap does not word them all again.
 function ChosenSort({ bookingId, ...control }) {
   const value = usePreferencesStore((preferences) => sortOfSearch(preferences, bookingId));
-  return <Segmented value={value} {...control} />;
+  return <Segmented value={value} Target={QuickTouchable} {...control} />;
 }
 
 /** The shortlist and the four sorts. Each shows what it would put first, so the rider sees the trade without a tap. */
