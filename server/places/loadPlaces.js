@@ -17,7 +17,7 @@ function fitted(fields, cities) {
 // Of the localities that only a data set knows, about one in three is over a kilometre out.
 function builtInRecord(fields) {
   const place = placeRecord(fields);
-  place.isRough = fields.isRough || (place.kind === 'locality' && place.rank === 0);
+  place.isRough ||= place.kind === 'locality' && place.rank === 0;
   return place;
 }
 

@@ -15,11 +15,12 @@ function radiusOf({ kind, label, region, rank }) {
 /**
  * A place as search and pin naming hold it, whatever its source. `rank` is its prominence, from 0 (only a data set
  * knows it) to 3 (everyone does). `radiusM` is how far an area's name reaches, and 0 for a single spot.
- * A place `isRough` if its point is too uncertain to send a cab to.
+ * A place `isRough` if it is too wide, or its point too uncertain, to send a cab to.
  */
 export function placeRecord(fields) {
   const { label, aliases = NO_ALIASES, kind, region = null, lat, lng, rank = 0, address = null } = fields;
+  const { isRough = false } = fields;
   const radiusM = radiusOf(fields);
   // `city`, and `address` where the source has none, are worked out when they are first needed.
-  return { label, aliases, kind, region, lat, lng, rank, radiusM, isRough: false, address, city: undefined };
+  return { label, aliases, kind, region, lat, lng, rank, radiusM, isRough, address, city: undefined };
 }

@@ -3,12 +3,12 @@ import { placeRecord } from '../placeRecord.js';
 
 const FOLDER = new URL('../gazetteer/', import.meta.url);
 const HEADING = /^\[([a-z ]+)\] (.+)$/;
-const ROW = /^(\d+\.\d+) (\d+\.\d+) (?:(\*{1,2}) )?(\S.*)$/;
+const ROW = /^(\d+\.\d+) (\d+\.\d+) (\*{0,2})(~?) ?(\S.*)$/;
 const STATION_CODE = /^[A-Z]+$/;
 const SUFFIXES = { station: ' Railway Station', metro: ' Metro Station' };
 
 /** A heading with two kinds makes two places of each row: the station, and the locality around it. */
-function placesOf([, lat, lng, stars = '', names], [, kindList, region]) {
+function placesOf([, lat, lng, stars, wide, names], [, kindList, region]) {
   const kinds = kindList.split(' ');
   const [name, ...aliases] = names.split('; ');
   return kinds.map((kind) =>
@@ -21,6 +21,7 @@ function placesOf([, lat, lng, stars = '', names], [, kindList, region]) {
       lng: Number(lng),
       // A metro stop is less often meant than the locality that it is named after.
       rank: kind === 'metro' && kinds.length > 1 ? Math.max(1, stars.length) : stars.length + 1,
+      isRough: wide !== '' && !(kind in SUFFIXES),
     }),
   );
 }

@@ -1,6 +1,7 @@
 import { metresBetween } from '../../../core/geo.js';
 import { isTrainStop, placeRecord } from '../placeRecord.js';
 import { keyOf, withoutAccents } from '../search/words.js';
+import { recurringNames } from './recurringNames.js';
 import { roughLocalities } from './roughLocalities.js';
 import { groupBy, middleOf, trustedPostOffices } from './trustedPostOffices.js';
 
@@ -105,8 +106,8 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
       return [record];
     });
 
-  const offices = postOffices
-    .filter((office) => office.latitude && office.longitude && !POSTAL_ONLY.test(office.area))
+  const allOffices = postOffices
+    .filter((office) => !POSTAL_ONLY.test(office.area))
     .map((office) => ({
       name: localityName(office.area),
       pinCode: office.pincode,
@@ -116,6 +117,7 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
       lat: office.latitude,
       lng: office.longitude,
     }));
+  const offices = allOffices.filter(({ lat, lng }) => lat && lng);
   const trustedOffices = trustedPostOffices(offices, known.find).filter(
     (office) => office.name.length > 3 && !contradictsItsName(office, localities),
   );
@@ -160,6 +162,6 @@ export function reducePackages({ gazetteer, worldTowns, states, postOffices, wor
     localities: postal,
     airports,
     pinCodes: placesByPinCode(offices, areasFirst),
-    rough: roughLocalities(gazetteer, witnesses.named),
+    rough: roughLocalities(gazetteer, { witnessesOf: witnesses.named, isRecurring: recurringNames(allOffices) }),
   };
 }

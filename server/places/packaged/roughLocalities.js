@@ -10,20 +10,21 @@ const NEIGHBOUR_M = 2_000;
 
 /**
  * The gazetteer's localities whose point cannot stand for the name. The less known a locality is, the more evidence it
- * needs. `witnessesOf(name)` gives the stations, post offices and GeoNames places of that name.
+ * needs. `witnessesOf(name)` gives the stations, post offices and GeoNames places of that name. A name that
+ * `isRecurring` across India is likely to recur within a city too, though no source lists the namesake.
  */
-export function roughLocalities(gazetteer, witnessesOf) {
+export function roughLocalities(gazetteer, { witnessesOf, isRecurring }) {
   const localities = gazetteer.filter((place) => place.kind === 'locality');
 
   function isPoint(place) {
-    if (place.radiusM > CITY_SIZED_M) return false;
+    if (place.rank === 1 || place.radiusM > CITY_SIZED_M) return false;
     const isNeighbour = (other) => other !== place && metresBetween(place, other) <= NEIGHBOUR_M;
     const isSmall = localities.filter(isNeighbour).length >= NEIGHBOURS;
     const gaps = witnessesOf(place.label).map((witness) => metresBetween(place, witness));
-    const isConfirmed = gaps.some((metres) => metres <= AGREEING_M);
-    if (place.rank === 3) return isSmall || isConfirmed;
-    const hasNamesake = gaps.some((metres) => metres > NAMESAKE_FROM_M && metres < SAME_CITY_M);
-    return isSmall && !hasNamesake && (place.rank === 2 || isConfirmed);
+    if (place.rank === 3) return isSmall || gaps.some((metres) => metres <= AGREEING_M);
+    const hasNamesake =
+      isRecurring(place.label) || gaps.some((metres) => metres > NAMESAKE_FROM_M && metres < SAME_CITY_M);
+    return isSmall && !hasNamesake;
   }
 
   return localities.filter((place) => !isPoint(place));

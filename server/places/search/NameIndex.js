@@ -6,7 +6,7 @@ import { COMMON_WEIGHT, isNumber, stemLength, withoutLastVowel } from './words.j
 // How well a typed word is matched, in percent.
 export const EXACT = 100;
 export const OTHER_READING = 96;
-const BEING_TYPED = 86;
+export const BEING_TYPED = 86;
 const CUT_SHORT = 66;
 const MISSPELT = 92;
 const MISSPELT_AND_UNFINISHED = 72;
@@ -184,6 +184,26 @@ export class NameIndex {
   isSpelled(placeId, spelling) {
     for (let name = this.#firstName[placeId]; name < this.#firstName[placeId + 1]; name++) {
       if (this.#nameSpelling[name].startsWith(spelling)) return true;
+    }
+    return false;
+  }
+
+  /** Whether these very letters are anywhere in one of the place's names. */
+  hasLetters(placeId, letters) {
+    for (let name = this.#firstName[placeId]; name < this.#firstName[placeId + 1]; name++) {
+      if (this.#nameSpelling[name].includes(letters)) return true;
+    }
+    return false;
+  }
+
+  /** Whether the query has all the telling words of one of the place's names, initials aside. */
+  hasTellingWords(placeId) {
+    const isLacking = (word) =>
+      this.#wordCover[word] === 0 && this.#wordWeight[word] === 1 && this.#wordLength[word] > INITIALS;
+    for (let name = this.#firstName[placeId]; name < this.#firstName[placeId + 1]; name++) {
+      let word = this.#firstWord[name];
+      while (word < this.#firstWord[name + 1] && !isLacking(word)) word++;
+      if (word === this.#firstWord[name + 1] && this.#nameCover[name] > 0) return true;
     }
     return false;
   }

@@ -1,11 +1,12 @@
 import { metresFrom } from '../nearness.js';
 import { isTrainStop } from '../placeRecord.js';
 import { homeOf } from './homeOf.js';
-import { judgeLead } from './judgeMatch.js';
+import { judgeLead } from './judgeLead.js';
 import { areasNamed } from './namedAreas.js';
 import { NameIndex } from './NameIndex.js';
 import { parseQuery } from './parseQuery.js';
 import { rankMatches, SCORE_SPREAD } from './rankMatches.js';
+import { withAreaOfStop } from './withAreaOfStop.js';
 import { keyOf } from './words.js';
 
 const MOST_RESULTS = 8;
@@ -84,7 +85,8 @@ export function createSearch({ builtIn, tables, own, localitiesOfPinCode }, { ci
       const leads = rankMatches(index, query, { areas, home, limit: MOST_LEADS, judge: judgeLead });
       return leads.filter(({ place }) => home.isInCity(place));
     }
-    return hits.filter(({ score }) => score > hits[0].score - SCORE_SPREAD).sort((a, b) => b.isWanted - a.isWanted);
+    const close = hits.filter(({ score }) => score > hits[0].score - SCORE_SPREAD);
+    return withAreaOfStop(close.sort((a, b) => b.isWanted - a.isWanted));
   }
 
   return ({ q, near, preferTowns }) => {

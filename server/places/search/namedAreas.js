@@ -1,6 +1,6 @@
 import { metresFrom } from '../nearness.js';
 import { SURE } from './NameIndex.js';
-import { ROAD_WORDS } from './vocabulary.js';
+import { DISTRICT_WORDS, ROAD_WORDS } from './vocabulary.js';
 import { COMMON_WEIGHT, FILLER_WEIGHT } from './words.js';
 
 const MOST_AREAS = 12;
@@ -48,7 +48,8 @@ export function areasNamed(index, query, home) {
     const telling = termIds.filter((termId) => terms[termId].weight > COMMON_WEIGHT);
     const isAway = home.isAway(place);
     if (telling.length === 0 || (isAway && (place.rank === 0 || quality < SURE))) continue;
-    const isSure = place.rank > 0 && quality >= SURE && !namesRoad(terms, termIds.at(-1));
+    const namesDistrict = place.radiusM < CITY_SIZED_M && DISTRICT_WORDS.includes(terms[termIds.at(-1) + 1]?.word);
+    const isSure = place.rank > 0 && quality >= SURE && !namesRoad(terms, termIds.at(-1)) && !namesDistrict;
     const isLast = terms.slice(termIds.at(-1) + 1).every((term) => term.weight <= FILLER_WEIGHT);
     areas.push({
       place,

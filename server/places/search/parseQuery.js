@@ -6,7 +6,8 @@ export const MOST_TERMS = 10;
 const MOST_LETTERS = 240;
 const CATEGORY_WEIGHT = 0.7;
 const PIN_CODE = /\b[1-9]\d\d ?\d{3}\b/;
-const ADDRESS_BREAK = /[,;\n]| - /;
+// A slash between digits is in a house number.
+const ADDRESS_BREAK = /[,;\n(]| - |(?<=[a-z]{3}) ?\//i;
 const READINGS = new Map(OTHER_READINGS.map(([word, ...readings]) => [word, readings]));
 
 const isCommon = (word) => READINGS.has(word) || weightOf(word) < 1;

@@ -2,6 +2,7 @@ import { REACH_M } from './homeOf.js';
 import { judgeMatch } from './judgeMatch.js';
 import { CITY_SIZED_M, matchByAreas } from './namedAreas.js';
 import { EXACT, SURE } from './NameIndex.js';
+import { isBareName } from './withAreaOfStop.js';
 import { FILLER_WEIGHT } from './words.js';
 
 // A place's score is the sum of these, each times a share from 0 to 1.
@@ -60,6 +61,9 @@ function isWorthTheDistance(index, placeId, query, { byName, byArea, match, metr
   const isBeingTyped = query.spelling.length >= TOWN_PREFIX && index.isSpelled(placeId, query.spelling);
   return index.fullNameOf(placeId)?.quality >= leastQuality || (isTown && place.rank > 1 && isBeingTyped);
 }
+
+/** The start of a far place's name may be the whole of some name at home, and so may a name of several words. */
+const mayBeAtHome = (index, placeId, { name, kind }) => !index.fullNameOf(placeId) || (!kind && name.length > 1);
 
 /**
  * The best `limit` of the index's current matches, best first, as `{place, match, score, isWanted, isSure}`. A wanted
@@ -120,8 +124,7 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit, jud
     }
     // A small town shares its name with some colony or village of the rider's city.
     if (!preferTowns && home.city && place.kind === 'town' && place.rank === 0) match = 'area';
-    // The start of a far town's name may be the whole of some name at home.
-    if (isAway && !preferTowns && !addressed && !index.fullNameOf(placeId)) match = 'area';
+    if (isAway && !preferTowns && !addressed && mayBeAtHome(index, placeId, query)) match = 'area';
     // The rider's own city is no answer to where in it something is.
     if (match === 'area' && place.label === home.city?.name && matched < 0.8) continue;
 
@@ -138,7 +141,14 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit, jud
     // A rough point is in doubt, but its name is not, so it keeps its score.
     if (place.isRough) match = 'area';
     const at = best.findIndex((other) => other.score < score);
-    best.splice(at < 0 ? best.length : at, 0, { place, match, score, isWanted, isSure });
+    best.splice(at < 0 ? best.length : at, 0, {
+      place,
+      match,
+      score,
+      isWanted,
+      isSure,
+      isBare: isBareName(index, placeId, query),
+    });
     if (best.length > limit) best.pop();
     floor = Math.max(best[0].score - SCORE_SPREAD, best.length === limit ? best[limit - 1].score : 0);
   }

@@ -5,7 +5,7 @@ const list = (text) => text.trim().split(/\s+/);
 /** Words that riders put around a name. They may match, but count for almost nothing. */
 export const FILLER_WORDS = list(`
   the of and at in on to from for by near nearby nr opp opposite behind beside next outside front side ke ka ki paas pass
-  please pls want going jana hai chalo go take me drop pickup no number flat floor plot house exit entrance platform arrival arrivals departure
+  please pls want going jana hai chalo go take me drop pickup no number flat floor plot exit entrance platform arrival arrivals departure
   departures area india maharashtra karnataka telangana tamilnadu haryana ncr sri shri shree dr
 `);
 
@@ -15,20 +15,32 @@ export const COMMON_WORDS = list(`
   marg salai lane avenue nagar colony layout vihar enclave extension sector phase block stage cross main circle chowk
   naka more mor signal flyover gate east west north south new old city town village mall market bazaar hospital hotel college
   university institute school campus temple church stadium park garden gardens beach lake complex centre tower towers
-  building apartment apartments society office it tech business
+  building house apartment apartments society office it tech business
 `);
 
 /** Common words that say what sort of place is wanted: "saket mall" is a mall before it is Saket. */
 export const CATEGORY_WORDS = list('hospital mall hotel college university temple stadium beach');
 
-/** Endings that thousands of names share. */
-export const NAME_ENDINGS = list(`
-  nagar nagara colony layout vihar pur pura puram puri abad ganj wadi gaon halli anahalli enahalli palya sandra kere
-  pally guda gutta pet pettai pakkam bakkam vakkam ambakkam palayam
+/** How the names of villages end. */
+export const VILLAGE_ENDINGS = list(`
+  pur pura puram puri abad ganj wadi gaon halli anahalli enahalli palya sandra kere pally guda gutta pet pettai pakkam
+  bakkam vakkam ambakkam palayam
 `);
+
+/** Words that follow a village's name, and that riders leave out. */
+export const VILLAGE_WORDS = list('kalan khurd khas village gaon border');
+
+/** Endings that thousands of names share. */
+export const NAME_ENDINGS = [...list('nagar nagara colony layout vihar'), ...VILLAGE_ENDINGS];
 
 /** A road is long, and is often named after the place that it leads to. */
 export const ROAD_WORDS = list('road rd salai marg highway expressway');
+
+/** Where buses end is seldom at the small train stop of the same name. */
+export const TERMINUS_WORDS = list('terminus terminal junction stand stop');
+
+/** After a town's name, these make it the name of all its villages: "Anekal Taluk". */
+export const DISTRICT_WORDS = list('taluk taluku taluka tehsil mandal district dist');
 
 /** Each entry is a typed word, then the words that it may also stand for. */
 export const OTHER_READINGS = `

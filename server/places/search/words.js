@@ -59,5 +59,14 @@ const WEIGHTS = new Map([
 /** How much a word says about which place is meant, up to 1. */
 export const weightOf = (word) => WEIGHTS.get(word) ?? (isNumber(word) ? NUMBER_WEIGHT : 1);
 
+/** Whether a query's term tells one place from another: no filler, and no word for a sort of place. */
+export const isTelling = ({ word, weight }) => weight === 1 || isNumber(word);
+
+/** The letters of some of a query's terms, run together. */
+export const spellingOf = (terms, termIds) => termIds.map((termId) => terms[termId].word).join('');
+
+/** A shorter name is a code, which is also some shop's or office's initials. */
+export const SHORTEST_NAME = 5;
+
 /** Equal for two spellings or spacings of one name. */
 export const keyOf = (name) => wordsOf(name).map(soundOf).join('');

@@ -19,6 +19,8 @@ describe('a place that search does not know', () => {
     ['chennai', 'Ganesh Nagar'],
     ['chennai', 'Rajiv Nagar'],
     ['chennai', 'Karima Nagar'],
+    ['delhi', 'Jaipur House'],
+    ['delhi', 'Vijay Zyxwv'],
   ]) {
     test(`"${q}" in ${cityId} finds nothing`, () => assert.deepEqual(labelsOf(searchIn(cityId, q)), []));
   }
@@ -71,7 +73,23 @@ describe('a known place is only an area', () => {
     ['when its locality is wide', 'hyderabad', 'Kokapet', 'Kokapet'],
     ['when it is a city of its own', 'delhi', 'Noida', 'Noida'],
     ['when the post knows a namesake in the city', 'bengaluru', 'Tavarekere', 'Tavarekere'],
-    ['when it is little known and no source confirms it', 'hyderabad', 'Hyder Nagar', 'Hyder Nagar'],
+    ['when it is a little-known locality', 'hyderabad', 'Hyder Nagar', 'Hyder Nagar'],
+    ['when its name recurs all over India', 'delhi', 'Sadar Bazar', 'Sadar Bazar'],
+    ['when it is a colony named after a stock word', 'bengaluru', 'Kalyan Nagar', 'Kalyan Nagar'],
+    ['when it is a long road', 'bengaluru', 'Sarjapur Road', 'Sarjapur Road'],
+    ['when it is a lake', 'mumbai', 'Powai Lake', 'Powai Lake'],
+    ['when it is a lesser landmark, and one word of it was typed', 'chennai', 'Saravana', 'Saravana Stores T Nagar'],
+    ['when a telling word of it was left out', 'bengaluru', 'Gopalan Mall', 'Gopalan Signature Mall'],
+    ['when it is a lesser landmark at an unknown address', 'mumbai', 'Ruia College (Zyxwv)', 'Ruia College'],
+    ['when only its sort was named', 'mumbai', 'Bus Stand', 'Mumbai Central Bus Depot'],
+    ['when its depot was asked for', 'chennai', 'Madhavaram Depot', 'Madhavaram Bus Terminus'],
+    ['when it is a metro stop, and a terminus was asked for', 'chennai', 'Tollgate Terminus', 'Tollgate Metro Station'],
+    ['when a neighbour lends it a word', 'chennai', 'Indira Gandhi Nagar', 'Indira Nagar Railway Station'],
+    ['when a short start only sounds like it', 'hyderabad', 'Sangeeth', 'Sanghi Temple'],
+    ['when the letters are another locality’s', 'chennai', 'Kelambakkam Bus Terminus', 'Kilambakkam Bus Terminus'],
+    ['when it is a far town, typed as several words', 'hyderabad', 'Ahmed Nagar', 'Ahilyanagar'],
+    ['when it is the village that an unknown name starts with', 'delhi', 'Khajuri Zyxwv', 'Khajoori Khas'],
+    ['when it is the campus that an unknown name starts with', 'hyderabad', 'CBIT Hostel', 'CBIT'],
     ['when only its chain was named', 'chennai', 'Apollo Hospital', 'Apollo Hospital Greams Road'],
     ['when a few letters only sound like it', 'bengaluru', 'BHEL', 'New BEL Road'],
     ['when it only starts as an unknown name does', 'bengaluru', 'Richmond Circle', 'Richmond Town'],
@@ -81,14 +99,28 @@ describe('a known place is only an area', () => {
   }
 });
 
+test('a lesser stop’s bare name gives its area and then the stop, which is first by its code or as a station', () => {
+  const stop = ['Hejjala Railway Station', 'exact'];
+  const found = searchIn('bengaluru', 'Hejjala').map(({ label, match }) => [label, match]);
+  assert.deepEqual(found, [['Hejjala', 'area'], stop]);
+  for (const q of ['hejj', 'Hejjala stn', 'HJL']) assert.deepEqual(firstIn('bengaluru', q), stop, q);
+});
+
+test('brackets and a slash begin an address, and a taluk rules out none of its villages', () => {
+  for (const q of ['Old Delhi Railway Station (Zyxwv)', 'Old Delhi Railway Station / Zyxwv']) {
+    assert.deepEqual(firstIn('delhi', q), ['Old Delhi Railway Station', 'exact'], q);
+  }
+  assert.ok(labelsOf(searchIn('bengaluru', 'Attibele, Anekal Taluk')).includes('Attibele'));
+});
+
 test('a part of a name that no other place shares is exact', () => {
   assert.deepEqual(firstIn('bengaluru', 'Manyata'), ['Manyata Tech Park', 'exact']);
   assert.deepEqual(firstIn('bengaluru', 'Lalbagh'), ['Lalbagh Botanical Garden', 'exact']);
 });
 
-test('every station, airport and landmark is exact by its own name', async () => {
+test('every station, airport and landmark that is not wide is exact by its own name', async () => {
   const doubted = (await readGazetteer())
-    .filter((place) => place.radiusM === 0)
+    .filter((place) => place.radiusM === 0 && !place.isRough)
     .filter((place) => {
       const found = geography.search({ q: place.label, near: place });
       return !found.some(({ label, match }) => label === place.label && match === 'exact');
@@ -109,7 +141,7 @@ describe('other cities', () => {
 
   test('are searched when the query names them', () => {
     assert.deepEqual(firstIn('mumbai', 'delhi airport'), ['Delhi Airport Terminal 3', 'exact']);
-    assert.deepEqual(firstIn('hyderabad', 'RK Puram, Delhi'), ['RK Puram', 'exact']);
+    assert.deepEqual(firstIn('hyderabad', 'RK Puram, Delhi'), ['RK Puram', 'area']);
   });
 
   test('come after the city’s own places, unless towns are preferred', () => {
