@@ -8,7 +8,7 @@ export const PACKAGED_CREDITS = [
   'Towns: GeoNames (CC BY 4.0)',
   'Localities: India Post',
   'Airports: OurAirports',
-  'Stations: in part DataMeet',
+  'Stations: in part DataMeet and OpenStreetMap (ODbL)',
 ];
 
 /** Stores the built-in places with their search tables, which would take longer to make than the server takes to start. */

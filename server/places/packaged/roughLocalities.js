@@ -7,6 +7,8 @@ const SAME_CITY_M = 50_000;
 /** A locality is small if this many others lie within `NEIGHBOUR_M` of it. */
 const NEIGHBOURS = 3;
 const NEIGHBOUR_M = 2_000;
+/** All that lies on one side of a station, for miles. */
+const SIDE_OF_SUBURB = / (East|West)$/;
 
 /**
  * The gazetteer's localities whose point cannot stand for the name. The less known a locality is, the more evidence it
@@ -22,6 +24,7 @@ export function roughLocalities(gazetteer, { witnessesOf, isRecurring }) {
     const isSmall = localities.filter(isNeighbour).length >= NEIGHBOURS;
     const gaps = witnessesOf(place.label).map((witness) => metresBetween(place, witness));
     if (place.rank === 3) return isSmall || gaps.some((metres) => metres <= AGREEING_M);
+    if (SIDE_OF_SUBURB.test(place.label)) return false;
     const hasNamesake =
       isRecurring(place.label) || gaps.some((metres) => metres > NAMESAKE_FROM_M && metres < SAME_CITY_M);
     return isSmall && !hasNamesake;

@@ -196,18 +196,6 @@ export class NameIndex {
     return false;
   }
 
-  /** Whether the query has all the telling words of one of the place's names, initials aside. */
-  hasTellingWords(placeId) {
-    const isLacking = (word) =>
-      this.#wordCover[word] === 0 && this.#wordWeight[word] === 1 && this.#wordLength[word] > INITIALS;
-    for (let name = this.#firstName[placeId]; name < this.#firstName[placeId + 1]; name++) {
-      let word = this.#firstWord[name];
-      while (word < this.#firstWord[name + 1] && !isLacking(word)) word++;
-      if (word === this.#firstWord[name + 1] && this.#nameCover[name] > 0) return true;
-    }
-    return false;
-  }
-
   /** Clears what an earlier search wrote of a place. */
   #forget(placeId) {
     for (let term = 0; term < MOST_TERMS; term++) this.#termQuality[placeId * MOST_TERMS + term] = 0;

@@ -3,7 +3,7 @@ import { metresFrom } from '../nearness.js';
 import { isTrainStop } from '../placeRecord.js';
 import { BEING_TYPED, EXACT, OTHER_READING, SURE } from './NameIndex.js';
 import { CITY_SIZED_M, namingOf } from './namedAreas.js';
-import { TERMINUS_WORDS } from './vocabulary.js';
+import { CHAIN_WORDS, KIND_WORDS, TERMINUS_WORDS } from './vocabulary.js';
 import { isTelling, SHORTEST_NAME, spellingOf } from './words.js';
 
 export const MOSTLY_NAMED = 0.65;
@@ -12,20 +12,28 @@ const WELL_NAMED = 0.75;
 /** From this length, the start of a name is recognised by its sound alone. */
 const TELLING_SOUNDS = 7;
 const ELSEWHERE_M = 3_000;
+const TRAIN_WORDS = [...KIND_WORDS.station, ...KIND_WORDS.metro];
+
+const isLandmark = ({ kind }) => kind === 'landmark' || kind === 'business';
+
+/** One letter starts too many names. */
+const isBarelyBegun = ({ query }) => query.spelling.length < 2;
 
 const isMisspelt = ({ query, worstOf }) => worstOf(query.name) < SURE;
 
 /** A station is one of a kind, but a lesser college or temple at an unknown address may be a branch. */
 function hasOtherAddress({ index, placeId, place, query, worstOf }) {
   if (worstOf(query.address) >= SURE) return false;
-  const isOneOfAKind = isTrainStop(place) || (place.radiusM === 0 && place.rank !== 1);
+  const isOneOfAKind =
+    isTrainStop(place) || (place.radiusM === 0 && (!isLandmark(place) || place.rank === 0 || place.rank === 3));
   return !isOneOfAKind || index.coverOf(placeId) < WELL_NAMED;
 }
 
 /** "Bus stand" or "church" may be any, and search knows few of them. It knows all the train stops. */
 function isOnlyOfItsSort({ index, placeId, place, query, telling, isNamed }) {
   if (telling.length > 0) return !isNamed;
-  return !(isTrainStop(place) && query.kind) && !index.fullNameOf(placeId);
+  const asksForTrain = query.name.every((termId) => TRAIN_WORDS.includes(query.terms[termId].word));
+  return !(isTrainStop(place) && (asksForTrain || (query.kind && place.rank === 3))) && !index.fullNameOf(placeId);
 }
 
 /** A short unfinished word sounds like the start of many: "dummy" is not on its way to Domestic. */
@@ -81,24 +89,55 @@ function isSharedName({ index, placeId, place, query }) {
   );
 }
 
-/** A part of one name is often the whole of another: "Murugan Temple" need not be Vadapalani Murugan Temple. */
-function isPartOfName(match) {
-  const { index, placeId, place, query, byName } = match;
-  if (query.kind || index.fullNameOf(placeId)) return false;
-  const { terms, name } = query;
-  const endsInSort = name.length > 1 && !isTelling(terms[name.at(-1)]);
-  const isMostlyNamed = index.coverOf(placeId) >= MOSTLY_NAMED;
-  const isFinished = byName[name.at(-1)] >= OTHER_READING;
-  if (!index.hasStartOfName(placeId) && (endsInSort || (isFinished && !isMostlyNamed))) return true;
-  // A lesser landmark has no claim to one word of its name, and Gopalan Mall need not be Gopalan Signature Mall.
-  const isLesser = place.rank === 1;
-  if (isFinished && isLesser && name.length === 1) return true;
-  if (isFinished && (isLesser || place.radiusM > 0) && endsInSort && !index.hasTellingWords(placeId)) return true;
-  return !isMostlyNamed && isSharedName(match);
+/** Whether the rider has finished a name that is less than any of the place's. */
+const isCutShort = ({ index, placeId, query, byName }) =>
+  !query.kind && byName[query.name.at(-1)] >= OTHER_READING && !index.fullNameOf(placeId);
+
+const endsInSort = ({ terms, name }) => name.length > 1 && !isTelling(terms[name.at(-1)]);
+
+/** One word of a lesser landmark's name, or of the person that an airport honours, is in many other names. */
+function isOneWordOfName(match) {
+  const { place, query, telling } = match;
+  return (
+    (place.rank === 1 || place.kind === 'airport') &&
+    query.name.length === 1 &&
+    telling.length === 1 &&
+    isCutShort(match)
+  );
 }
 
-const OF_ANY_PLACE = [isMisspelt, hasOtherAddress, startsOnlyByEar];
-/** A city's airport is what any part of its names means. */
+/** A part of one name is often the whole of another: "Murugan Temple" need not be Vadapalani Murugan Temple. */
+function isPartOfName(match) {
+  const { index, placeId, place, query } = match;
+  if (!isCutShort(match)) return false;
+  if (endsInSort(query)) {
+    if (place.rank === 1 || !index.hasStartOfName(placeId)) return true;
+    const skipsWords = !index.isSpelled(placeId, spellingOf(query.terms, query.name));
+    if (skipsWords && (place.rank === 2 || place.radiusM > 0)) return true;
+  }
+  return index.coverOf(placeId) < MOSTLY_NAMED && (!index.hasStartOfName(placeId) || isSharedName(match));
+}
+
+/** Search knows few of a city's hospitals and colleges, so a slip in the name of one may be the name of another. */
+function isMisspeltLandmark({ index, placeId, place, query: { terms }, byName, telling }) {
+  if (!isLandmark(place) || place.rank === 0 || place.rank === 3) return false;
+  return telling.some((termId) => {
+    const { word } = terms[termId];
+    const isSlip = byName[termId] > 0 && byName[termId] < OTHER_READING;
+    const isShort = byName[termId] === EXACT && word.length < SHORTEST_NAME;
+    return (isSlip || isShort) && !index.hasLetters(placeId, word);
+  });
+}
+
+/** A lesser hospital or university has branches that search does not know, so the rider must say where it is. */
+const mayBeBranch = ({ place, query: { terms, name }, areas }) =>
+  place.rank === 1 &&
+  isLandmark(place) &&
+  areas.length === 0 &&
+  name.some((termId) => CHAIN_WORDS.includes(terms[termId].word));
+
+const OF_ANY_PLACE = [isBarelyBegun, isMisspelt, hasOtherAddress, startsOnlyByEar, isOneWordOfName];
+/** "Airport", or any other part of its names, means the city's. */
 const OF_ALL_BUT_AIRPORTS = [
   isOnlyOfItsSort,
   isOtherCode,
@@ -106,6 +145,8 @@ const OF_ALL_BUT_AIRPORTS = [
   isOtherFacility,
   borrowsFromArea,
   isPartOfName,
+  isMisspeltLandmark,
+  mayBeBranch,
 ];
 
 /**

@@ -7,7 +7,8 @@ const MOST_LETTERS = 240;
 const CATEGORY_WEIGHT = 0.7;
 const PIN_CODE = /\b[1-9]\d\d ?\d{3}\b/;
 // A slash between digits is in a house number.
-const ADDRESS_BREAK = /[,;\n(]| - |(?<=[a-z]{3}) ?\//i;
+const ADDRESS_BREAK = /[,;\n]| - |(?<=[a-z]{3}) ?\//i;
+const BRACKETS = /\(([^(),]*)\)?([^(,]*)/g;
 const READINGS = new Map(OTHER_READINGS.map(([word, ...readings]) => [word, readings]));
 
 const isCommon = (word) => READINGS.has(word) || weightOf(word) < 1;
@@ -58,6 +59,8 @@ export function parseQuery(typed, index) {
   const words = shortened(
     text
       .replace(PIN_CODE, ' ')
+      // What is in brackets says where, though the name may go on after it: "Sion (E) Police Station".
+      .replace(BRACKETS, ' $2, $1 ')
       .split(ADDRESS_BREAK)
       .map(wordsOf)
       .filter((part) => part.length > 0)

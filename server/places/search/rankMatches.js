@@ -122,8 +122,9 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit, jud
     ) {
       continue;
     }
-    // A small town shares its name with some colony or village of the rider's city.
-    if (!preferTowns && home.city && place.kind === 'town' && place.rank === 0) match = 'area';
+    // A small town shares its name with some colony of the rider's city, and that city is no point to ride to.
+    if (!preferTowns && home.city && place.kind === 'town' && (place.rank === 0 || place.label === home.city.name))
+      match = 'area';
     if (isAway && !preferTowns && !addressed && mayBeAtHome(index, placeId, query)) match = 'area';
     // The rider's own city is no answer to where in it something is.
     if (match === 'area' && place.label === home.city?.name && matched < 0.8) continue;

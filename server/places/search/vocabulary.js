@@ -36,6 +36,14 @@ export const NAME_ENDINGS = [...list('nagar nagara colony layout vihar'), ...VIL
 /** A road is long, and is often named after the place that it leads to. */
 export const ROAD_WORDS = list('road rd salai marg highway expressway');
 
+/** Sorts of place that open branches under one name. */
+export const CHAIN_WORDS = list('hospital university');
+
+/** What any locality or campus has one of, named after it: "Konanakunte Police Station". */
+export const FIXTURE_WORDS = list(`
+  police post playground ground club hostel annexe quarters crossing xing bridge bypass border check checkpost gaon
+`);
+
 /** Where buses end is seldom at the small train stop of the same name. */
 export const TERMINUS_WORDS = list('terminus terminal junction stand stop');
 

@@ -81,6 +81,11 @@ describe('a known place is only an area', () => {
     ['when it is a lesser landmark, and one word of it was typed', 'chennai', 'Saravana', 'Saravana Stores T Nagar'],
     ['when a telling word of it was left out', 'bengaluru', 'Gopalan Mall', 'Gopalan Signature Mall'],
     ['when it is a lesser landmark at an unknown address', 'mumbai', 'Ruia College (Zyxwv)', 'Ruia College'],
+    ['when it is a lesser hospital, which may have branches', 'mumbai', 'Wockhardt Hospital', 'Wockhardt Hospital'],
+    ['when a lesser landmark’s short name is spelt otherwise', 'mumbai', 'Ruya College', 'Ruia College'],
+    ['when it is an airport, and only a person was named', 'kolkata', 'Netaji', 'Kolkata Airport'],
+    ['when it is one side of a suburb', 'mumbai', 'Goregaon East', 'Goregaon East'],
+    ['when it is the rider’s whole city', 'kolkata', 'Kolkata', 'Kolkata'],
     ['when only its sort was named', 'mumbai', 'Bus Stand', 'Mumbai Central Bus Depot'],
     ['when its depot was asked for', 'chennai', 'Madhavaram Depot', 'Madhavaram Bus Terminus'],
     ['when it is a metro stop, and a terminus was asked for', 'chennai', 'Tollgate Terminus', 'Tollgate Metro Station'],
@@ -89,6 +94,8 @@ describe('a known place is only an area', () => {
     ['when the letters are another locality’s', 'chennai', 'Kelambakkam Bus Terminus', 'Kilambakkam Bus Terminus'],
     ['when it is a far town, typed as several words', 'hyderabad', 'Ahmed Nagar', 'Ahilyanagar'],
     ['when it is the village that an unknown name starts with', 'delhi', 'Khajuri Zyxwv', 'Khajoori Khas'],
+    ['when one of its fixtures was named', 'bengaluru', 'Richmond Police Station', 'Richmond Town'],
+    ['when it is known by initials that start an unknown name', 'chennai', 'ICF Zyxwv', 'Integral Coach Factory'],
     ['when it is the campus that an unknown name starts with', 'hyderabad', 'CBIT Hostel', 'CBIT'],
     ['when only its chain was named', 'chennai', 'Apollo Hospital', 'Apollo Hospital Greams Road'],
     ['when a few letters only sound like it', 'bengaluru', 'BHEL', 'New BEL Road'],
@@ -110,7 +117,13 @@ test('brackets and a slash begin an address, and a taluk rules out none of its v
   for (const q of ['Old Delhi Railway Station (Zyxwv)', 'Old Delhi Railway Station / Zyxwv']) {
     assert.deepEqual(firstIn('delhi', q), ['Old Delhi Railway Station', 'exact'], q);
   }
+  assert.equal(firstIn('mumbai', 'Sion (E) Police Station')[1], 'area');
   assert.ok(labelsOf(searchIn('bengaluru', 'Attibele, Anekal Taluk')).includes('Attibele'));
+});
+
+test('a lesser hospital is exact with its locality, and a train stop when any is asked for', () => {
+  assert.deepEqual(firstIn('mumbai', 'Fortis Hospital Mulund'), ['Fortis Hospital Mulund', 'exact']);
+  assert.ok(searchIn('mumbai', 'railway station').every(({ match }) => match === 'exact'));
 });
 
 test('a part of a name that no other place shares is exact', () => {
@@ -118,9 +131,10 @@ test('a part of a name that no other place shares is exact', () => {
   assert.deepEqual(firstIn('bengaluru', 'Lalbagh'), ['Lalbagh Botanical Garden', 'exact']);
 });
 
-test('every station, airport and landmark that is not wide is exact by its own name', async () => {
+test('every station, airport and landmark is exact by its own name, unless it is wide or may be a branch', async () => {
   const doubted = (await readGazetteer())
     .filter((place) => place.radiusM === 0 && !place.isRough)
+    .filter(({ kind, rank, label }) => !(kind === 'landmark' && rank === 1 && /Hospital|University/.test(label)))
     .filter((place) => {
       const found = geography.search({ q: place.label, near: place });
       return !found.some(({ label, match }) => label === place.label && match === 'exact');

@@ -66,9 +66,9 @@ test('a pin takes the name of the shop at it, or else of its street', () => {
   assert.equal(geography.reverse({ lat: 12.9025, lng: 77.5201 }).label, 'Kingfisher Lane');
 });
 
-test('OpenStreetMap is credited once a map is in use', async (t) => {
+test('an imported map is credited once it is in use', async (t) => {
   assert.match(geography.credits.join(), /OpenStreetMap contributors/);
-  assert.doesNotMatch((await geographyFor(t)).credits.join(), /OpenStreetMap/);
+  assert.doesNotMatch((await geographyFor(t)).credits.join(), /OpenStreetMap contributors/);
 });
 
 test('the cities without a map are those where it has no place', async (t) => {
