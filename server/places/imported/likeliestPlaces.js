@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE, RADIANS } from '../../../core/geo.js';
-import { REACH_M } from '../search/homeOf.js';
+import { REACH_M } from '../search/homes.js';
 import { POINTS, POINTS_BY_RANK, SCORE_SPREAD } from '../search/rankMatches.js';
 import { FILLER_WEIGHT, isNumber } from '../search/words.js';
 import {

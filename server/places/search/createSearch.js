@@ -1,6 +1,6 @@
 import { metresFrom } from '../nearness.js';
 import { isTrainStop } from '../placeRecord.js';
-import { homeOf } from './homeOf.js';
+import { homesIn } from './homes.js';
 import { judgeLead } from './judgeLead.js';
 import { areasNamed } from './namedAreas.js';
 import { NameIndex } from './NameIndex.js';
@@ -48,6 +48,7 @@ function withinPinCode(hits, localities) {
  * `search({q, near, preferTowns})` gives `{place, match}` for the best places of loadPlaces and of each import.
  */
 export function createSearch({ builtIn, tables, own, localitiesOfPinCode }, { cities, imports }) {
+  const homeOf = homesIn(cities);
   const index = new NameIndex(builtIn, tables);
   const ownIndexes = own.length > 0 ? [new NameIndex(own)] : [];
 
@@ -91,7 +92,7 @@ export function createSearch({ builtIn, tables, own, localitiesOfPinCode }, { ci
 
   return ({ q, near, preferTowns }) => {
     const query = parseQuery(q, index);
-    const hits = query.terms.length > 0 ? searchWords(query, { home: homeOf(cities, near), preferTowns }) : [];
+    const hits = query.terms.length > 0 ? searchWords(query, { home: homeOf(near), preferTowns }) : [];
     const localities = localitiesOfPinCode(query.pinCode);
     return (localities.length > 0 ? withinPinCode(hits, localities) : hits).slice(0, MOST_RESULTS);
   };

@@ -149,9 +149,7 @@ const OF_ALL_BUT_AIRPORTS = [
   mayBeBranch,
 ];
 
-/**
- * `match` is `{index, placeId, place, query, areas, byName, telling, worstOf, isNamed}`, as judgeMatch has worked them out.
- */
+/** `match` has the place, the query, and what judgeMatch has worked out about them. */
 export function isInDoubt(match) {
   const holds = (doubt) => doubt(match);
   return OF_ANY_PLACE.some(holds) || (match.place.kind !== 'airport' && OF_ALL_BUT_AIRPORTS.some(holds));

@@ -23,7 +23,7 @@ function startsWithAllThatTells(index, placeId, { terms }, { telling, byName }) 
   );
 }
 
-/** What starts with a village's name or a campus's initials is near it. A person's name, such as Vijay, says nothing. */
+/** What starts with a village's name or a campus's initials is near it. A person's name says nothing. */
 function sharesRareFirstWord(index, placeId, { terms }, { telling: [first], byName }) {
   if (first === undefined || byName[first] < OTHER_READING || !index.hasStartOfName(placeId)) return false;
   const { label, kind, radiusM, rank } = index.places[placeId];

@@ -14,7 +14,7 @@ const DISTRICT_M = 22_000;
 
 const isRoadWord = (term) => ROAD_WORDS.includes(term?.word);
 
-const idsOf = (bits, terms) => terms.flatMap((_, termId) => (bits & (1 << termId) ? [termId] : []));
+const idsOf = (bits, terms) => terms.map((_, termId) => termId).filter((termId) => bits & (1 << termId));
 
 /**
  * The place's name as the query holds it in full, `{quality, length, termIds}`, or null. Its words must stand together:

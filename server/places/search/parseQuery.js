@@ -42,6 +42,17 @@ function unglue({ word, part }, index) {
   return whole;
 }
 
+/** Each word, with the number of its `part`: the name is part 0, and the rest are its address. */
+function wordsInParts(text) {
+  // What is in brackets says where, though the name may go on after it: "Sion (E) Police Station".
+  const parts = text.replace(PIN_CODE, ' ').replace(BRACKETS, ' $2, $1 ').split(ADDRESS_BREAK).map(wordsOf);
+  const words = [];
+  for (const [part, ofPart] of parts.filter(({ length }) => length > 0).entries()) {
+    ofPart.forEach((word, nth) => words.push({ word: nth > 0 && word === 'nagara' ? 'nagar' : word, part }));
+  }
+  return words;
+}
+
 /** A pasted address: its numbers and fillers, and then its middle, would crowd out the locality near its end. */
 function shortened(words) {
   if (words.length <= MOST_TERMS) return words;
@@ -56,23 +67,11 @@ function shortened(words) {
  */
 export function parseQuery(typed, index) {
   const text = withLatinDigits(typed.slice(0, MOST_LETTERS)).slice(0, MOST_LETTERS);
-  const words = shortened(
-    text
-      .replace(PIN_CODE, ' ')
-      // What is in brackets says where, though the name may go on after it: "Sion (E) Police Station".
-      .replace(BRACKETS, ' $2, $1 ')
-      .split(ADDRESS_BREAK)
-      .map(wordsOf)
-      .filter((part) => part.length > 0)
-      .flatMap((part, at) =>
-        part.map((word, nth) => ({ word: nth > 0 && word === 'nagara' ? 'nagar' : word, part: at })),
-      ),
-  );
-  const terms = words
-    .flatMap((word) => (words.length < MOST_TERMS ? unglue(word, index) : word))
+  const words = shortened(wordsInParts(text));
+  const terms = (words.length < MOST_TERMS ? [].concat(...words.map((word) => unglue(word, index))) : words)
     .slice(0, MOST_TERMS)
     .map(termOf);
-  const meant = terms.flatMap((term, termId) => (term.weight > FILLER_WEIGHT ? [termId] : []));
+  const meant = [...terms.keys()].filter((termId) => terms[termId].weight > FILLER_WEIGHT);
   const counted = meant.length > 0 ? meant : [...terms.keys()];
   const isName = (termId) => terms[termId].part === terms[counted[0]].part;
   return {

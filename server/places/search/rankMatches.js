@@ -1,4 +1,4 @@
-import { REACH_M } from './homeOf.js';
+import { REACH_M } from './homes.js';
 import { judgeMatch } from './judgeMatch.js';
 import { CITY_SIZED_M, matchByAreas } from './namedAreas.js';
 import { EXACT, SURE } from './NameIndex.js';
@@ -32,10 +32,12 @@ const ONE_OF_A_KIND = ['airport', 'station', 'landmark', 'business'];
 
 /** Whatever is within a city's width is in reach, and the nearer part of it a little better. */
 const nearnessPoints = (metres) =>
-  POINTS.inReach * Math.min(1, (REACH_M / (metres + 1)) ** 0.8) + POINTS.nextDoor / (1 + metres / 6_000);
+  POINTS.inReach * (metres < REACH_M ? 1 : (REACH_M / metres) ** 0.8) + POINTS.nextDoor / (1 + metres / 6_000);
 
-const isFamous = ({ kind, rank }, metres) =>
-  kind === 'town' ? metres < TOWN_FAME_M[rank] : rank === 3 && ONE_OF_A_KIND.includes(kind);
+const isFamous = (place, home) =>
+  place.kind === 'town'
+    ? home.metresTo(place) < TOWN_FAME_M[place.rank]
+    : place.rank === 3 && ONE_OF_A_KIND.includes(place.kind);
 const isDestination = ({ kind, rank }, preferTowns) => kind === 'town' && (rank > 0 || preferTowns);
 
 /** Whether the query names the city that the place is in: "mg road bangalore", "delhi airport", "taj hotel, agra". */
@@ -49,7 +51,7 @@ const isAddressed = (place, { name, address }, areas) =>
   );
 
 /** Most names recur all over India, so a place far away is offered only if the query cannot mean one at home. */
-function isWorthTheDistance(index, placeId, query, { byName, byArea, match, metres, addressed, preferTowns }) {
+function isWorthTheDistance(index, placeId, query, { byName, byArea, match, home, addressed, preferTowns }) {
   const place = index.places[placeId];
   const isTown = place.kind === 'town';
   const isAllTyped = [...query.name, ...query.address].every((termId) => byName[termId] + byArea[termId] > 0);
@@ -57,7 +59,7 @@ function isWorthTheDistance(index, placeId, query, { byName, byArea, match, metr
   if (preferTowns) return isAllTyped || (isTown && place.rank > 0);
   // Durga Puri is a colony, and no slip for Durgapur.
   const leastQuality = isTown && place.rank > 1 && query.name.length === 1 ? SURE : EXACT;
-  if (!isFamous(place, metres) || !isAllTyped || match !== 'exact') return false;
+  if (!isFamous(place, home) || !isAllTyped || match !== 'exact') return false;
   const isBeingTyped = query.spelling.length >= TOWN_PREFIX && index.isSpelled(placeId, query.spelling);
   return index.fullNameOf(placeId)?.quality >= leastQuality || (isTown && place.rank > 1 && isBeingTyped);
 }
@@ -87,8 +89,7 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit, jud
   for (const placeId of index.matched) {
     const place = index.places[placeId];
     const isAway = home.isAway(place);
-    const metres = home.metresTo(place);
-    if (isAway && staysHome && !isFamous(place, metres)) continue;
+    if (isAway && staysHome && !isFamous(place, home)) continue;
     let named = 0;
     for (let termId = 0; termId < terms.length; termId++) {
       byName[termId] = index.qualityOf(placeId, termId);
@@ -113,13 +114,11 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit, jud
       (preferTowns && place.kind === 'town' ? POINTS.preferredTown : 0);
     if (score + spellingPoints + addressPoints + POINTS.inReach + POINTS.nextDoor <= floor) continue;
 
+    const metres = home.metresTo(place);
     const addressed = (isAway || !home.city) && isAddressed(place, query, areas);
     let match = judge(index, placeId, query, { areas, byName, byArea });
     if (!match) continue;
-    if (
-      isAway &&
-      !isWorthTheDistance(index, placeId, query, { byName, byArea, match, metres, addressed, preferTowns })
-    ) {
+    if (isAway && !isWorthTheDistance(index, placeId, query, { byName, byArea, match, home, addressed, preferTowns })) {
       continue;
     }
     // A small town shares its name with some colony of the rider's city, and that city is no point to ride to.
