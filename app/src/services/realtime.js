@@ -24,7 +24,7 @@ function retryIfGivenUp() {
 }
 
 /** Opens the session's one socket. `events` maps the server's event names to their handlers. */
-export function openRealtime({ token, events, onConnection, onRejected, onRoomJoined }) {
+export function openRealtime({ token, events, onConnection, onFailedTry, onRejected, onRoomJoined }) {
   onJoined = onRoomJoined;
   socket = io(serverOrigin(), {
     auth: { token, joinsNewSearches: true },
@@ -41,7 +41,11 @@ export function openRealtime({ token, events, onConnection, onRejected, onRoomJo
     onConnection(false);
     retryIfGivenUp();
   });
-  socket.on('connect_error', (error) => (error.data?.code === 'UNAUTHORIZED' ? onRejected() : retryIfGivenUp()));
+  socket.on('connect_error', (error) => {
+    if (error.data?.code === 'UNAUTHORIZED') return onRejected();
+    onFailedTry();
+    return retryIfGivenUp();
+  });
 }
 
 export function closeRealtime() {

@@ -4,9 +4,13 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { serverUrl } from '../lib/serverUrl';
 
-export const useConnectionStore = create(() => ({ online: true, socketConnected: false }));
+export const useConnectionStore = create(() => ({ online: true, socketConnected: false, socketTried: false }));
 
 export const useOnline = () => useConnectionStore((state) => state.online);
+
+/** Whether this session's socket has had its first try, whatever came of it. */
+export const useSocketTried = () => useConnectionStore((state) => state.socketTried);
+export const setSocketTried = (socketTried) => useConnectionStore.setState({ socketTried });
 
 /** Resolves when the network or the socket comes back, or after `ms` at the latest. */
 export function untilReconnected(ms) {

@@ -3,10 +3,10 @@ import { tokenVault } from '../lib/tokenVault';
 import { setApiSession } from '../services/api';
 import { closeRealtime, openRealtime } from '../services/realtime';
 import { resumeChanges } from './changes';
-import { setSocketConnected } from './connectionStore';
+import { setSocketConnected, setSocketTried, useConnectionStore } from './connectionStore';
 import { endOffer, rememberOffer } from './offersStore';
 import { rememberPing } from './pingStore';
-import { hearBooking, refreshBooking, refreshBookingLists } from './resources/bookings';
+import { hearBooking, refreshBooking, refreshBookingLists, refreshOpenBookings } from './resources/bookings';
 import { createRiderStore, loadSavedData, wipeRiderData } from './riderData';
 import { queueSignOut, sendSignOuts } from './unsentSignOuts';
 
@@ -21,10 +21,18 @@ export const useSessionEnd = create(() => ({ cause: null }));
 
 export const setUser = (user) => useSessionStore.setState({ user });
 
+// The lists of ended trips wait for the socket's first try, and so have missed nothing when that succeeds.
+function catchUpOnLists() {
+  if (useConnectionStore.getState().socketTried) refreshBookingLists();
+  else refreshOpenBookings();
+  setSocketTried(true);
+}
+
 function beginSession(token, user) {
   const onRejected = () => endSession('rejected');
   useSessionEnd.setState({ cause: null });
   setApiSession({ token, onRejected });
+  setSocketTried(false);
   openRealtime({
     token,
     events: {
@@ -38,8 +46,9 @@ function beginSession(token, user) {
     onRoomJoined: refreshBooking,
     onConnection(connected) {
       setSocketConnected(connected);
-      if (connected) refreshBookingLists();
+      if (connected) catchUpOnLists();
     },
+    onFailedTry: () => setSocketTried(true),
     onRejected,
   });
   useSessionStore.setState({ token, user });

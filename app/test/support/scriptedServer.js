@@ -12,6 +12,7 @@ const fareOf = (carClass, estimate) => ({ carClass, estimate, low: estimate * 0.
 const iso = (ms) => new Date(ms).toISOString();
 
 let socket = null;
+let connectsAtOnce = true;
 
 /** For `jest.mock('socket.io-client')`: an emitter in this process. */
 export const socketClient = {
@@ -27,7 +28,7 @@ export const socketClient = {
       off: () => heard.removeAllListeners() && socket,
       disconnect() {},
     };
-    setTimeout(setConnected, 0, true);
+    if (connectsAtOnce) setTimeout(setConnected, 0, true);
     return socket;
   },
 };
@@ -45,9 +46,12 @@ export async function wait(ms) {
 
 /**
  * A stand-in for the server with one open search, for cases that turn on exact timing. It replays scripted
- * offers and pings on fake timers. Its clock is `aheadMs` ahead of the phone's.
+ * offers and pings on fake timers. Its clock is `aheadMs` ahead of the phone's. With `holdsSocket`, the socket
+ * waits for `setConnected` or `refuseSocket`.
  */
-export function startScriptedServer({ aheadMs = 0 } = {}) {
+export function startScriptedServer({ aheadMs = 0, holdsSocket = false } = {}) {
+  connectsAtOnce = !holdsSocket;
+  const listsAsked = [];
   const now = () => Date.now() + aheadMs;
   const user = { id: 'rider-1', phone: '+919870000001', name: 'Asha', defaultPayment: 'cash', defaultWalletId: null };
   const offers = new Map();
@@ -76,7 +80,10 @@ export function startScriptedServer({ aheadMs = 0 } = {}) {
     '/cities': () => [],
     '/wallets': () => [],
     '/me/contacts': () => [],
-    '/bookings': ({ scope }) => (scope === 'open' ? [booking] : []),
+    '/bookings': ({ scope }) => {
+      listsAsked.push(scope);
+      return scope === 'open' ? [booking] : [];
+    },
     [`/bookings/${BOOKING_ID}`]: () => ({ ...booking, offers: liveOffers(), payments: [] }),
   };
   axios.defaults.adapter = async (config) => {
@@ -92,6 +99,9 @@ export function startScriptedServer({ aheadMs = 0 } = {}) {
     bookingId: BOOKING_ID,
     send,
     setConnected,
+    refuseSocket: () => socket.hear('connect_error', new Error('websocket error')),
+    /** The scopes of the lists of bookings asked for since the last call. */
+    takeListsAsked: () => listsAsked.splice(0).sort(),
     /** A sedan's offer from the driver of `carModel`, replacing that driver's last. */
     offer(carModel, fields) {
       const offer = {

@@ -35,6 +35,7 @@ export function onBookingChange(listener) {
 }
 
 export const refreshBookingLists = () => refresh(['bookings']);
+export const refreshOpenBookings = () => refresh(OPEN_KEY);
 
 function withBooking(open, booking) {
   if (isOver(booking)) return open.filter(({ id }) => id !== booking.id);

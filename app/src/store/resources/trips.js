@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { KEPT_ON_PHONE, queryClient, refresh } from '../../lib/queryClient';
 import { api } from '../../services/api';
 import { defineChange } from '../changes';
-import { useOnline } from '../connectionStore';
+import { useOnline, useSocketTried } from '../connectionStore';
 import { refreshBooking, rememberBooking, rememberDetached, useBooking, useOpenBookings } from './bookings';
 
 const PAGE_SIZE = 20;
@@ -65,7 +65,12 @@ export function usePastTrips() {
 
 /** Saves past trips on the phone at the start and as each one ends, so that Trips works offline if never opened. */
 export function useKeepPastTrips() {
-  useInfiniteQuery({ ...pastTripsQuery, notifyOnChangeProps: [], refetchOnWindowFocus: false });
+  useInfiniteQuery({
+    ...pastTripsQuery,
+    enabled: useSocketTried(),
+    notifyOnChangeProps: [],
+    refetchOnWindowFocus: false,
+  });
 }
 
 /** Like useBooking, but falls back on the lists that are saved on the phone. `detached` says why it is no longer the rider's. */
@@ -81,6 +86,7 @@ export const useUnpaidBookings = () =>
     ...KEPT_ON_PHONE,
     queryKey: ['bookings', 'unpaid'],
     queryFn: ({ signal }) => api.get('/bookings', { params: { scope: 'unpaid' }, signal }),
+    enabled: useSocketTried(),
   }).data ?? [];
 
 export const rateTrip = defineChange({
