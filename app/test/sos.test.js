@@ -88,6 +88,7 @@ test('an open sheet follows a change of driver and of contacts', async () => {
   device.location = 'denied';
   await openApp({ rider });
   await tap('SOS');
+  await screen.findByText('Meera');
   await waitFor(() => expect(usePingStore.getState()[booking.id]).toBeDefined());
 
   await rider.delete('/me/contacts/2');
