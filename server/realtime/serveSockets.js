@@ -14,8 +14,10 @@ export async function serveSockets(app, services) {
   });
   io.engine.on('connection', watch);
   const leave = services.settings.databaseUrl
-    ? await (await import('./relayOverPostgres.js')).relayOverPostgres(io, services)
+    ? await (await import('./relayOverPostgres.js')).relayOverPostgres(services)
     : () => {};
+  // Whenever events may have been missed, clients are made to reconnect, and so to catch up.
+  services.bus.on('gap', () => Object.values(io.engine.clients).forEach((client) => client.close(true)));
 
   serveRiderSockets(io.of('/'), services);
   serveDispatchSockets(io.of('/dispatch'), services);

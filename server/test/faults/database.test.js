@@ -123,7 +123,7 @@ describe('PostgreSQL', { ...NEEDS_POSTGRES, concurrency: 2 }, () => {
     const [booking, driver] = [await search(rider), await weak.dispatch.addDriver()];
     const phone = await keptFor(t, rider.follow(booking));
 
-    link.cutsBefore = (bytes) => bytes.includes(booking.id) && bytes.includes('pg_notify') && link.cuts === 0;
+    link.cutsBefore = (bytes) => bytes.includes('pg_notify') && link.cuts === 0;
     await bid(weak, booking, driver);
 
     await waitFor(() => phone.socket.disconnected || phone.received('offer').length > 0, 'the rider to be told');

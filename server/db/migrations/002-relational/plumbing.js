@@ -26,4 +26,7 @@ export async function up({ db, run }) {
   await run('alter table jobs add column expires_at bigint');
   await run('create index abandoned_jobs on jobs (expires_at) where expires_at is not null');
   await run("update jobs set data = '{}', expires_at = 0 where due_at is null");
+
+  // On PostgreSQL, large events passed through this, and the last of them are still there.
+  await run('drop table if exists socket_io_attachments');
 }

@@ -29,7 +29,7 @@ export async function distantLink(url) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return Object.assign(link, {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: url.replace(`:${port}`, `:${server.address().port}`),
     close() {
       for (const end of ends) end.destroy();
       server.close();
