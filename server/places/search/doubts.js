@@ -3,7 +3,7 @@ import { metresFrom } from '../nearness.js';
 import { isTrainStop } from '../placeRecord.js';
 import { BEING_TYPED, EXACT, OTHER_READING, SURE } from './NameIndex.js';
 import { CITY_SIZED_M, namingOf } from './namedAreas.js';
-import { CHAIN_WORDS, KIND_WORDS, TERMINUS_WORDS } from './vocabulary.js';
+import { CHAIN_WORDS, TERMINUS_WORDS, TRAIN_WORDS } from './vocabulary.js';
 import { isTelling, SHORTEST_NAME, spellingOf } from './words.js';
 
 export const MOSTLY_NAMED = 0.65;
@@ -12,7 +12,7 @@ const WELL_NAMED = 0.75;
 /** From this length, the start of a name is recognised by its sound alone. */
 const TELLING_SOUNDS = 7;
 const ELSEWHERE_M = 3_000;
-const TRAIN_WORDS = [...KIND_WORDS.station, ...KIND_WORDS.metro];
+const INTERCHANGE_M = 500;
 
 const isLandmark = ({ kind }) => kind === 'landmark' || kind === 'business';
 
@@ -29,9 +29,34 @@ function hasOtherAddress({ index, placeId, place, query, worstOf }) {
   return !isOneOfAKind || index.coverOf(placeId) < WELL_NAMED;
 }
 
+/** The address is the whole name of a spot elsewhere. */
+function hasAddressElsewhere({ index, place, query: { address }, worstOf }) {
+  if (worstOf(address) >= SURE) return false;
+  const bits = address.reduce((all, termId) => all | (1 << termId), 0);
+  const named = index.matched.filter((id) => {
+    const name = index.places[id].radiusM === 0 && index.fullNameOf(id);
+    return name && (name.terms & bits) === bits && name.quality >= OTHER_READING;
+  });
+  const metresTo = metresFrom(place);
+  return named.length > 0 && named.every((id) => metresTo(index.places[id]) > ELSEWHERE_M);
+}
+
+/** "Malad West station" is as often the west side of the railway station as it is the metro's stop. */
+function mayBeRailwayStation({ index, place, query }) {
+  if (place.kind !== 'metro' || query.kind !== 'station') return false;
+  const metresTo = metresFrom(place);
+  return index.matched.some((id) => {
+    if (index.places[id].kind !== 'station' || !index.fullNameOf(id)) return false;
+    const metres = metresTo(index.places[id]);
+    return metres > INTERCHANGE_M && metres < ELSEWHERE_M;
+  });
+}
+
 /** "Bus stand" or "church" may be any, and search knows few of them. It knows all the train stops. */
 function isOnlyOfItsSort({ index, placeId, place, query, telling, isNamed }) {
   if (telling.length > 0) return !isNamed;
+  // A city has a main railway station, but "metro" alone means the nearest.
+  if (query.kind === 'metro' && query.terms.every(({ word }) => TRAIN_WORDS.includes(word))) return true;
   const asksForTrain = query.name.every((termId) => TRAIN_WORDS.includes(query.terms[termId].word));
   return !(isTrainStop(place) && (asksForTrain || (query.kind && place.rank === 3))) && !index.fullNameOf(placeId);
 }
@@ -143,6 +168,8 @@ const OF_ALL_BUT_AIRPORTS = [
   isOtherCode,
   isSpeltAsOtherArea,
   isOtherFacility,
+  mayBeRailwayStation,
+  hasAddressElsewhere,
   borrowsFromArea,
   isPartOfName,
   isMisspeltLandmark,

@@ -1,5 +1,5 @@
 import { withLatinDigits } from '../../../core/typedText.js';
-import { CATEGORY_WORDS, KIND_WORDS, OTHER_READINGS } from './vocabulary.js';
+import { CATEGORY_WORDS, KIND_WORDS, OTHER_READINGS, SIDE_WORDS } from './vocabulary.js';
 import { COMMON_WEIGHT, FILLER_WEIGHT, isNumber, soundOf, weightOf, wordsOf } from './words.js';
 
 export const MOST_TERMS = 10;
@@ -18,13 +18,15 @@ function termOf({ word, gluedIn, part }, at, words) {
   const readings = READINGS.get(word) ?? [];
   const meanings = [word, ...readings];
   const isCategory = meanings.some((meaning) => CATEGORY_WORDS.includes(meaning));
+  const weight = isCategory ? CATEGORY_WEIGHT : Math.min(isJustBegun ? COMMON_WEIGHT : 1, ...meanings.map(weightOf));
+  const isWayOut = SIDE_WORDS.includes(word) && KIND_WORDS.station.includes(words[at - 1]?.word);
   return {
     word,
     part,
     gluedIn,
     sound: soundOf(word),
     readings: (gluedIn ? [...readings, gluedIn] : readings).map(soundOf),
-    weight: isCategory ? CATEGORY_WEIGHT : Math.min(isJustBegun ? COMMON_WEIGHT : 1, ...meanings.map(weightOf)),
+    weight: isWayOut ? FILLER_WEIGHT : weight,
   };
 }
 

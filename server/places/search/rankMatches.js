@@ -3,7 +3,7 @@ import { judgeMatch } from './judgeMatch.js';
 import { CITY_SIZED_M, matchByAreas } from './namedAreas.js';
 import { EXACT, SURE } from './NameIndex.js';
 import { isBareName } from './withAreaOfStop.js';
-import { FILLER_WEIGHT } from './words.js';
+import { FILLER_WEIGHT, SHORTEST_NAME } from './words.js';
 
 // A place's score is the sum of these, each times a share from 0 to 1.
 export const POINTS = {
@@ -50,6 +50,8 @@ const isAddressed = (place, { name, address }, areas) =>
       (area === place ? address.length > 0 && address.at(-1) === telling.at(-1) : metresTo(place) < area.radiusM),
   );
 
+const isCodeOf = (place, { spelling }) => place.kind !== 'town' && spelling.length < SHORTEST_NAME;
+
 /** Most names recur all over India, so a place far away is offered only if the query cannot mean one at home. */
 function isWorthTheDistance(index, placeId, query, { byName, byArea, match, home, addressed, preferTowns }) {
   const place = index.places[placeId];
@@ -60,12 +62,16 @@ function isWorthTheDistance(index, placeId, query, { byName, byArea, match, home
   // Durga Puri is a colony, and no slip for Durgapur.
   const leastQuality = isTown && place.rank > 1 && query.name.length === 1 ? SURE : EXACT;
   if (!isFamous(place, home) || !isAllTyped || match !== 'exact') return false;
-  const isBeingTyped = query.spelling.length >= TOWN_PREFIX && index.isSpelled(placeId, query.spelling);
+  const isSpelled = index.isSpelled(placeId, query.spelling);
+  // Dell is not DEL.
+  if (isCodeOf(place, query) && !isSpelled) return false;
+  const isBeingTyped = query.spelling.length >= TOWN_PREFIX && isSpelled;
   return index.fullNameOf(placeId)?.quality >= leastQuality || (isTown && place.rank > 1 && isBeingTyped);
 }
 
-/** The start of a far place's name may be the whole of some name at home, and so may a name of several words. */
-const mayBeAtHome = (index, placeId, { name, kind }) => !index.fullNameOf(placeId) || (!kind && name.length > 1);
+/** The start of a far place's name may be the whole of some name at home, and so may its code, or several words. */
+const mayBeAtHome = (index, placeId, query) =>
+  !index.fullNameOf(placeId) || isCodeOf(index.places[placeId], query) || (!query.kind && query.name.length > 1);
 
 /**
  * The best `limit` of the index's current matches, best first, as `{place, match, score, isWanted, isSure}`. A wanted
@@ -122,7 +128,7 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit, jud
       continue;
     }
     // A small town shares its name with some colony of the rider's city, and that city is no point to ride to.
-    if (!preferTowns && home.city && place.kind === 'town' && (place.rank === 0 || place.label === home.city.name))
+    if (!preferTowns && home.city && place.kind === 'town' && (place.rank < 2 || place.label === home.city.name))
       match = 'area';
     if (isAway && !preferTowns && !addressed && mayBeAtHome(index, placeId, query)) match = 'area';
     // The rider's own city is no answer to where in it something is.

@@ -79,6 +79,11 @@ export const KIND_WORDS = {
   airport: list('airport arpt flight'),
 };
 
+export const TRAIN_WORDS = [...KIND_WORDS.station, ...KIND_WORDS.metro];
+
+/** A railway line cuts a suburb in two, and its station has a way out to each half. */
+export const SIDE_WORDS = list('east west e w');
+
 /** Hindi and Marathi words whose English form is too far from their transliteration. */
 export const DEVANAGARI_WORDS = new Map(
   `

@@ -14,6 +14,7 @@ describe('a place that search does not know', () => {
     ['bengaluru', 'Toit'],
     ['bengaluru', 'Toit, Bangalore'],
     ['bengaluru', 'Mysore Bank'],
+    ['bengaluru', 'Dell'],
     ['delhi', 'Kucha Pandit'],
     ['hyderabad', 'RK Puram'],
     ['chennai', 'Ganesh Nagar'],
@@ -101,6 +102,10 @@ describe('a known place is only an area', () => {
     ['when a few letters only sound like it', 'bengaluru', 'BHEL', 'New BEL Road'],
     ['when it only starts as an unknown name does', 'bengaluru', 'Richmond Circle', 'Richmond Town'],
     ['when it is a far town, partly typed', 'hyderabad', 'Shivam', 'Shivamogga'],
+    ['when it is a far station, known by its code', 'bengaluru', 'BPL', 'Bhopal Railway Station'],
+    ['when it is a lesser town, for a local ride', 'bengaluru', 'Hosapete', 'Hosapete'],
+    ['when any metro stop was asked for', 'bengaluru', 'metro station', 'Majestic Metro Station'],
+    ['when its address is a spot elsewhere', 'mumbai', 'Dadar station, Gateway of India', 'Dadar Railway Station'],
   ]) {
     test(why, () => assert.deepEqual(firstIn(cityId, q), [label, 'area']));
   }
@@ -111,6 +116,15 @@ test('a lesser stop’s bare name gives its area and then the stop, which is fir
   const found = searchIn('bengaluru', 'Hejjala').map(({ label, match }) => [label, match]);
   assert.deepEqual(found, [['Hejjala', 'area'], stop]);
   for (const q of ['hejj', 'Hejjala stn', 'HJL']) assert.deepEqual(firstIn('bengaluru', q), stop, q);
+});
+
+test('a station’s east or west is a side of the railway station, unless the metro is named or there is none', () => {
+  for (const q of ['Malad stn (W)', 'Malad station west', 'Malad West station', 'Malad stn-W (Zyxwv)']) {
+    assert.deepEqual(firstIn('mumbai', q), ['Malad Railway Station', 'exact'], q);
+  }
+  assert.deepEqual(firstIn('mumbai', 'Malad metro station west'), ['Malad West Metro Station', 'exact']);
+  assert.deepEqual(firstIn('delhi', 'Janakpuri station east'), ['Janakpuri East Metro Station', 'exact']);
+  assert.deepEqual(firstIn('bengaluru', 'Bangalore East station'), ['Bengaluru East Railway Station', 'exact']);
 });
 
 test('brackets and a slash begin an address, and a taluk rules out none of its villages', () => {
