@@ -21,14 +21,21 @@ export async function isUpToDate(db) {
   return applied.length === KNOWN.length;
 }
 
-/** A table that is done in one go is not worth a line. */
+/** A table that is done in one go is not worth a line, and nor is a quick statement. */
 function reportingTo(log) {
-  let last = {};
-  return ({ table, done, total }) => {
-    const now = performance.now();
-    if (table === last.table ? done < total && now - last.at < REPORT_EVERY_MS : done === total) return;
-    last = { table, at: now };
-    log.info({ table, done, total }, 'upgrading the database');
+  let last = { at: performance.now() };
+  const isDue = () => performance.now() - last.at >= REPORT_EVERY_MS;
+  function say(progress) {
+    last = { table: progress.table, at: performance.now() };
+    log.info(progress, 'upgrading the database');
+  }
+  return {
+    rows({ table, done, total }) {
+      if (table === last.table ? done === total || isDue() : done < total) say({ table, done, total });
+    },
+    statement(text) {
+      if (isDue()) say({ finished: text.split(/ (?:on|set) |\(/)[0] });
+    },
   };
 }
 

@@ -14,7 +14,10 @@ export const isOneOf = (column, values) => `${column} in (${values.map((value) =
 
 /** What each subject's step is given. */
 export function migrationTools(db, report) {
-  const run = (text) => sql.raw(text).execute(db);
+  async function run(text) {
+    await sql.raw(text).execute(db);
+    report.statement(text);
+  }
 
   // Building a statement of this size costs more than running it, so each shape is built once.
   const insertions = new Map();
@@ -59,7 +62,7 @@ export function migrationTools(db, report) {
             name,
             made.flatMap((tables) => tables[name] ?? []),
           );
-        report({ table, done: (done += page.length), total: Number(total) });
+        report.rows({ table, done: (done += page.length), total: Number(total) });
       } while (page.length === PAGE);
     },
   };
