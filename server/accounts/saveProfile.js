@@ -1,6 +1,6 @@
 import { requireWallet } from './paymentChoice.js';
 import { changeUser, lockRider, requireEmail } from './users.js';
-import { withWallets } from './withMeansToPay.js';
+import { withWallets } from './meansToPay.js';
 
 export const saveProfile = (_, { rider, body, write }) =>
   write(async (tx) => {

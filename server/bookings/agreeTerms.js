@@ -1,7 +1,7 @@
 import { discountOn } from '../../core/fares.js';
 import { choosePayment } from '../accounts/paymentChoice.js';
 import { requirePhone } from '../accounts/users.js';
-import { withMeansToPay } from '../accounts/withMeansToPay.js';
+import { meansToPay } from '../accounts/meansToPay.js';
 import { requirePromo, requireUseLeft } from '../pricing/promos.js';
 import { refuse } from '../Refusal.js';
 
@@ -35,7 +35,7 @@ export const choicesIn = ({ paymentMethod, walletId, promoCode, isBusiness, paye
  * rider is locked: otherwise the wallet may be unlinked, or the promo's last use taken, before the commit.
  */
 export async function agreeTerms(services, tx, { booking, rider, fare, quotedFare, choices }) {
-  const means = await withMeansToPay(tx, rider, choices);
+  const means = await meansToPay(tx, rider, choices);
   const promo = await promoChosen(services, tx, rider, choices, booking.cityId);
   const business = choices.isBusiness
     ? (means.business ?? refuse('BUSINESS_PROFILE_MISSING', { field: 'isBusiness' }))

@@ -19,11 +19,10 @@ export const rowMaker = (columns) =>
 
 export function compileQuery(build, kysely, dialect) {
   const { sql, parameters } = build(kysely, PARAMETERS, dialect).compile();
-  const valuesOf = (named) => parameters.map((value) => (typeof value === 'symbol' ? named[value.description] : value));
-  return { sql, valuesOf };
+  const values = parameters.map((value, index) =>
+    typeof value === 'symbol' ? `named.${value.description}` : `fixed[${index}]`,
+  );
+  return { sql, valuesOf: new Function('fixed', `return (named) => [${values}]`)(parameters) };
 }
 
-// A table keeps each record whole, as JSON in `data`, beside the columns that it is found or constrained by.
-export const records = (rows) => rows.map((row) => JSON.parse(row.data));
-export const firstRecord = (rows) => (rows.length > 0 ? JSON.parse(rows[0].data) : null);
 export const firstRow = (rows) => rows[0] ?? null;

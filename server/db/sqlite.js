@@ -55,8 +55,8 @@ function queriesOn(connection) {
     const toRow = statement.reader && rowMaker(statement.raw().columns());
     const execute = (parameters) => {
       const values = query.valuesOf(parameters).map(bindable);
-      if (toRow) return statement.all(values).map(toRow);
-      statement.run(values);
+      if (toRow) return statement.all(...values).map(toRow);
+      statement.run(...values);
       return NO_ROWS;
     };
     prepared.set(build, execute);

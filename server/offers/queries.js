@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { pageOf } from '../bookings/queries.js';
-import { defineQuery, defineWrite, firstRecord, firstRow, records } from '../db/defineQuery.js';
+import { defineQuery, defineWrite, firstRow } from '../db/defineQuery.js';
 
 // The table holds live offers only: one that ends is deleted.
 
@@ -31,12 +31,16 @@ export const storeOffer = defineWrite((db, p) =>
 );
 
 const selectOffersOf = (db, p) => db.selectFrom('offers').select('data').where('booking_id', '=', p.bookingId);
+const readOffers = (rows) => rows.map((row) => JSON.parse(row.data));
 
-export const findOffer = defineQuery((db, p) => selectOffersOf(db, p).where('id', '=', p.id), firstRecord);
+export const findOffer = defineQuery(
+  (db, p) => selectOffersOf(db, p).where('id', '=', p.id),
+  (rows) => firstRow(readOffers(rows)),
+);
 
 export const listLiveOffers = defineQuery(
   (db, p) => selectOffersOf(db, p).where('expires_at', '>', p.now).orderBy('id'),
-  records,
+  readOffers,
 );
 
 export const listOffersOfDrivers = defineQuery((db, p, { isOneOf }) =>

@@ -1,7 +1,7 @@
 import { agreedAmountOf } from '../../core/agreedAmount.js';
 import { findWallet } from '../accounts/paymentChoice.js';
 import { findUser } from '../accounts/queries.js';
-import { withWallets } from '../accounts/withMeansToPay.js';
+import { withWallets } from '../accounts/meansToPay.js';
 import { changeBooking } from '../bookings/records.js';
 import { mailReceiptIfPossible } from '../receipts/mailReceipt.js';
 import { ON_COMPANY_ACCOUNT } from './payer.js';

@@ -1,5 +1,5 @@
 import { choosePayment, requireMethod } from '../accounts/paymentChoice.js';
-import { withWallets } from '../accounts/withMeansToPay.js';
+import { withWallets } from '../accounts/meansToPay.js';
 import { lockBooking } from '../bookings/queries.js';
 import { requireOwnBooking } from '../bookings/records.js';
 import { spendAllowance } from '../db/allowances.js';

@@ -1,7 +1,7 @@
 import { parsePlate } from '../../core/plate.js';
 import { findWallet, paymentMethodsOf, requireMethod, requireWallet } from '../accounts/paymentChoice.js';
 import { lockRider } from '../accounts/users.js';
-import { withWallets } from '../accounts/withMeansToPay.js';
+import { withWallets } from '../accounts/meansToPay.js';
 import { lockTripByPlate, lockTripBySticker } from '../bookings/queries.js';
 import { changeBooking, contactOf } from '../bookings/records.js';
 import { riderView } from '../bookings/views.js';
