@@ -6,11 +6,13 @@ import { COMMON_WEIGHT, isTelling, SHORTEST_NAME, spellingOf } from './words.js'
 /** The least quality of a name that is taken for the address of something unknown. */
 const LIKELY = 80;
 
+const namesCity = (termId, areas) =>
+  areas.some(({ place, telling }) => place.radiusM > CITY_SIZED_M && telling.includes(termId));
+
 /** A city's name is in many of its places' names, and tells one from another only when nothing else was typed. */
 function withoutCity(termIds, areas) {
-  const isCity = (termId) =>
-    areas.some(({ place, telling }) => place.radiusM > CITY_SIZED_M && telling.includes(termId));
-  return termIds.every(isCity) ? termIds : termIds.filter((termId) => !isCity(termId));
+  const others = termIds.filter((termId) => !namesCity(termId, areas));
+  return others.length > 0 ? others : termIds;
 }
 
 /** Whether a query that has words which the place lacks still names it, as the area or the landmark of something. */
@@ -44,6 +46,9 @@ export function judgeMatch(index, placeId, query, { areas, byName, byArea }) {
     termIds.reduce((worst, termId) => Math.min(worst, Math.max(byName[termId], byArea[termId])), EXACT);
 
   if (worstOf(name) === 0) {
+    // An address that ends in Kolkata is not thereby near Kolkata station.
+    if (place.radiusM === 0 && byName.every((quality, termId) => quality === 0 || namesCity(termId, areas)))
+      return null;
     return isAddressOf(index, placeId, query, byName) && !liesElsewhere(place, byName, areas) ? 'area' : null;
   }
   if (liesElsewhere(place, byName, areas)) return null;

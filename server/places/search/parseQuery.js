@@ -13,13 +13,18 @@ const READINGS = new Map(OTHER_READINGS.map(([word, ...readings]) => [word, read
 
 const isCommon = (word) => READINGS.has(word) || weightOf(word) < 1;
 
+/** A bus station is a bus stand, by any of its names. */
+const readingsOf = (word, before) =>
+  before === 'bus' && KIND_WORDS.station.includes(word) ? READINGS.get('stop') : (READINGS.get(word) ?? []);
+
 function termOf({ word, gluedIn, part }, at, words) {
+  const before = words[at - 1]?.word;
   const isJustBegun = at > 0 && at === words.length - 1 && word.length < 3 && !isNumber(word);
-  const readings = READINGS.get(word) ?? [];
+  const readings = readingsOf(word, before);
   const meanings = [word, ...readings];
   const isCategory = meanings.some((meaning) => CATEGORY_WORDS.includes(meaning));
   const weight = isCategory ? CATEGORY_WEIGHT : Math.min(isJustBegun ? COMMON_WEIGHT : 1, ...meanings.map(weightOf));
-  const isWayOut = SIDE_WORDS.includes(word) && KIND_WORDS.station.includes(words[at - 1]?.word);
+  const isWayOut = SIDE_WORDS.includes(word) && KIND_WORDS.station.includes(before);
   return {
     word,
     part,

@@ -22,6 +22,7 @@ describe('a place that search does not know', () => {
     ['chennai', 'Karima Nagar'],
     ['delhi', 'Jaipur House'],
     ['delhi', 'Vijay Zyxwv'],
+    ['kolkata', 'Zyxwv Cinema, Kolkata'],
   ]) {
     test(`"${q}" in ${cityId} finds nothing`, () => assert.deepEqual(labelsOf(searchIn(cityId, q)), []));
   }
@@ -125,6 +126,12 @@ test('a station’s east or west is a side of the railway station, unless the me
   assert.deepEqual(firstIn('mumbai', 'Malad metro station west'), ['Malad West Metro Station', 'exact']);
   assert.deepEqual(firstIn('delhi', 'Janakpuri station east'), ['Janakpuri East Metro Station', 'exact']);
   assert.deepEqual(firstIn('bengaluru', 'Bangalore East station'), ['Bengaluru East Railway Station', 'exact']);
+});
+
+test('a bus station is found by that name, though it is listed as a depot', () => {
+  for (const q of ['Vashi bus station', 'Vashi bus stn.']) {
+    assert.deepEqual(firstIn('mumbai', q), ['Vashi Bus Depot', 'exact'], q);
+  }
 });
 
 test('brackets and a slash begin an address, and a taluk rules out none of its villages', () => {
