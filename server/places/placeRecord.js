@@ -4,6 +4,7 @@ const CITY_RADIUS_M = 50_000;
 const NO_ALIASES = [];
 
 export const isTrainStop = ({ kind }) => kind === 'station' || kind === 'metro';
+export const isLandmark = ({ kind }) => kind === 'landmark' || kind === 'business';
 
 function radiusOf({ kind, label, region, rank }) {
   if (kind === 'town') return rank === 3 ? CITY_RADIUS_M : TOWN_RADIUS_M;

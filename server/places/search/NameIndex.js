@@ -32,6 +32,8 @@ export class NameIndex {
   /** Indexes into `places` of those that the current query matched. */
   matched = [];
 
+  #allKeys;
+  /** Those that the current query is matched against. */
   #keys;
   #wordLength;
   #wordWeight;
@@ -57,7 +59,7 @@ export class NameIndex {
 
   constructor(places, { keys, word, name, firstName } = nameTables(places)) {
     this.places = places;
-    this.#keys = new SortedKeys(keys);
+    this.#allKeys = new SortedKeys(keys);
     this.#wordLength = new Uint16Array(word.length);
     this.#wordWeight = new Float32Array(word.weight);
     this.#wordName = new Int32Array(word.name);
@@ -75,12 +77,19 @@ export class NameIndex {
     this.#nameCover = new Float32Array(name.place.length);
   }
 
-  hasPrefix = (sound) => this.#keys.startingWith(sound).length > 0;
+  hasPrefix = (sound) => this.#allKeys.startingWith(sound).length > 0;
 
-  hasWord = (sound) => this.#keys.startingWith(sound).some((word) => this.#endsWord(word, sound.length));
+  hasWord = (sound) => this.#allKeys.startingWith(sound).some((word) => this.#endsWord(word, sound.length));
+
+  /** Keys that confine a search to some of the places. */
+  keysOf(isWanted) {
+    const wanted = this.places.map(isWanted);
+    return this.#allKeys.only((word) => wanted[this.#namePlace[this.#wordName[word]]]);
+  }
 
   /** Starts a search with the names that have the query's words, or start with them. */
-  matchExactly({ terms, spelling }) {
+  matchExactly({ terms, spelling }, keys = this.#allKeys) {
+    this.#keys = keys;
     this.matched = [];
     this.#isMatched.fill(0);
     this.#bestOfTerm.fill(0);

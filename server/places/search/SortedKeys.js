@@ -83,6 +83,13 @@ export class SortedKeys {
     }
   }
 
+  /** Those keys alone whose id `isWanted`. */
+  only(isWanted) {
+    const ids = this.#ids.filter(isWanted);
+    const tables = keyTables(this.#keys.filter((_, at) => isWanted(this.#ids[at])));
+    return new SortedKeys({ ...tables, ids: tables.ids.map((at) => ids[at]) });
+  }
+
   #endOfBranch(start, depth) {
     let end = start + 1;
     while (this.#shared[end] >= depth) end = this.#nextBranch[end];

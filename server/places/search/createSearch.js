@@ -2,10 +2,10 @@ import { metresFrom } from '../nearness.js';
 import { isTrainStop } from '../placeRecord.js';
 import { homesIn } from './homes.js';
 import { judgeLead } from './judgeLead.js';
-import { areasNamed } from './namedAreas.js';
+import { areasNamed, includesCity } from './namedAreas.js';
 import { NameIndex } from './NameIndex.js';
 import { parseQuery } from './parseQuery.js';
-import { rankMatches, SCORE_SPREAD } from './rankMatches.js';
+import { mattersAround, rankMatches, SCORE_SPREAD } from './rankMatches.js';
 import { withAreaOfStop } from './withAreaOfStop.js';
 import { keyOf } from './words.js';
 
@@ -36,6 +36,12 @@ function merged(hits, more) {
   return all.sort((a, b) => b.score - a.score);
 }
 
+function matchedIn(names, query, width) {
+  names.matchExactly(query);
+  for (let step = 1; step <= width; step++) names.matchLoosely(query, step);
+  return names;
+}
+
 /** A PIN code picks among the places that the words match, and stands in for them when none lies there. */
 function withinPinCode(hits, localities) {
   const isThere = ({ place }) => localities.some((locality) => metresFrom(locality)(place) < PIN_CODE_REACH_M);
@@ -51,24 +57,32 @@ export function createSearch({ builtIn, tables, own, localitiesOfPinCode }, { ci
   const homeOf = homesIn(cities);
   const index = new NameIndex(builtIn, tables);
   const ownIndexes = own.length > 0 ? [new NameIndex(own)] : [];
+  const keysByCity = new Map();
+
+  /** Most searches are for a local ride, to which most of India's places are nothing. */
+  function keysAround(home) {
+    if (!keysByCity.has(home.city)) keysByCity.set(home.city, index.keysOf(mattersAround(home)));
+    return keysByCity.get(home.city);
+  }
 
   function importedIndexesFor(query, width, surroundings) {
     const candidates = imports.flatMap((imported) => imported.candidatesFor(query, surroundings));
-    if (candidates.length === 0) return [];
-    const names = new NameIndex(candidates);
-    names.matchExactly(query);
-    for (let step = 1; step <= width; step++) names.matchLoosely(query, step);
-    return [names];
+    return candidates.length > 0 ? [matchedIn(new NameIndex(candidates), query, width)] : [];
   }
 
   /** Typos cost the most to look for, so they are tried only when the words as typed find nothing sure. */
   function searchWords(query, { home, preferTowns }) {
     const builtInIndexes = [index, ...ownIndexes];
+    let staysHome = !preferTowns && Boolean(home.city);
     let areas, importedIndexes;
     /** Ranks what has been matched with typos of up to `width` words. */
     function rank(width) {
       const areasBefore = areas?.length;
       areas = areasNamed(index, query, home);
+      if (staysHome && includesCity(areas)) {
+        staysHome = false;
+        areas = areasNamed(matchedIn(index, query, width), query, home);
+      }
       // Which imported places are worth ranking depends on the areas.
       if (areas.length !== areasBefore) importedIndexes = importedIndexesFor(query, width, { near: home.near, areas });
       return [...builtInIndexes, ...importedIndexes]
@@ -76,7 +90,8 @@ export function createSearch({ builtIn, tables, own, localitiesOfPinCode }, { ci
         .reduce(merged);
     }
 
-    for (const names of builtInIndexes) names.matchExactly(query);
+    index.matchExactly(query, staysHome ? keysAround(home) : undefined);
+    for (const names of ownIndexes) names.matchExactly(query);
     let hits = rank(0);
     for (let width = 1; width <= WIDEST_TYPO && !hits[0]?.isSure; width++) {
       const found = [...builtInIndexes, ...importedIndexes].map((names) => names.matchLoosely(query, width));

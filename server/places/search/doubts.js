@@ -1,6 +1,6 @@
 // Why a place that has every word of the typed name may yet be another than the one meant.
 import { metresFrom } from '../nearness.js';
-import { isTrainStop } from '../placeRecord.js';
+import { isLandmark, isTrainStop } from '../placeRecord.js';
 import { BEING_TYPED, EXACT, OTHER_READING, SURE } from './NameIndex.js';
 import { CITY_SIZED_M, namingOf } from './namedAreas.js';
 import { CHAIN_WORDS, TERMINUS_WORDS, TRAIN_WORDS } from './vocabulary.js';
@@ -13,8 +13,6 @@ const WELL_NAMED = 0.75;
 const TELLING_SOUNDS = 7;
 const ELSEWHERE_M = 3_000;
 const INTERCHANGE_M = 500;
-
-const isLandmark = ({ kind }) => kind === 'landmark' || kind === 'business';
 
 /** One letter starts too many names. */
 const isBarelyBegun = ({ query }) => query.spelling.length < 2;

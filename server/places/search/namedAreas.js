@@ -69,6 +69,8 @@ export function areasNamed(index, query, home) {
     .slice(0, MOST_AREAS);
 }
 
+export const includesCity = (areas) => areas.some(({ place }) => place.radiusM > CITY_SIZED_M);
+
 /** An area says nothing for a place whose own name has a part of its name: Jayanagar is not in Jaya Prakash Nagar. */
 function isNamesake(place, byName, { place: area, telling }) {
   const shared = telling.filter((termId) => byName[termId] > 0).length;

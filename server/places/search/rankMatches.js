@@ -1,6 +1,8 @@
+import { metresFrom } from '../nearness.js';
+import { isLandmark } from '../placeRecord.js';
 import { REACH_M } from './homes.js';
 import { judgeMatch } from './judgeMatch.js';
-import { CITY_SIZED_M, matchByAreas } from './namedAreas.js';
+import { CITY_SIZED_M, includesCity, matchByAreas } from './namedAreas.js';
 import { EXACT, SURE } from './NameIndex.js';
 import { isBareName } from './withAreaOfStop.js';
 import { FILLER_WEIGHT, SHORTEST_NAME } from './words.js';
@@ -39,6 +41,15 @@ const isFamous = (place, home) =>
     ? home.metresTo(place) < TOWN_FAME_M[place.rank]
     : place.rank === 3 && ONE_OF_A_KIND.includes(place.kind);
 const isDestination = ({ kind, rank }, preferTowns) => kind === 'town' && (rank > 0 || preferTowns);
+
+/** A test of whether a place matters to a local ride from anywhere in the rider's city, unless the query names a city. */
+export function mattersAround(home) {
+  const fromCentre = metresFrom(home.city.center);
+  const mayBeNamed = (town) => town.rank > 0 || fromCentre(town) < TOWN_FAME_M[0] + REACH_M;
+  // Other cities' landmarks show which names are a chain's.
+  const isKnownHere = (place) => isFamous(place, home) || isLandmark(place);
+  return (place) => !home.isAway(place) || (place.radiusM > CITY_SIZED_M ? mayBeNamed(place) : isKnownHere(place));
+}
 
 /** Whether the query names the city that the place is in: "mg road bangalore", "delhi airport", "taj hotel, agra". */
 const isAddressed = (place, { name, address }, areas) =>
@@ -88,7 +99,7 @@ export function rankMatches(index, query, { areas, home, preferTowns, limit, jud
   const addressPoints = query.address.length > 0 ? POINTS.exactBeforeAddress : 0;
   const byName = terms.map(() => 0);
   const byArea = terms.map(() => 0);
-  const staysHome = !preferTowns && !areas.some(({ place }) => place.radiusM > CITY_SIZED_M);
+  const staysHome = !preferTowns && !includesCity(areas);
   const best = [];
   let floor = 0;
 
