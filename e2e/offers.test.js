@@ -483,3 +483,24 @@ listTest(
   },
   { ...UNHURRIED, page: { before: (page) => page.routeWebSocket(/socket\.io/, (socket) => socket.close()) } },
 );
+
+browserTest('the wait is animated by the browser alone, and is still for less motion', async ({ server, open }) => {
+  const { rider } = await startAuction(server);
+  const page = await open({ rider });
+  await page.getByText('Waiting for offers').waitFor();
+  const loops = () =>
+    page.evaluate(() =>
+      document
+        .getAnimations()
+        .filter(({ effect }) => effect.getTiming().iterations === Infinity)
+        .map(({ effect }) => effect.getKeyframes().map(({ opacity }) => Number(opacity))),
+    );
+  assert.deepEqual(await loops(), [
+    [0.3, 0.2],
+    [0.2, 0.1],
+    [0.1, 0],
+  ]);
+
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await waitFor(async () => (await loops()).length === 0, 'the rings to stop');
+});

@@ -38,10 +38,13 @@ export function useSteadyOffers(bookingId) {
     function update() {
       const still = greyedInPlace(shown, bookingId);
       const current = asTheyStand(bookingId);
-      const next = !isSame(still, current) && grip.letsMove(shown.offers.length === 0) ? current : still;
+      const isEmpty = shown.offers.length === 0;
+      const next = !isSame(still, current) && grip.letsMove(isEmpty) ? current : still;
       if (isSame(shown, next)) return;
       shown = next;
-      startTransition(() => setListed(next));
+      // The first card is what the rider is waiting for. Later ones give way to their taps.
+      if (isEmpty) setListed(next);
+      else startTransition(() => setListed(next));
     }
 
     const stopFollowing = useOffersStore.subscribe(update);

@@ -1,28 +1,25 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, shadow } from '../../constants/layout';
-import { useLoop } from '../../hooks/useLoop';
+import { Looping } from '../common/Looping';
 import { CarArt } from '../ride/CarArt';
 
 const SIZE = 216;
 const HUB = 104;
-const RINGS = [0, 1, 2];
+const RINGS = 3;
+
+const lookAt = (place) => ({
+  opacity: 0.3 * (1 - place / RINGS),
+  scale: (HUB + ((SIZE - HUB) * place) / RINGS) / SIZE,
+});
+// In each beat a ring moves out to where the next one was, so three rings make one endless wave.
+const BEATS = Array.from({ length: RINGS }, (_, ring) => [lookAt(ring), lookAt(ring + 1)]);
 
 export function PulsingRings({ carClass }) {
-  const beat = useLoop(1100);
-  // In each beat a ring moves out to where the next one was, so three rings make one endless wave.
-  const step = (ring, valueAt) =>
-    beat.interpolate({ inputRange: [0, 1], outputRange: [valueAt(ring), valueAt(ring + 1)] });
-  const scaleAt = (place) => (HUB + ((SIZE - HUB) * place) / RINGS.length) / SIZE;
-  const opacityAt = (place) => 0.3 * (1 - place / RINGS.length);
-
   return (
     <View aria-hidden style={styles.frame}>
-      {RINGS.map((ring) => (
-        <Animated.View
-          key={ring}
-          style={[styles.ring, { opacity: step(ring, opacityAt), transform: [{ scale: step(ring, scaleAt) }] }]}
-        />
+      {BEATS.map((frames, ring) => (
+        <Looping key={ring} frames={frames} duration={1100} style={styles.ring} />
       ))}
       <View style={styles.hub}>
         <CarArt carClass={carClass} width={84} />
