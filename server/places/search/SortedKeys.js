@@ -24,7 +24,7 @@ const WIDTH = LONGEST_KEY + 1;
 const table = new Uint16Array(WIDTH * WIDTH);
 
 /** Fills row `depth` of the edit-distance table between `typed` and `key`, and gives the row's least cost. */
-function fillRow(typed, key, depth) {
+function fillRow(typed, key, depth, budget) {
   const row = depth * WIDTH;
   const above = row - WIDTH;
   const letter = key.charCodeAt(depth - 1);
@@ -34,6 +34,11 @@ function fillRow(typed, key, depth) {
   const firstLetter = depth === 1 && !(HARD_C.includes(letter) && HARD_C.includes(typed[0])) ? SLIP : 0;
   let least = (table[row] = table[above] + gap + firstLetter);
   for (let at = 1; at <= typed.length; at++) {
+    // Each letter that one is ahead of the other costs at least a slip.
+    if (Math.abs(at - depth) * SLIP > budget) {
+      table[row + at] = NEVER;
+      continue;
+    }
     const swap = SWAP_COST[typed[at - 1] * 128 + letter];
     let cost = Math.min(
       table[above + at - 1] + (swap && swap + firstLetter),
@@ -122,7 +127,7 @@ export class SortedKeys {
       const lastDepth = Math.min(key.length, LONGEST_KEY);
       let next = at + 1;
       for (let depth = this.#shared[at] + 1; depth <= lastDepth; depth++) {
-        if (fillRow(typed, key, depth) > budget) {
+        if (fillRow(typed, key, depth, budget) > budget) {
           next = this.#endOfBranch(at, depth);
           break;
         }
