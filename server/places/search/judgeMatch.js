@@ -16,7 +16,7 @@ function withoutCity(termIds, areas) {
 }
 
 /** Whether a query that has words which the place lacks still names it, as the area or the landmark of something. */
-function isAddressOf(index, placeId, query, byName) {
+function isAddressOf(index, placeId, query, { byName, areas }) {
   const { terms } = query;
   // Half of an unknown name is no name: Kaggalipura is not near Allipura.
   const isUnknownHalf = ({ gluedIn, weight }, termId) =>
@@ -26,6 +26,8 @@ function isAddressOf(index, placeId, query, byName) {
     terms.some((half, at) => half.gluedIn === gluedIn && byName[at] > 0);
   if (terms.some(isUnknownHalf)) return false;
   const isSpot = index.places[placeId].radiusM === 0;
+  // An address that ends in Kolkata is not thereby near Kolkata station.
+  if (isSpot && byName.every((quality, termId) => quality === 0 || namesCity(termId, areas))) return false;
   const naming = namingOf(index, placeId, query);
   if (!naming) {
     const named = terms.filter((term, termId) => term.weight > COMMON_WEIGHT && byName[termId] >= SURE);
@@ -46,10 +48,9 @@ export function judgeMatch(index, placeId, query, { areas, byName, byArea }) {
     termIds.reduce((worst, termId) => Math.min(worst, Math.max(byName[termId], byArea[termId])), EXACT);
 
   if (worstOf(name) === 0) {
-    // An address that ends in Kolkata is not thereby near Kolkata station.
-    if (place.radiusM === 0 && byName.every((quality, termId) => quality === 0 || namesCity(termId, areas)))
-      return null;
-    return isAddressOf(index, placeId, query, byName) && !liesElsewhere(place, byName, areas) ? 'area' : null;
+    return isAddressOf(index, placeId, query, { byName, areas }) && !liesElsewhere(place, byName, areas)
+      ? 'area'
+      : null;
   }
   if (liesElsewhere(place, byName, areas)) return null;
 
